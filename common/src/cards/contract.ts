@@ -1,0 +1,3 @@
+export interface CardRoutes {}
+
+export const cardErrors = {};

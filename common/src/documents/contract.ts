@@ -1,0 +1,3 @@
+export interface DocumentRoutes {}
+
+export const documentErrors = {};

@@ -1,0 +1,3 @@
+export interface JourneyRoutes {}
+
+export const journeyErrors = {};

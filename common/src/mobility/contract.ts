@@ -1,0 +1,3 @@
+export interface MobilityRoutes {}
+
+export const mobilityErrors = {};

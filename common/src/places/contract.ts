@@ -1,0 +1,3 @@
+export interface PlaceRoutes {}
+
+export const placeErrors = {};

@@ -1,0 +1,30 @@
+import moment from "moment-timezone";
+import type { CalendarDate, Instant } from "./contract";
+
+export const PRAGUE_TIME_ZONE = "Europe/Prague";
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface Clock {
+  now(): Date;
+}
+
+/** An instant in any of its forms: a Date, ISO 8601 text or epoch milliseconds. */
+export type When = Date | Instant | number;
+
+export const inPrague = (when: When): moment.Moment => moment(new Date(when)).tz(PRAGUE_TIME_ZONE);
+
+export const pragueDate = (when: When): CalendarDate => inPrague(when).format("YYYY-MM-DD");
+
+/** The instant at which Prague's clocks show `time` (HH:mm) on `date`. */
+export const pragueInstant = (date: CalendarDate, time = "00:00"): Date =>
+  moment.tz(`${date} ${time}`, "YYYY-MM-DD HH:mm", PRAGUE_TIME_ZONE).toDate();
+
+export const addDays = (date: CalendarDate, days: number): CalendarDate =>
+  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const addMinutes = (when: When, minutes: number): Date =>
+  new Date(new Date(when).getTime() + minutes * MINUTE_MS);

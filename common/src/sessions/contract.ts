@@ -1,0 +1,3 @@
+export interface SessionRoutes {}
+
+export const sessionErrors = {};

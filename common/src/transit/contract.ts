@@ -1,0 +1,3 @@
+export interface TransitRoutes {}
+
+export const transitErrors = {};

@@ -1,0 +1,3 @@
+export interface VehicleRoutes {}
+
+export const vehicleErrors = {};

@@ -1,0 +1,3 @@
+export interface ZoneRoutes {}
+
+export const zoneErrors = {};

@@ -1,0 +1,42 @@
+import { API_BASE_PATH, SERVER_TIME_HEADER } from "@orloj/common";
+import compression from "compression";
+import cors from "cors";
+import express, { type Express } from "express";
+import helmet from "helmet";
+import { apiDocs } from "./api/api-docs";
+import { answerError } from "./api/middleware/answer-error";
+import { limitRate } from "./api/middleware/limit-rate";
+import { logRequests } from "./api/middleware/log-requests";
+import { mountRoutes } from "./api/mount";
+import type { Container } from "./container";
+import { Missing } from "./error/app.error";
+
+// The largest body is a vehicle's photo in base64.
+const MAX_BODY_SIZE = "3mb";
+
+export function createApp({ cradle, routes }: Container): Express {
+  const { settings, logger, release } = cradle;
+  const app = express();
+  app.set("trust proxy", settings.TRUSTED_PROXIES);
+  // Answers are either never stored or kept for a stated time, so hashing each one buys nothing.
+  app.set("etag", false);
+
+  app.use(logRequests(logger));
+  // TLS ends at the proxy; forcing an upgrade would break the API docs on a plain local address.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  if (settings.CORS_ORIGINS.length > 0) {
+    const exposedHeaders = [SERVER_TIME_HEADER, "Content-Disposition"];
+    app.use(cors({ origin: settings.CORS_ORIGINS, exposedHeaders, maxAge: 3600 }));
+  }
+  app.use(limitRate(settings.REQUESTS_PER_MINUTE));
+  app.use(compression());
+  app.use(express.json({ limit: MAX_BODY_SIZE }));
+
+  app.use(API_BASE_PATH, mountRoutes(routes, cradle));
+  app.use("/api-docs", apiDocs(routes, release));
+  app.use(() => {
+    throw new Missing();
+  });
+  app.use(answerError(logger));
+  return app;
+}

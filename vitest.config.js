@@ -1,0 +1,17 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  resolve: { alias: { "@": fileURLToPath(new URL("mobile/src", import.meta.url)) } },
+  test: {
+    // Far from Prague, so that nothing passes by leaning on the machine's own zone.
+    env: { TZ: "America/New_York" },
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    projects: Object.entries({
+      unit: "{common,server,mobile}/src/**/*.test.ts",
+      api: "server/test/api/**/*.test.ts",
+      city: "server/test/city/**/*.test.ts",
+    }).map(([name, files]) => ({ extends: true, test: { name, include: [files] } })),
+  },
+});
