@@ -1,0 +1,3 @@
+import type { SampleFiles } from "../sample-files";
+
+export const samplePlaceFiles = (): SampleFiles => ({});

@@ -1,0 +1,2 @@
+/** File contents by their path in a city's folder. */
+export type SampleFiles = Record<string, string | Uint8Array>;

@@ -1,0 +1,42 @@
+import { expect, test } from "vitest";
+import { backendForFile } from "../support/backend-for-file";
+
+const backend = await backendForFile();
+
+const postRaw = (body) =>
+  fetch(`${backend.url}/api/v1/auth/register`, {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    body,
+  });
+
+test("reports readiness with the server's own time", async () => {
+  await backend.clock.moveTo(new Date("2031-05-05T12:00:00Z"));
+  const { status, headers } = await backend.guest.get("/health/ready");
+  expect(status).toBe(200);
+  expect(new Date(Number(headers.get("X-Server-Time"))).toISOString()).toMatch(/^2031-05-05/);
+});
+
+test("answers an unknown path with an error code", async () => {
+  const { status, body } = await backend.guest.get("/nowhere");
+  expect([status, body.status, body.code]).toEqual([404, "error", "NOT_FOUND"]);
+});
+
+test("refuses malformed JSON without echoing it", async () => {
+  const response = await postRaw('{"password": hunter2');
+  expect(response.status).toBe(400);
+  expect(await response.text()).not.toContain("hunter2");
+});
+
+test("refuses a body over the size limit", async () => {
+  const response = await postRaw(JSON.stringify({ email: "x".repeat(4_000_000) }));
+  expect([response.status, (await response.json()).code]).toEqual([413, "TOO_LARGE"]);
+});
+
+test("documents every route", async () => {
+  const { paths } = await (await fetch(`${backend.url}/api-docs/openapi.json`)).json();
+  const documented = Object.values(paths).flatMap(Object.keys);
+  expect(documented).toHaveLength(backend.server.routes.length);
+  const { schema } = paths["/health/ready"].get.responses[200].content["application/json"];
+  expect(schema.required).toEqual(["status"]);
+});
