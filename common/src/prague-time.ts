@@ -28,3 +28,6 @@ export const addDays = (date: CalendarDate, days: number): CalendarDate =>
 
 export const addMinutes = (when: When, minutes: number): Date =>
   new Date(new Date(when).getTime() + minutes * MINUTE_MS);
+
+// eslint-disable-next-line no-restricted-syntax -- the one place that reads the machine's time
+export const systemClock: Clock = { now: () => new Date() };

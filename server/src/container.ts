@@ -88,7 +88,7 @@ export function wire(surroundings: Surroundings): Container {
   const container = createContainer<Cradle>({ strict: true });
   for (const [name, value] of Object.entries(surroundings))
     container.register(name, asValue(value));
-  for (const [name, Class] of areas.flatMap((area) => Object.entries(area.classes))) {
+  for (const [name, Class] of Object.entries<Area["classes"][string]>(classes)) {
     container.register(name, asClass(Class).singleton());
   }
 

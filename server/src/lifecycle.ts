@@ -1,4 +1,4 @@
-import { SECOND_MS, type Clock } from "@orloj/common";
+import { SECOND_MS, systemClock } from "@orloj/common";
 import { createLogger } from "./config/logger";
 import type { Release } from "./config/release";
 import type { Settings } from "./config/settings";
@@ -6,8 +6,6 @@ import { wire, type Container, type Surroundings } from "./container";
 import { migrate } from "./db/migrate";
 import { createPool } from "./db/pool";
 import { createGateways } from "./gateways/gateways";
-
-const systemClock: Clock = { now: () => new Date() };
 
 /** The system's clock and the real clients for the addresses in the settings. */
 export function surroundingsFor(settings: Settings, release: Release): Surroundings {

@@ -59,5 +59,5 @@ export function route<K extends RouteKey>(
     [Part in keyof RequestOf<K>]: Joi.AnySchema<RequestOf<K>[Part]>;
   } & (K extends PrivateRouteKey ? { signedIn: true } : { signedIn?: never }),
 ): Route {
-  return { key, ...definition } as Route;
+  return { key, ...definition };
 }

@@ -1,0 +1,82 @@
+import { PortalProvider } from "@gorhom/portal";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createURL } from "expo-linking";
+import type { ComponentType, ReactNode } from "react";
+import { DialogHost } from "@/components/dialog";
+import { useIsCovered } from "@/components/overlay";
+import { Stack } from "@/components/stack";
+import { ToastHost } from "@/components/toast";
+import { palettes } from "@/constants/palette";
+import { themed } from "@/hooks/use-theme";
+import type { Pages, StackParams } from "@/lib/navigation";
+import { features } from "./features";
+import { Tabs } from "./tabs";
+
+const PageStack = createNativeStackNavigator<StackParams>();
+
+const pages = features.flatMap((feature) => Object.entries(feature.pages ?? {})) as [
+  keyof Pages,
+  ComponentType,
+][];
+
+const links = Object.fromEntries(
+  features.flatMap((feature) => Object.entries(feature.links ?? {})),
+);
+
+const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL("/")],
+  config: { initialRouteName: "Tabs", screens: { Tabs: "", ...links } },
+  // Links only lead in. Written to a browser's address bar, a page's parameters would outlive it.
+  getPathFromState: () => "/",
+};
+
+export function Navigator({ onReady }: { onReady: () => void }) {
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
+      <PortalProvider>
+        <UnderOverlays>
+          <PageStack.Navigator screenOptions={{ headerShown: false }}>
+            <PageStack.Screen name="Tabs" component={Tabs} />
+            {pages.map(([name, component]) => (
+              <PageStack.Screen key={name} name={name} component={component} />
+            ))}
+          </PageStack.Navigator>
+        </UnderOverlays>
+        <DialogHost />
+      </PortalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
+
+function UnderOverlays({ children }: { children: ReactNode }) {
+  return (
+    <Stack gap="none" grow aria-hidden={useIsCovered()}>
+      {children}
+    </Stack>
+  );
+}
+
+const useNavigationTheme = themed((palette): Theme => ({
+  dark: palette === palettes.dark,
+  fonts: DefaultTheme.fonts,
+  colors: {
+    primary: palette.accent,
+    background: palette.ground,
+    card: palette.card,
+    text: palette.text,
+    border: palette.border,
+    notification: palette.dangerFill,
+  },
+}));

@@ -1,0 +1,49 @@
+import { StyleSheet } from "react-native";
+import { corner, space } from "@/constants/metrics";
+import { tinted, type Tone } from "@/constants/palette";
+import { usePalette } from "@/hooks/use-theme";
+import { Button } from "./button";
+import { Icon, type IconName } from "./icon";
+import { Inline, Stack } from "./stack";
+import { Text } from "./text";
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  action?: Action;
+}
+
+export function Banner({ tone = "info", icon, title, message, action }: Props) {
+  const isFault = tone === "danger" || tone === "warning";
+  return (
+    <Inline
+      gap="md"
+      role={isFault ? "alert" : undefined}
+      style={[styles.banner, tinted(usePalette()[tone])]}
+    >
+      <Icon
+        name={icon ?? (isFault ? "alert-circle-outline" : "information-circle-outline")}
+        colour={tone}
+      />
+      <Stack gap="none" grow>
+        {title !== undefined && <Text variant="strong">{title}</Text>}
+        <Text variant="small" colour="soft">
+          {message}
+        </Text>
+        {action && <Button variant="secondary" compact style={styles.action} {...action} />}
+      </Stack>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { alignItems: "flex-start", padding: space.md, borderRadius: corner.lg, borderWidth: 1 },
+  action: { alignSelf: "flex-start", marginTop: space.sm },
+});

@@ -1,0 +1,52 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+import { corner, space } from "@/constants/metrics";
+import { themed } from "@/hooks/use-theme";
+import { Card } from "./card";
+import { Stack } from "./stack";
+
+/** The outline of rows that are on their way. */
+export function Skeleton({ rows = 3 }: { rows?: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const opacity = useSharedValue(1);
+  const pulsing = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 650 }), -1, true)), [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t("loading")}
+      style={[styles.rows, pulsing]}
+    >
+      {Array.from({ length: rows }, (_, row) => (
+        <Card key={row} style={styles.row}>
+          <View style={[styles.bone, styles.tile]} />
+          <Stack gap="sm" grow>
+            <View style={[styles.bone, styles.title]} />
+            <View style={[styles.bone, styles.caption]} />
+          </Stack>
+        </Card>
+      ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    rows: { gap: space.sm },
+    row: { flexDirection: "row", alignItems: "center" },
+    bone: { borderRadius: corner.md, backgroundColor: palette.raised },
+    tile: { width: 40, height: 40 },
+    title: { width: "60%", height: 14 },
+    caption: { width: "35%", height: 10 },
+  }),
+);

@@ -1,0 +1,3 @@
+import type { Feature } from "@/lib/navigation";
+
+export const accountFeature: Feature = {};

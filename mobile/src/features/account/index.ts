@@ -1,0 +1,2 @@
+export { accountFeature } from "./feature";
+export { AccountPage } from "./pages/account-page";

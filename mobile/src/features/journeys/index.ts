@@ -1,0 +1,1 @@
+export { journeysFeature } from "./feature";

@@ -1,0 +1,2 @@
+export { mapFeature } from "./feature";
+export { MapPage } from "./pages/map-page";

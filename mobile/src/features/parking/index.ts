@@ -1,0 +1,2 @@
+export { parkingFeature } from "./feature";
+export { ParkingPage } from "./pages/parking-page";

@@ -1,0 +1,2 @@
+export { transportFeature } from "./feature";
+export { TransportPage } from "./pages/transport-page";

@@ -1,0 +1,1 @@
+export { vehiclesFeature } from "./feature";

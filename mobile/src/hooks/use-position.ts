@@ -1,0 +1,3 @@
+import type { LatLon } from "@orloj/common";
+
+export const usePosition = (): LatLon | undefined => undefined;

@@ -1,0 +1,3 @@
+import { useIdentity } from "@/lib/identity";
+
+export const useSignedIn = (): boolean => useIdentity((identity) => identity.userId !== null);

@@ -1,0 +1,92 @@
+import { DAY_MS, SECOND_MS } from "@orloj/common";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from "@tanstack/react-query-persist-client";
+
+/** Starts the key of every query that holds the user's own data, which signing out removes. */
+export const PERSONAL = "personal";
+
+const KEPT_FOR_MS = 14 * DAY_MS;
+// Android can't read back a stored value of over 2 MB.
+const MAX_KEPT_CHARACTERS = 1_500_000;
+/** Raise it when the shape of a kept answer changes: the old cache is then fetched afresh. */
+const CACHE_FORMAT = "1";
+
+/** Spread into a query's options to have its last answer at hand offline and after a restart. */
+export const keptOnPhone = { gcTime: KEPT_FOR_MS, meta: { kept: true } };
+
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      // A failed query is retried by reconnecting, which a probe of the server brings about.
+      queries: {
+        networkMode: "always",
+        retry: false,
+        refetchOnReconnect: true,
+        staleTime: 30 * SECOND_MS,
+      },
+      // By default a mutation made offline is held and sent later: for a payment, a surprise charge.
+      mutations: { networkMode: "always" },
+    },
+  });
+
+/** Keeps the user's own data first, then the most recent answers that fit. */
+function serialiseWithinLimit(client: PersistedClient): string {
+  const isPersonal = ({ queryKey }: { queryKey: readonly unknown[] }) =>
+    Number(queryKey[0] === PERSONAL);
+  let room = MAX_KEPT_CHARACTERS;
+  const queries = client.clientState.queries
+    .map((query) => ({
+      ...query,
+      state: {
+        ...query.state,
+        status: "success",
+        error: null,
+        fetchFailureReason: null,
+        isInvalidated: true,
+      },
+    }))
+    .sort((a, b) => isPersonal(b) - isPersonal(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+const persistence: Omit<PersistQueryClientOptions, "queryClient"> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: "orloj.queries",
+    serialize: serialiseWithinLimit,
+    throttleTime: 250,
+  }),
+  maxAge: KEPT_FOR_MS,
+  buster: CACHE_FORMAT,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) => meta?.kept === true && state.data !== undefined,
+  },
+  hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_FOR_MS } } },
+};
+
+/** Restores the kept answers, then saves them whenever one changes. Live data never causes a save. */
+export async function restoreKeptQueries(queryClient: QueryClient): Promise<void> {
+  const options = { ...persistence, queryClient };
+  try {
+    await persistQueryClientRestore(options);
+  } finally {
+    queryClient.getQueryCache().subscribe((event) => {
+      const hasChanged =
+        event.type === "removed" || (event.type === "updated" && event.action.type === "success");
+      if (hasChanged && event.query.meta?.kept) void persistQueryClientSave(options);
+    });
+  }
+}

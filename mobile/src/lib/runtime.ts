@@ -1,0 +1,23 @@
+import type { Clock } from "@orloj/common";
+import { createContext } from "react";
+import { createApi, type Api } from "./api/api";
+import { TokenKeeper } from "./api/token-keeper";
+import { createTransport } from "./api/transport";
+import { ServerClock } from "./server-clock";
+import type { Services } from "./services";
+
+/** The device's services, and what the app builds on them. */
+export interface Runtime extends Services {
+  api: Api;
+  clock: Clock;
+  tokens: TokenKeeper;
+}
+
+export function createRuntime(services: Services): Runtime {
+  const clock = new ServerClock(services.deviceClock);
+  const transport = createTransport(services.serverUrl, clock);
+  const tokens = new TokenKeeper({ secrets: services.secrets, transport, clock });
+  return { ...services, clock, tokens, api: createApi(transport, tokens) };
+}
+
+export const RuntimeContext = createContext<Runtime | undefined>(undefined);

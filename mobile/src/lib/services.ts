@@ -1,0 +1,42 @@
+import type { Clock } from "@orloj/common";
+import type { ComponentType } from "react";
+import type { MapEngine } from "./map/map-engine";
+
+export interface SecretStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface DownloadedFile {
+  filename: string;
+  contentType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface Files {
+  /** Hands the file to the system, to be shown, saved or sent on. */
+  share(file: DownloadedFile): Promise<void>;
+  /** Removes the copies that sharing left on the phone. */
+  forgetAll(): void;
+}
+
+/** Shown for as long as it is mounted. It reads and writes Prague's time. */
+export interface DateTimePickerProps {
+  title: string;
+  mode: "date" | "time";
+  value: Date;
+  onPick: (value: Date) => void;
+  onDismiss: () => void;
+}
+
+/** All that the app needs from the device it runs on. An entry point hands these to `<App>`. */
+export interface Services {
+  serverUrl: string;
+  deviceClock: Clock;
+  secrets: SecretStore;
+  files: Files;
+  map: MapEngine;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  reportError: (error: unknown) => void;
+}
