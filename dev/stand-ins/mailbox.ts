@@ -34,7 +34,7 @@ export async function startMailbox({ app, switches }: StandInContext): Promise<M
     onData: (stream, { envelope }, done) => {
       simpleParser(stream).then(({ subject = "", text = "", html, attachments }) => {
         const to = envelope.rcptTo.map(({ address }) => address).join(", ");
-        mail.push({ to, subject, text, html: html || "", attachments });
+        mail.push({ to, subject, text, html: typeof html === "string" ? html : "", attachments });
         done();
       }, done);
     },

@@ -1,0 +1,62 @@
+import { test as base, expect } from "@playwright/test";
+import { serveWebExport } from "../../dev/expo";
+import { MONDAY_MORNING, startTestBackend } from "../../server/test/support/backend";
+
+export { expect };
+
+export const test = base.extend({
+  /** The real server, its stand-ins and the exported app, one set for each worker. */
+  backend: [
+    async ({}, provide) => {
+      const web = await serveWebExport(() => backend.url);
+      const backend = await startTestBackend({
+        webUrl: web.url,
+        cityData: process.env.BROWSER_CITY_DATA,
+      });
+      await provide({ ...backend, webUrl: web.url });
+      await web.close();
+      await backend.stop();
+    },
+    { scope: "worker", timeout: 300_000 },
+  ],
+
+  /**
+   * Opens the app `as` a registered user or "guest", or as a newcomer if neither is given.
+   * With `at`, the phone has a location fix there.
+   */
+  openApp: async ({ backend, page, context }, provide) => {
+    backend.setSwitches();
+    await backend.clock.moveTo(MONDAY_MORNING);
+    const complaints = [];
+    page.on("pageerror", (error) => complaints.push(error.stack));
+    page.on("console", (message) => {
+      // The browser itself logs every refused or failed request.
+      const isOurs = !message.text().startsWith("Failed to load resource");
+      if (message.type() === "error" && isOurs) complaints.push(message.text());
+    });
+
+    await provide(async ({ as, at, path = "/" } = {}) => {
+      if (at) {
+        await context.grantPermissions(["geolocation"]);
+        await context.setGeolocation({ latitude: at.lat, longitude: at.lon, accuracy: 5 });
+      }
+      if (as) await page.addInitScript(storeOnce, storedIdentity(as));
+      await page.goto(backend.webUrl + path);
+    });
+    expect(complaints).toEqual([]);
+  },
+});
+
+function storedIdentity(user) {
+  const isGuest = user === "guest";
+  return {
+    "orloj.identity": { version: 1, state: { userId: isGuest ? null : user.id, isGuest } },
+    ...(!isGuest && { "orloj.tokens": user.tokens }),
+  };
+}
+
+function storeOnce(entries) {
+  if (localStorage.getItem("orloj.identity")) return;
+  for (const [key, value] of Object.entries(entries))
+    localStorage.setItem(key, JSON.stringify(value));
+}
