@@ -1,0 +1,3 @@
+export function RunningSessionPill() {
+  return null;
+}
