@@ -1,1 +1,3 @@
-export const placeErrors = {};
+export const placeErrors = {
+  PLACE_NOT_FOUND: "Takové místo jsme nenašli. Zkuste zastávku, ulici nebo adresu.",
+};
