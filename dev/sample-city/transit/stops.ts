@@ -3,7 +3,7 @@ import type { LatLon } from "@orloj/common";
 /** Reads `name lat lon` entries, separated by semicolons or line ends. */
 const positions = (text: string): Map<string, LatLon> =>
   new Map(
-    [...text.matchAll(/([^;\s][^;\n]*?) ([\d.]+) ([\d.]+)/g)].map(([, name = "", lat, lon]) => [
+    [...text.matchAll(/([^;\s][^;\n]*?) (\d+\.\d+) (\d+\.\d+)/g)].map(([, name = "", lat, lon]) => [
       name,
       { lat: Number(lat), lon: Number(lon) },
     ]),
