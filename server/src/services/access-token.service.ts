@@ -1,46 +1,71 @@
 import { createSecretKey } from "node:crypto";
-import type { Clock } from "@orloj/common";
+import { SECOND_MS, type Clock } from "@orloj/common";
 import jwt from "jsonwebtoken";
 import type { Settings } from "../config/settings";
+import type { Database } from "../db/database";
 import { Unauthenticated } from "../error/app.error";
+import type { SignInRepository } from "../repositories/sign-in.repository";
 
 const ALGORITHM = "HS256";
 const LIFETIME_SEC = 15 * 60;
 
+export interface Caller {
+  userId: string;
+  signInId: string;
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+}
+
+interface Dependencies {
+  settings: Settings;
+  clock: Clock;
+  db: Database;
+  signInRepository: SignInRepository;
+}
+
 export class AccessTokenService {
   readonly #key;
   readonly #clock;
+  readonly #db;
+  readonly #signIns;
 
-  constructor({ settings, clock }: { settings: Settings; clock: Clock }) {
+  constructor({ settings, clock, db, signInRepository }: Dependencies) {
     // Given a string, jsonwebtoken derives a key on every call, which is forty times slower.
     this.#key = createSecretKey(settings.JWT_SECRET, "utf8");
     this.#clock = clock;
+    this.#db = db;
+    this.#signIns = signInRepository;
   }
 
-  issue({ userId }: Caller): string {
-    return jwt.sign({ sub: userId, iat: this.#nowSec() }, this.#key, {
+  issue({ userId, signInId }: Caller): string {
+    return jwt.sign({ sub: userId, sid: signInId, iat: this.#nowSec() }, this.#key, {
       algorithm: ALGORITHM,
       expiresIn: LIFETIME_SEC,
     });
   }
 
-  identify(token: string): Promise<Caller> {
+  /** A token counts only while its sign-in lasts, so signing out takes effect at once. */
+  async identify(token: string): Promise<Caller> {
+    const { sub: userId, sid: signInId } = this.#verify(token);
+    if (!(await this.#signIns.exists(this.#db, signInId))) throw new Unauthenticated();
+    return { userId, signInId };
+  }
+
+  #verify(token: string): Claims {
     try {
-      const claims = jwt.verify(token, this.#key, {
+      return jwt.verify(token, this.#key, {
         algorithms: [ALGORITHM],
         clockTimestamp: this.#nowSec(),
-      }) as { sub: string };
-      return Promise.resolve({ userId: claims.sub });
+      }) as Claims;
     } catch {
       throw new Unauthenticated();
     }
   }
 
   #nowSec(): number {
-    return Math.floor(this.#clock.now().getTime() / 1000);
+    return Math.floor(this.#clock.now().getTime() / SECOND_MS);
   }
-}
-
-export interface Caller {
-  userId: string;
 }

@@ -1,1 +1,2 @@
 export { authFeature } from "./feature";
+export { useMe, useUpdatePreferences } from "./api/me";

@@ -1,1 +1,2 @@
 export { vehiclesFeature } from "./feature";
+export { useVehicles } from "./api/vehicles";

@@ -1,0 +1,3 @@
+import type { Request } from "express";
+
+export const fromClient = (request: Request) => ({ clientAddress: request.ip ?? "" });
