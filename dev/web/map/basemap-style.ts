@@ -1,0 +1,124 @@
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from "maplibre-gl";
+import type { MapColours } from "@/constants/map-colours";
+import { ceilingOf, MAP_LEVELS } from "@/lib/map/layers";
+
+export const BASEMAP = "basemap";
+
+const byZoom = (...stops: number[]) =>
+  ["interpolate", ["exponential", 1.7], ["zoom"], ...stops] as ExpressionSpecification;
+
+const streetWidth = (edge = 0) => byZoom(12, 0.4 + edge, 16, 8 + edge, 19, 56 + edge);
+const roadWidth = (edge = 0) => byZoom(9, 0.6 + edge, 13, 2.6 + edge, 16, 12 + edge, 19, 72 + edge);
+
+const ROUNDED = { "line-cap": "round", "line-join": "round" } as const;
+// With no glyph server, MapLibre draws text in the fonts of the system.
+const FONT = ["Inter", "Roboto", "Helvetica Neue", "Arial"];
+export const BOLD_FONT = ["Inter Bold", ...FONT];
+
+function drawing(layer: string, ...kinds: string[]) {
+  const isLayer: ExpressionSpecification = ["==", ["get", "layer"], layer];
+  const filter: ExpressionSpecification =
+    kinds.length > 0 ? ["all", isLayer, ["in", ["get", "kind"], ["literal", kinds]]] : isLayer;
+  return { source: BASEMAP, filter };
+}
+
+const ground = (colours: MapColours): LayerSpecification[] => [
+  { id: "base-land", type: "background", paint: { "background-color": colours.land } },
+  {
+    id: "base-green",
+    type: "fill",
+    ...drawing("green"),
+    paint: { "fill-color": colours.green, "fill-antialias": false },
+  },
+  { id: "base-water", type: "fill", ...drawing("water"), paint: { "fill-color": colours.water } },
+  {
+    id: "base-buildings",
+    type: "fill",
+    ...drawing("building"),
+    minzoom: 13,
+    paint: { "fill-color": colours.building, "fill-outline-color": colours.buildingEdge },
+  },
+];
+
+const ways = (colours: MapColours): LayerSpecification[] => [
+  ...[
+    { id: "street-edges", of: "street", from: 15, ink: colours.streetEdge, width: streetWidth(2) },
+    { id: "road-edges", of: "road", from: 0, ink: colours.streetEdge, width: roadWidth(2) },
+    { id: "streets", of: "street", from: 12, ink: colours.street, width: streetWidth() },
+    { id: "roads", of: "road", from: 0, ink: colours.road, width: roadWidth() },
+  ].map(({ id, of, from, ink, width }): LayerSpecification => ({
+    id: `base-${id}`,
+    type: "line",
+    ...drawing(of),
+    minzoom: from,
+    layout: ROUNDED,
+    paint: { "line-color": ink, "line-width": width },
+  })),
+  {
+    id: "base-rails",
+    type: "line",
+    ...drawing("rail", "rail", "tram"),
+    minzoom: 12,
+    paint: { "line-color": colours.rail, "line-width": byZoom(12, 0.5, 16, 1, 19, 2.5) },
+  },
+];
+
+const names = (colours: MapColours): LayerSpecification[] => [
+  {
+    id: "base-street-names",
+    type: "symbol",
+    ...drawing("street"),
+    minzoom: 14.5,
+    layout: {
+      "symbol-placement": "line",
+      "symbol-spacing": 320,
+      "text-field": ["get", "name"],
+      "text-font": FONT,
+      "text-size": byZoom(14, 10, 16, 11, 19, 14),
+      "text-max-angle": 30,
+    },
+    paint: {
+      "text-color": colours.streetName,
+      "text-halo-color": colours.halo,
+      "text-halo-width": 1.2,
+    },
+  },
+  {
+    id: "base-district-names",
+    type: "symbol",
+    ...drawing("label"),
+    minzoom: 10,
+    maxzoom: 15,
+    layout: {
+      "symbol-sort-key": ["match", ["get", "kind"], "macrohood", 0, "neighbourhood", 1, 2],
+      "text-field": ["get", "name"],
+      "text-font": FONT,
+      "text-size": byZoom(10, 10, 15, 13),
+      "text-transform": "uppercase",
+      "text-letter-spacing": 0.08,
+      "text-padding": 16,
+    },
+    paint: {
+      "text-color": colours.districtName,
+      "text-halo-color": colours.halo,
+      "text-halo-width": 1.5,
+    },
+  },
+];
+
+export const basemapLayers = (colours: MapColours): LayerSpecification[] =>
+  [ground, ways, names].flatMap((part) => part(colours));
+
+export const basemapStyle = (url: string, colours: MapColours): StyleSpecification => ({
+  version: 8,
+  transition: { duration: 0 },
+  sources: { [BASEMAP]: { type: "geojson", data: url, maxzoom: 16 } },
+  layers: [
+    ...basemapLayers(colours),
+    ...MAP_LEVELS.map((level): LayerSpecification => ({
+      id: ceilingOf(level),
+      type: "background",
+      layout: { visibility: "none" },
+    })),
+  ],
+});

@@ -1,0 +1,94 @@
+import type { LatLon } from "@orloj/common";
+import { useIsFocused } from "@react-navigation/native";
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { mapColours } from "@/constants/map-colours";
+import { useRuntime } from "@/hooks/use-runtime";
+import { useScheme } from "@/hooks/use-theme";
+import { ZOOM, type MapCamera } from "@/lib/map/camera";
+import type { EngineHandle, MapHandle, Viewport } from "@/lib/map/map-engine";
+import { MapContext } from "./map-context";
+
+const FLIGHT_MS = 500;
+const ZOOM_STEP = 2;
+
+interface Props {
+  ref?: Ref<MapHandle>;
+  /** Read out in place of the picture. */
+  label: string;
+  /** The map opens here, and flies here again whenever the value changes. */
+  camera: MapCamera;
+  /** False for a map that only illustrates, as in a page that scrolls. */
+  interactive?: boolean;
+  onViewportChange?: (viewport: Viewport) => void;
+  /** A press that no source took. */
+  onPress?: (at: LatLon) => void;
+  /** Gives the map its size. Without it, the map fills its parent. */
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function MapView({
+  ref,
+  camera,
+  interactive = true,
+  onViewportChange,
+  style = StyleSheet.absoluteFill,
+  ...props
+}: Props) {
+  const { map: Engine } = useRuntime();
+  const scheme = useScheme();
+  const inFront = useIsFocused();
+  const flightMs = useReducedMotion() ? 0 : FLIGHT_MS;
+  const engine = useRef<EngineHandle>(null);
+  const zoom = useRef<number>(ZOOM.street);
+
+  const flyTo = useCallback((to: MapCamera) => engine.current?.moveTo(to, flightMs), [flightMs]);
+  useImperativeHandle(ref, () => ({ flyTo }), [flyTo]);
+
+  const [initialCamera] = useState(camera);
+  const followed = useRef(camera);
+  useEffect(() => {
+    if (JSON.stringify(camera) !== JSON.stringify(followed.current)) flyTo(camera);
+    followed.current = camera;
+  }, [camera, flyTo]);
+
+  const context = useMemo(
+    () => ({
+      inFront,
+      zoomInOn: (centre: LatLon) => flyTo({ centre, zoom: zoom.current + ZOOM_STEP }),
+    }),
+    [inFront, flyTo],
+  );
+
+  return (
+    <View style={[styles.frame, { backgroundColor: mapColours[scheme].land }, style]}>
+      <MapContext value={context}>
+        <Engine.View
+          ref={engine}
+          scheme={scheme}
+          initialCamera={initialCamera}
+          interactive={interactive}
+          inFront={inFront}
+          onViewportChange={(viewport) => {
+            zoom.current = viewport.zoom;
+            onViewportChange?.(viewport);
+          }}
+          {...props}
+        />
+      </MapContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: "hidden" } });

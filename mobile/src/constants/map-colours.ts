@@ -1,0 +1,49 @@
+const dark = {
+  land: "#111216",
+  green: "#121d18",
+  water: "#0e1c2e",
+  building: "#191a1f",
+  buildingEdge: "#1f2127",
+  street: "#262830",
+  road: "#31343d",
+  streetEdge: "#111216",
+  rail: "#41454f",
+  streetName: "#959ba6",
+  districtName: "#b4bac5",
+  /** Around text, and the ring of a pin. */
+  halo: "#111216",
+  zoneBlue: "#3b82f6",
+  zonePurple: "#b268f8",
+  zoneOrange: "#f97316",
+  // A pin carries a white icon, so it is as deep by night as by day.
+  carPark: "#2563eb",
+  bike: "#0f766e",
+  car: "#be185d",
+  charger: "#4d7c0f",
+  unavailable: "#6b7280",
+  cluster: "#475569",
+  onPin: "#ffffff",
+};
+
+export type MapColours = typeof dark;
+
+const light: MapColours = {
+  ...dark,
+  land: "#f1f2f5",
+  green: "#dbebd9",
+  water: "#c3dbf1",
+  building: "#e6e7ec",
+  buildingEdge: "#dcdee5",
+  street: "#ffffff",
+  road: "#ffffff",
+  streetEdge: "#d9dce4",
+  rail: "#b9bfcb",
+  streetName: "#5b6472",
+  districtName: "#4b5563",
+  halo: "#ffffff",
+  zoneBlue: "#2563eb",
+  zonePurple: "#9333ea",
+  zoneOrange: "#ea580c",
+};
+
+export const mapColours = { dark, light };
