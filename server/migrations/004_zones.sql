@@ -12,3 +12,5 @@ create table zones (
   spaces       int,
   operator_id  text not null
 );
+
+create unique index one_zone_per_code on zones (lower(code));

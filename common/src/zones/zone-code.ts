@@ -7,3 +7,6 @@ export const normaliseZoneCode = (typed: string): string =>
   typed.normalize("NFC").trim().replace(STREET_CODE, "P$1-$2");
 
 export const isCarPark = (type: ZoneType): boolean => type === "pr" || type === "mall";
+
+/** Two codes with the same key name the same zone. */
+export const zoneCodeKey = (typed: string): string => normaliseZoneCode(typed).toLowerCase();
