@@ -33,5 +33,6 @@ export async function startWork({ cradle, datasets, startJobs }: Container): Pro
 export async function close({ cradle }: Container): Promise<void> {
   await cradle.ticker.stop();
   await cradle.jobQueue.close();
+  cradle.mailGateway.close();
   await cradle.pool.end();
 }

@@ -1,6 +1,7 @@
 import type pg from "pg";
 import PgBoss from "pg-boss";
 import type { Logger } from "../config/logger";
+import { FinalFailure } from "../error/final.error";
 import type { Sql } from "./database";
 
 /** Names a queue and the data that its jobs carry. */
@@ -74,7 +75,7 @@ export class JobQueue {
       await handle(job.data);
     } catch (err) {
       this.#logger.warn({ err, job: job.name }, "A job failed");
-      return this.#boss.fail(job.name, job.id);
+      if (!(err instanceof FinalFailure)) return this.#boss.fail(job.name, job.id);
     }
     await this.#boss.complete(job.name, job.id);
   }

@@ -1,5 +1,7 @@
 import { createTransport } from "nodemailer";
 import type { Settings } from "../config/settings";
+import { FinalFailure } from "../error/final.error";
+import { messageOf } from "../error/operator.error";
 
 export interface Mail {
   to: string;
@@ -11,20 +13,40 @@ export interface Mail {
 
 export interface MailGateway {
   send(mail: Mail): Promise<void>;
+  close(): void;
 }
+
+// RFC 3463's codes for a bad recipient. Other refusals, such as "relay denied", can be mended.
+const NO_SUCH_MAILBOX = /\b5\d\d[ -]5\.1\.[1236]\b/;
 
 export class SmtpMailGateway implements MailGateway {
   readonly #transport;
 
   constructor({ SMTP_URL, MAIL_FROM }: Settings) {
     this.#transport = createTransport(
-      { url: SMTP_URL, connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 },
+      {
+        url: SMTP_URL,
+        pool: true,
+        connectionTimeout: 10_000,
+        greetingTimeout: 10_000,
+        socketTimeout: 20_000,
+      },
       { from: MAIL_FROM },
     );
   }
 
   async send({ to, ...mail }: Mail): Promise<void> {
     // As an object the address is one recipient, whatever characters it holds.
-    await this.#transport.sendMail({ ...mail, to: { name: "", address: to } });
+    await this.#transport
+      .sendMail({ ...mail, to: { name: "", address: to } })
+      .catch((cause: unknown) => {
+        throw NO_SUCH_MAILBOX.test(messageOf(cause))
+          ? new FinalFailure("No such mailbox", { cause })
+          : cause;
+      });
+  }
+
+  close(): void {
+    this.#transport.close();
   }
 }
