@@ -35,28 +35,46 @@ export const test = base.extend({
       if (message.type() === "error" && isOurs) complaints.push(message.text());
     });
 
-    await provide(async ({ as, at, path = "/" } = {}) => {
+    await provide(async ({ as, at, layers, stored, path = "/" } = {}) => {
       if (at) {
         await context.grantPermissions(["geolocation"]);
         await context.setGeolocation({ latitude: at.lat, longitude: at.lon, accuracy: 5 });
+        // The browser stamps an emulated fix once, where a phone keeps sending fresh ones.
+        await page.addInitScript(() =>
+          Object.defineProperty(GeolocationPosition.prototype, "timestamp", {
+            get: () => Date.now(),
+          }),
+        );
       }
-      if (as) await page.addInitScript(storeOnce, storedIdentity(as));
+      await page.addInitScript(storeOnce, {
+        // Moving vehicles keep a software renderer busy, so only tests about them show them.
+        "orloj.map-layers": storedState({ vehicles: false, ...layers }),
+        ...(as && (await storedIdentity(backend, as))),
+        ...stored,
+      });
       await page.goto(backend.webUrl + path);
     });
     expect(complaints).toEqual([]);
   },
 });
 
-function storedIdentity(user) {
-  const isGuest = user === "guest";
+export const storedState = (state) => ({ version: 1, state });
+
+async function storedIdentity(backend, user) {
+  if (user === "guest") return { "orloj.identity": storedState({ userId: null, isGuest: true }) };
+  // A sign-in of its own: a refresh token shared with the test's client would look stolen.
+  const { body } = await backend.guest.post("/auth/login", {
+    email: user.email,
+    password: user.password,
+  });
   return {
-    "orloj.identity": { version: 1, state: { userId: isGuest ? null : user.id, isGuest } },
-    ...(!isGuest && { "orloj.tokens": user.tokens }),
+    "orloj.identity": storedState({ userId: user.id, isGuest: false }),
+    "orloj.tokens": { accessToken: body.accessToken, refreshToken: body.refreshToken },
   };
 }
 
 function storeOnce(entries) {
-  if (localStorage.getItem("orloj.identity")) return;
+  if (location.protocol !== "http:" || localStorage.getItem("orloj.map-layers")) return;
   for (const [key, value] of Object.entries(entries))
     localStorage.setItem(key, JSON.stringify(value));
 }

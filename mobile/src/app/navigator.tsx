@@ -46,7 +46,13 @@ export function Navigator({ onReady }: { onReady: () => void }) {
     >
       <PortalProvider>
         <UnderOverlays>
-          <PageStack.Navigator screenOptions={{ headerShown: false }}>
+          <PageStack.Navigator
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              // A newcomer starts there, and shouldn't glimpse the map first.
+              animation: route.name === "SignIn" ? "none" : "default",
+            })}
+          >
             <PageStack.Screen name="Tabs" component={Tabs} />
             {pages.map(([name, component]) => (
               <PageStack.Screen key={name} name={name} component={component} />
