@@ -1,0 +1,55 @@
+import { layOutBlocks } from "./blocks";
+import {
+  AVENUES,
+  BRIDGES,
+  DISTRICTS,
+  INNER_CITY,
+  MAIN_ROADS,
+  OLD_TOWN_SQUARE,
+  PARKS,
+  RAILWAYS,
+  STREETS,
+  VLTAVA,
+} from "./geography";
+import { closed, smoothed, toCoordinates, type Point } from "./plane";
+
+const feature = (properties: object, type: string, coordinates: unknown) => ({
+  type: "Feature",
+  properties,
+  geometry: { type, coordinates },
+});
+
+const line = (properties: object, points: Point[]) =>
+  feature(properties, "LineString", toCoordinates(points));
+
+export const area = (properties: object, ring: Point[]) =>
+  feature(properties, "Polygon", [toCoordinates(closed(ring))]);
+
+export const geoJson = (features: object[]): string =>
+  JSON.stringify({ type: "FeatureCollection", name: "A sample, not the real Prague", features });
+
+export function baseMap(): string {
+  const ways = [...MAIN_ROADS, ...AVENUES, ...STREETS, ...BRIDGES];
+  const parks = PARKS.map(({ points }) => points);
+  const { sideStreets, houses } = layOutBlocks(
+    [...ways.map(({ points }) => points), closed(INNER_CITY)],
+    [VLTAVA, OLD_TOWN_SQUARE, ...parks],
+  );
+
+  return geoJson([
+    ...parks.map((ring) => area({ layer: "green", kind: "park" }, ring)),
+    area({ layer: "water", kind: "water" }, VLTAVA),
+    ...houses.map((ring) => area({ layer: "building" }, ring)),
+    ...RAILWAYS.map((points) => line({ layer: "rail", kind: "rail" }, smoothed(smoothed(points)))),
+    ...sideStreets.map((points) => line({ layer: "street" }, points)),
+    line({ layer: "street", name: "Staroměstské náměstí" }, closed(OLD_TOWN_SQUARE)),
+    ...ways.map(({ name, points }) => line({ layer: "street", name }, points)),
+    ...[...AVENUES, ...BRIDGES].map(({ points }) =>
+      line({ layer: "road", kind: "secondary" }, points),
+    ),
+    ...MAIN_ROADS.map(({ points }) => line({ layer: "road", kind: "trunk" }, points)),
+    ...DISTRICTS.map(({ name, centre }) =>
+      feature({ layer: "label", kind: "macrohood", name }, "Point", toCoordinates([centre])[0]),
+    ),
+  ]);
+}
