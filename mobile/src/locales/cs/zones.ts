@@ -1,1 +1,35 @@
-export const zones = {};
+export const zones = {
+  types: {
+    residential: "Modrá · rezidentní",
+    mixed: "Fialová · smíšená",
+    visitor: "Oranžová · návštěvnická",
+    pr: "Parkoviště P+R",
+    mall: "Obchodní centrum",
+  },
+  letters: { residential: "R", mixed: "S", visitor: "N", pr: "P+R" },
+  rate: {
+    perHour: "{{price}} / h",
+    perDay: "{{price}} / den",
+    perBlock: "{{price}} / {{length}}",
+    free: "Zdarma",
+    unknown: "Cena neznámá",
+  },
+  terms: {
+    cap: "Nejvýše {{price}} za dobu {{hours}}",
+    capOnEach: "Nejvýše {{price}} za každý úsek placené doby",
+    holidayCap: "Ve svátek nejvýše {{price}}",
+    dayCap: "Nejvýše {{price}} za 24 hodin",
+    freeAtFirst: "{{length}} od příjezdu zdarma",
+    startedDay: "Platí se každý započatý den",
+    startedHour: "Platí se každá započatá hodina",
+    startedBlock: "Platí se každý započatý úsek ({{length}})",
+  },
+  status: {
+    freeUntil: "Zdarma, platí se od {{time}}",
+    chargedUntil: "Platí se do {{time}}",
+    alwaysCharged: "Platí se nepřetržitě",
+    alwaysOpen: "Otevřeno nepřetržitě",
+    followSign: "Řiďte se značkou",
+  },
+  week: { label: "Placená doba", today: "Dnes", allDay: "Celý den" },
+};

@@ -1,1 +1,35 @@
-export const zones = {};
+export const zones = {
+  types: {
+    residential: "Blue · residential",
+    mixed: "Purple · mixed",
+    visitor: "Orange · visitor",
+    pr: "Park and ride",
+    mall: "Shopping centre",
+  },
+  letters: { residential: "R", mixed: "M", visitor: "V", pr: "P+R" },
+  rate: {
+    perHour: "{{price}} / h",
+    perDay: "{{price}} / day",
+    perBlock: "{{price}} / {{length}}",
+    free: "Free",
+    unknown: "Price unknown",
+  },
+  terms: {
+    cap: "At most {{price}} for {{hours}}",
+    capOnEach: "At most {{price}} for each stretch of paid hours",
+    holidayCap: "At most {{price}} on public holidays",
+    dayCap: "At most {{price}} for 24 hours",
+    freeAtFirst: "First {{length}} free",
+    startedDay: "Each started day is charged in full",
+    startedHour: "Each started hour is charged in full",
+    startedBlock: "Each started {{length}} is charged in full",
+  },
+  status: {
+    freeUntil: "Free until {{time}}",
+    chargedUntil: "Charged until {{time}}",
+    alwaysCharged: "Charged at all hours",
+    alwaysOpen: "Open at all hours",
+    followSign: "Follow the sign",
+  },
+  week: { label: "Paid hours", today: "Today", allDay: "All day" },
+};
