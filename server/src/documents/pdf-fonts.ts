@@ -1,5 +1,6 @@
+import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { openSync, type Font, type GlyphRun } from "fontkit";
+import { create, type Font, type GlyphRun } from "fontkit";
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- where pdfkit's types live
@@ -21,7 +22,7 @@ const FEATURES = { calt: false };
  */
 function openInter(weight: string): Font {
   const file = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
-  const font = openSync(createRequire(import.meta.url).resolve(file)) as Font;
+  const font = create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font;
   const shape = font.layout.bind(font);
   const shaped = new Map<string, GlyphRun>();
 

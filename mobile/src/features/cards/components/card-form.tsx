@@ -1,0 +1,95 @@
+import { CARD_LABEL_MAX_LENGTH, type PaymentCard } from "@orloj/common";
+import { useController, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/banner";
+import { Button } from "@/components/button";
+import { FormField } from "@/components/form-field";
+import { Page } from "@/components/page";
+import { Row, RowGroup } from "@/components/row";
+import { Segments } from "@/components/segments";
+import { useFormExit } from "@/components/use-form-exit";
+import { useErrorText } from "@/hooks/use-error-text";
+import { useCardDeletion } from "../hooks/use-card-deletion";
+import { useSaveCard } from "../hooks/use-save-card";
+import { formValuesOf } from "../lib/card-form";
+import { isBlockedPopUp } from "../lib/gateway-page";
+import { maskedNumber } from "../lib/masked-number";
+import { CardIcon } from "./card-icon";
+import { InvoiceFields } from "./invoice-fields";
+import { NewCardFields } from "./new-card-fields";
+
+/** Edits `card`, or adds one. */
+export function CardForm({ card, accountEmail }: { card?: PaymentCard; accountEmail: string }) {
+  const { t } = useTranslation(["cards", "general"]);
+  const errorText = useErrorText();
+  const { save, isSaved, error } = useSaveCard(card?.id);
+  const { askAndDelete, isDeleting, isDeleted } = useCardDeletion();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: formValuesOf(card, accountEmail),
+  });
+  const kind = useWatch({ control, name: "kind" });
+  const { field: purpose } = useController({ control, name: "purpose" });
+  useFormExit({
+    // Having only looked at the other kind of card is nothing to lose.
+    dirty: Object.keys(formState.dirtyFields).some((name) => name !== "kind"),
+    done: isSaved || isDeleted,
+  });
+
+  const footer = (
+    <>
+      {error !== undefined && (
+        <Banner
+          tone="danger"
+          message={isBlockedPopUp(error) ? t("form.popUpBlocked") : errorText(error)}
+        />
+      )}
+      <Button
+        label={card ? t("general:save") : t(`form.submit.${kind}`)}
+        busy={formState.isSubmitting}
+        disabled={isDeleting || isSaved}
+        onPress={() => void handleSubmit(save)()}
+      />
+    </>
+  );
+
+  return (
+    <Page title={t(card ? "edit" : "new")} footer={footer}>
+      {card ? (
+        <RowGroup>
+          <Row
+            leading={<CardIcon card={{ kind, purpose: purpose.value }} />}
+            title={maskedNumber(card.last4)}
+            subtitle={t(`kind.${kind}`)}
+          />
+        </RowGroup>
+      ) : (
+        <NewCardFields control={control} />
+      )}
+      <FormField
+        control={control}
+        name="label"
+        label={t("form.label")}
+        placeholder={t(`usualLabel.${kind}.${purpose.value}`)}
+        maxLength={CARD_LABEL_MAX_LENGTH}
+      />
+      <Segments
+        value={purpose.value}
+        onChange={purpose.onChange}
+        options={[
+          { value: "private", label: t("purpose.private"), icon: "person-outline" },
+          { value: "business", label: t("purpose.business"), icon: "briefcase-outline" },
+        ]}
+      />
+      <InvoiceFields control={control} accountEmail={accountEmail} />
+      {card && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t("deletion.button")}
+          busy={isDeleting}
+          onPress={() => void askAndDelete(card)}
+        />
+      )}
+    </Page>
+  );
+}

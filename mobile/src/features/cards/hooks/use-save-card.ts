@@ -1,0 +1,68 @@
+import {
+  normaliseCardNumber,
+  type CardDetails,
+  type CardEntry,
+  type PaymentCard,
+} from "@orloj/common";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "@/components/toast";
+import { useRuntime } from "@/hooks/use-runtime";
+import { isRefusal } from "@/lib/api/errors";
+import { useListSavedCard } from "../api/cards";
+import { detailsOf, type CardFormValues } from "../lib/card-form";
+import { gatewayReturnUrl, openGatewayPage } from "../lib/gateway-page";
+
+/** A bank card's entry that has had no verdict yet. The next try carries on from where it stopped. */
+interface OpenEntry extends CardEntry {
+  details: CardDetails;
+  wasVisited?: boolean;
+}
+
+/** Not a react-query mutation, whose cache would keep a fleet card's number and PIN. */
+export function useSaveCard(cardId: string | undefined) {
+  const { t } = useTranslation("cards");
+  const { api } = useRuntime();
+  const listSavedCard = useListSavedCard();
+  const openEntry = useRef<OpenEntry>(undefined);
+  const [outcome, setOutcome] = useState<{ isSaved?: boolean; error?: unknown }>({});
+
+  const update = (id: string, body: CardDetails) =>
+    api.callAsUser("PATCH /cards/:id", { params: { id }, body });
+
+  async function enterAtGateway(details: CardDetails): Promise<PaymentCard> {
+    const body = { ...details, returnUrl: gatewayReturnUrl() };
+    openEntry.current ??= { ...(await api.callAsUser("POST /cards/entries", { body })), details };
+    const entry = openEntry.current;
+    if (!entry.wasVisited) await openGatewayPage(entry.url);
+    entry.wasVisited = true;
+
+    const params = { id: entry.id };
+    const card = await api.callAsUser("POST /cards/entries/:id/finish", { params });
+    // The form may have changed since an earlier try opened the entry.
+    return entry.details === details ? card : update(card.id, details);
+  }
+
+  function send(values: CardFormValues): Promise<PaymentCard> {
+    const { kind, number, pin, purpose } = values;
+    const details = detailsOf(values, t(`usualLabel.${kind}.${purpose}`));
+    if (cardId) return update(cardId, details);
+    if (kind === "card") return enterAtGateway(details);
+    const body = { ...details, kind, number: normaliseCardNumber(number), pin };
+    return api.callAsUser("POST /cards", { body });
+  }
+
+  async function save(values: CardFormValues): Promise<void> {
+    setOutcome({});
+    try {
+      listSavedCard(await send(values));
+      toast({ tone: "success", title: t("saved") });
+      setOutcome({ isSaved: true });
+    } catch (error) {
+      if (isRefusal(error) && error.status < 500) openEntry.current = undefined;
+      setOutcome({ error });
+    }
+  }
+
+  return { save, isSaved: outcome.isSaved === true, error: outcome.error };
+}

@@ -1,0 +1,1 @@
+export const maskedNumber = (last4: string): string => `••••\u00a0${last4}`;
