@@ -16,6 +16,8 @@ export interface User extends Preferences {
   createdAt: Instant;
   /** False for someone who signs in only by e-mail link. */
   hasPassword: boolean;
+  /** A link that was sent to the address has been used. */
+  emailProven: boolean;
 }
 
 export interface Credentials {
@@ -58,6 +60,8 @@ export interface OpenedLink {
 export interface LinkPreview {
   email: string;
   purpose: LinkPurpose;
+  /** Without one, using the link creates it. */
+  hasAccount: boolean;
   /** Someone registered this address with a password, and has never shown that it is theirs. */
   asksForPassword: boolean;
 }

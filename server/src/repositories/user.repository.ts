@@ -20,7 +20,8 @@ interface NewUser {
 type UserRow = Omit<User, "createdAt"> & { createdAt: Date };
 
 const USER = `id, email, created_at as "createdAt", password_hash is not null as "hasPassword",
-  locale, notify_expiry as "notifyExpiry", expiry_lead_min as "expiryLeadMin",
+  email_proven_at is not null as "emailProven", locale,
+  notify_expiry as "notifyExpiry", expiry_lead_min as "expiryLeadMin",
   notify_ended as "notifyEnded", notify_arrival as "notifyArrival"`;
 const LIVING_USER = `select ${USER} from users where id = $1 and deleted_at is null`;
 

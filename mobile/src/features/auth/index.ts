@@ -1,2 +1,2 @@
 export { authFeature } from "./feature";
-export { useMe, useUpdatePreferences } from "./api/me";
+export { useMe, useSendLanguage, useUpdatePreferences } from "./api/me";

@@ -1,4 +1,6 @@
 import type { Feature } from "@/lib/navigation";
+import { VehicleFormPage } from "./pages/vehicle-form-page";
+import { VehiclesPage } from "./pages/vehicles-page";
 
 declare module "@/lib/navigation" {
   interface Pages {
@@ -7,4 +9,6 @@ declare module "@/lib/navigation" {
   }
 }
 
-export const vehiclesFeature: Feature = {};
+export const vehiclesFeature: Feature = {
+  pages: { Vehicles: VehiclesPage, VehicleForm: VehicleFormPage },
+};

@@ -1,2 +1,3 @@
 export { vehiclesFeature } from "./feature";
 export { useVehicles } from "./api/vehicles";
+export { VehiclePicture } from "./components/vehicle-picture";

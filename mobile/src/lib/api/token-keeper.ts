@@ -11,6 +11,10 @@ const RENEW_AHEAD_MS = 30 * SECOND_MS;
 const claimsOf = (accessToken: string) => jwtDecode<{ sub: string; exp: number }>(accessToken);
 const signInRequired = () => new Refusal(401, { code: "SIGN_IN_REQUIRED" });
 
+interface HeldTokens extends Tokens {
+  renewal?: Promise<string>;
+}
+
 interface Dependencies {
   secrets: SecretStore;
   transport: Transport;
@@ -22,8 +26,7 @@ export class TokenKeeper {
   readonly #secrets;
   readonly #transport;
   readonly #clock;
-  #tokens?: Tokens;
-  #renewal?: Promise<string>;
+  #held?: HeldTokens;
 
   constructor({ secrets, transport, clock }: Dependencies) {
     this.#secrets = secrets;
@@ -32,51 +35,66 @@ export class TokenKeeper {
   }
 
   get refreshToken(): string | undefined {
-    return this.#tokens?.refreshToken;
+    return this.#held?.refreshToken;
   }
 
   async restore(): Promise<void> {
+    const { userId } = useIdentity.getState();
     // The iOS keychain outlives an uninstall, so tokens count only beside a stored identity.
-    if (!useIdentity.getState().userId) return;
+    if (!userId) return;
     const stored = await this.#secrets.get(STORAGE_KEY);
-    if (stored) this.#tokens = JSON.parse(stored) as Tokens;
-    else await this.forget();
+    const tokens = stored ? (JSON.parse(stored) as Tokens) : undefined;
+    if (tokens && claimsOf(tokens.accessToken).sub === userId) this.#held = tokens;
+    else await this.#forget({ wasSignedOut: true });
   }
 
   async keep({ accessToken, refreshToken }: Tokens): Promise<void> {
-    const tokens = (this.#tokens = { accessToken, refreshToken });
-    await this.#secrets.set(STORAGE_KEY, JSON.stringify(tokens));
-    if (this.#tokens !== tokens) return;
-    useIdentity.setState({ userId: claimsOf(accessToken).sub, isGuest: false });
+    const held = (this.#held = { accessToken, refreshToken });
+    await this.#secrets.set(STORAGE_KEY, JSON.stringify(held));
+    if (this.#held !== held) return;
+    const userId = claimsOf(accessToken).sub;
+    useIdentity.setState({ userId, isGuest: false, wasSignedOut: false });
   }
 
-  async forget(): Promise<void> {
-    this.#tokens = undefined;
-    useIdentity.setState({ userId: null, isGuest: false });
-    await this.#secrets.remove(STORAGE_KEY);
+  /** Works offline too: the server then isn't told, but the only copy of the tokens is gone. */
+  async signOut(): Promise<void> {
+    const body = { refreshToken: this.refreshToken };
+    if (body.refreshToken) this.#transport("POST /auth/logout", { body }).catch(() => undefined);
+    await this.#forget({ wasSignedOut: false });
   }
 
   /** A token fit for use, other than the one just `rejected`. Callers share one renewal. */
   async accessToken(rejected?: string): Promise<string> {
-    const tokens = this.#tokens;
-    if (!tokens) throw signInRequired();
-    const msLeft = claimsOf(tokens.accessToken).exp * SECOND_MS - this.#clock.now().getTime();
-    if (tokens.accessToken !== rejected && msLeft > RENEW_AHEAD_MS) return tokens.accessToken;
-    return (this.#renewal ??= this.#renew(tokens).finally(() => (this.#renewal = undefined)));
+    const held = this.#held;
+    if (!held) throw signInRequired();
+    const { sub, exp } = claimsOf(held.accessToken);
+    // One user's request is never repeated in the name of the next.
+    if (rejected && claimsOf(rejected).sub !== sub) throw signInRequired();
+    const msLeft = exp * SECOND_MS - this.#clock.now().getTime();
+    if (held.accessToken !== rejected && msLeft > RENEW_AHEAD_MS) return held.accessToken;
+    return (held.renewal ??= this.#renew(held).finally(() => (held.renewal = undefined)));
   }
 
-  async #renew(old: Tokens): Promise<string> {
+  async #renew(old: HeldTokens): Promise<string> {
     try {
       const body = { refreshToken: old.refreshToken };
       const renewed = (await this.#transport("POST /auth/refresh", { body })) as Tokens;
       // The user signed out while we waited.
-      if (this.#tokens !== old) throw signInRequired();
+      if (this.#held !== old) throw signInRequired();
       await this.keep(renewed);
       return renewed.accessToken;
     } catch (error) {
       // Only the server's own "no" signs out. After a lost answer the old token still works.
-      if (isRefusal(error) && error.status === 401 && this.#tokens === old) await this.forget();
+      if (isRefusal(error, "SIGN_IN_REQUIRED") && this.#held === old) {
+        await this.#forget({ wasSignedOut: true });
+      }
       throw error;
     }
+  }
+
+  async #forget({ wasSignedOut }: { wasSignedOut: boolean }): Promise<void> {
+    this.#held = undefined;
+    useIdentity.setState({ userId: null, isGuest: false, wasSignedOut });
+    await this.#secrets.remove(STORAGE_KEY);
   }
 }

@@ -1,1 +1,51 @@
-export const account = {};
+export const account = {
+  signedInAs: "Přihlášený účet",
+  guest: {
+    title: "Parkujte jedním klepnutím",
+    hint: "Po přihlášení si uložíte SPZ a kartu, zaplatíte parkování a faktury dostanete e-mailem.",
+  },
+  pages: {
+    Vehicles: "Vozidla",
+    Cards: "Karty",
+    Invoices: "Faktury",
+    AlertSettings: "Oznámení",
+    DataCredits: "Zdroje dat",
+  },
+  language: "Jazyk",
+  theme: { title: "Vzhled", system: "Systém", light: "Světlý", dark: "Tmavý" },
+  security: "Zabezpečení a údaje",
+  about: "O aplikaci",
+  confirmEmail: "Potvrďte svůj e-mail",
+  confirmEmailHint: "Ať o nic nepřijdete, když zapomenete heslo",
+  changePassword: "Změnit heslo",
+  setPassword: "Nastavit heslo",
+  export: {
+    title: "Stáhnout moje údaje",
+    hint: "Účet a jeho historie v jednom souboru",
+    failed: "Údaje se nepodařilo stáhnout",
+  },
+  signOut: {
+    button: "Odhlásit se",
+    question: "Odhlásit se?",
+    effect:
+      "Vaše údaje z telefonu zmizí, v účtu zůstanou. Probíhající parkování poběží dál, ale upozornění k němu sem nepřijdou.",
+  },
+  deletion: {
+    title: "Smazat účet",
+    removed: "Natrvalo odstraníme",
+    login: "E-mail, heslo a všechna přihlášení",
+    vehicles: "SPZ, fotky a poznámky k parkování",
+    cards: "Uložené platební karty",
+    kept: "Ze zákona uchováme",
+    documents: "Faktury a dobropisy",
+    documentsHint:
+      "Daňové doklady musíme uchovat tak, jak byly vystaveny, tedy i s SPZ a odběratelem, a s nimi záznamy o platbách.",
+    first: "Než odejdete",
+    button: "Smazat můj účet",
+    question: "Opravdu smazat účet?",
+    effect: "Nejde to vzít zpět. K historii parkování ani k fakturám se už nedostanete.",
+    confirm: "Natrvalo smazat",
+    showParking: "Zobrazit parkování",
+    done: "Váš účet je smazaný",
+  },
+};

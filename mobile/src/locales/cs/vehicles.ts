@@ -1,1 +1,32 @@
-export const vehicles = {};
+export const vehicles = {
+  title: "Vozidla",
+  add: "Přidat vozidlo",
+  edit: "Upravit vozidlo",
+  empty: "Zatím nemáte žádné vozidlo",
+  emptyHint: "SPZ stačí uložit jednou a při parkování ji budete mít po ruce.",
+  swipeHint: "Vozidlo smažete přejetím doleva.",
+  plate: {
+    label: "SPZ",
+    hint: "Česká i zahraniční, například 1AB2345. Parkování se kontroluje podle ní, opište ji přesně.",
+    letterO: "Na českých značkách písmeno O není. Nemá to být {{plate}} s nulou?",
+    use: "Použít {{plate}}",
+  },
+  description: { label: "Popis (nepovinný)", example: "Modrá Octavia" },
+  photo: {
+    title: "Fotka (nepovinná)",
+    label: "Fotka vozidla",
+    camera: "Vyfotit",
+    gallery: "Z galerie",
+    remove: "Odebrat fotku",
+    denied: "Orloj nemá přístup k fotoaparátu. Vozidlo můžete uložit i bez fotky.",
+    unreadable: "Fotku se nepodařilo načíst. Zkuste jinou, nebo vozidlo uložte bez ní.",
+    notSaved: "Vozidlo je uložené, ale jeho fotka ne. {{reason}}",
+  },
+  deletion: {
+    button: "Smazat vozidlo",
+    label: "Smazat {{plate}}",
+    question: "Smazat {{plate}}?",
+    effect: "Probíhající parkování poběží dál a v historii SPZ zůstane.",
+    failed: "Vozidlo {{plate}} se nepodařilo smazat",
+  },
+};

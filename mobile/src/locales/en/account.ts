@@ -1,1 +1,51 @@
-export const account = {};
+export const account = {
+  signedInAs: "Signed in as",
+  guest: {
+    title: "Park in one tap",
+    hint: "Sign in to save your plate and card, pay for parking and get invoices by e-mail.",
+  },
+  pages: {
+    Vehicles: "Vehicles",
+    Cards: "Cards",
+    Invoices: "Invoices",
+    AlertSettings: "Notifications",
+    DataCredits: "Data credits",
+  },
+  language: "Language",
+  theme: { title: "Theme", system: "System", light: "Light", dark: "Dark" },
+  security: "Security and data",
+  about: "About",
+  confirmEmail: "Confirm your e-mail",
+  confirmEmailHint: "So that a forgotten password loses nothing",
+  changePassword: "Change password",
+  setPassword: "Set a password",
+  export: {
+    title: "Export my data",
+    hint: "Your account and its history in one file",
+    failed: "Your data wasn't exported",
+  },
+  signOut: {
+    button: "Sign out",
+    question: "Sign out?",
+    effect:
+      "Your data is removed from this phone and stays in your account. Running parking goes on, but you won't get its alerts here.",
+  },
+  deletion: {
+    title: "Delete account",
+    removed: "Removed for good",
+    login: "Your e-mail, password and sign-ins",
+    vehicles: "Plates, photos and parking notes",
+    cards: "Saved payment cards",
+    kept: "Kept by law",
+    documents: "Invoices and credit notes",
+    documentsHint:
+      "Tax law has us keep them as issued, with the plate and buyer printed on them, along with the records of their payments.",
+    first: "Before you go",
+    button: "Delete my account",
+    question: "Delete your account?",
+    effect: "This can't be undone. You will no longer see your parking history or invoices.",
+    confirm: "Delete for good",
+    showParking: "Show my parking",
+    done: "Your account was deleted",
+  },
+};

@@ -1,10 +1,12 @@
-import type { Preferences, User } from "@orloj/common";
+import type { Locale, Preferences, User } from "@orloj/common";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
 import { keptOnPhone, PERSONAL } from "@/lib/query-cache";
 
 export const ME = [PERSONAL, "me"];
+// Quick taps reach the server in the order they were made.
+const IN_ORDER = { id: "preferences" };
 
 export function useMe() {
   const { api } = useRuntime();
@@ -16,17 +18,21 @@ export function useMe() {
   });
 }
 
+function useShowOnUser() {
+  const queryClient = useQueryClient();
+  return (changes: Partial<User>) =>
+    void queryClient.setQueryData<User>(ME, (user) => user && { ...user, ...changes });
+}
+
 /** Shows the change at once, and takes it back if the server doesn't get it. */
 export function useUpdatePreferences() {
   const { api } = useRuntime();
   const queryClient = useQueryClient();
-  const show = (changes: Partial<User>) =>
-    queryClient.setQueryData<User>(ME, (user) => user && { ...user, ...changes });
+  const show = useShowOnUser();
 
   return useMutation({
     mutationKey: ME,
-    // Quick taps reach the server in the order they were made.
-    scope: { id: "preferences" },
+    scope: IN_ORDER,
     mutationFn: (body: Partial<Preferences>) => api.callAsUser("PATCH /me", { body }),
     onMutate: async (changes) => {
       await queryClient.cancelQueries({ queryKey: ME });
@@ -41,4 +47,15 @@ export function useUpdatePreferences() {
       if (isLast) void queryClient.invalidateQueries({ queryKey: [PERSONAL] });
     },
   });
+}
+
+/** Not optimistic: a difference between the app and the account is what marks it as still to send. */
+export function useSendLanguage() {
+  const { api } = useRuntime();
+  const show = useShowOnUser();
+  return useMutation({
+    scope: IN_ORDER,
+    mutationFn: (locale: Locale) => api.callAsUser("PATCH /me", { body: { locale } }),
+    onSuccess: ({ locale }) => show({ locale }),
+  }).mutate;
 }
