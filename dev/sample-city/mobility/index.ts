@@ -1,3 +1,9 @@
 import type { SampleFiles } from "../sample-files";
+import { sampleChargerFiles } from "./chargers";
+import { sampleBikeFiles, sampleCarFiles } from "./shared-vehicles";
 
-export const sampleMobilityFiles = (): SampleFiles => ({});
+export const sampleMobilityFiles = (): SampleFiles => ({
+  ...sampleBikeFiles(),
+  ...sampleCarFiles(),
+  ...sampleChargerFiles(),
+});

@@ -1,0 +1,25 @@
+import { MINUTE_MS } from "../prague-time";
+import type { Charger, SharedVehicle } from "./contract";
+
+// GBFS allows a feed to lag by five minutes, and a provider may ask to be left alone for as long.
+const AVAILABILITY_LASTS_MS = 10 * MINUTE_MS;
+
+/** Keeps each place, but forgets a count that is too old to go by. */
+export const withCurrentCounts = <Place extends SharedVehicle | Charger>(
+  places: readonly Place[],
+  nowMs: number,
+): Place[] =>
+  places.map((place) =>
+    place.available !== null && nowMs - Date.parse(place.updatedAt) > AVAILABILITY_LASTS_MS
+      ? { ...place, available: null }
+      : place,
+  );
+
+/** A station stays where it is. A lone vehicle that was last seen long ago could be anywhere. */
+export const currentSharedVehicles = (
+  vehicles: readonly SharedVehicle[],
+  nowMs: number,
+): SharedVehicle[] =>
+  withCurrentCounts(vehicles, nowMs).filter(
+    ({ available, stationName }) => available !== null || stationName !== undefined,
+  );
