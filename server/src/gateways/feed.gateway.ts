@@ -43,7 +43,9 @@ export class UrlFeedGateway implements FeedGateway {
         return await take(capped(createReadStream(url), maxBytes), new Headers());
       }
       const signal = AbortSignal.timeout(timeoutMs);
-      const response = await fetch(url, { headers: source.headers, signal });
+      // A redirect would carry the feed's key to wherever it points.
+      const redirect = source.headers ? "error" : "follow";
+      const response = await fetch(url, { headers: source.headers, redirect, signal });
       if (!response.ok || !response.body) {
         await response.body?.cancel();
         throw new Error(`it answered ${response.status}`);

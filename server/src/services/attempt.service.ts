@@ -41,6 +41,11 @@ export class AttemptService {
     return spendOrRefuse(this.#limiter(limit), this.#keyOf(subject));
   }
 
+  /** Returns a try that turned out not to be a guess. */
+  async giveBack(limit: AttemptLimit, subject: string): Promise<void> {
+    await this.#limiter(limit).reward(this.#keyOf(subject));
+  }
+
   async forget(limit: AttemptLimit, subject: string): Promise<void> {
     await this.#limiter(limit).delete(this.#keyOf(subject));
   }
