@@ -1,12 +1,61 @@
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Page } from "@/components/page";
-import { Skeleton } from "@/components/skeleton";
+import { QueryView } from "@/components/query-view";
+import { SavedAge } from "@/components/saved-age";
+import { SearchField } from "@/components/search-field";
+import { Section } from "@/components/section";
+import { Stack } from "@/components/stack";
+import { Text } from "@/components/text";
+import { space } from "@/constants/metrics";
+import { useLines } from "../api/transit";
+import { FavouriteCard } from "../components/favourite-card";
+import { LineGrid } from "../components/line-grid";
+import { SearchResults } from "../components/search-results";
+import { useFavourites } from "../lib/favourites";
 
 export function TransportPage() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["transport", "general"]);
+  const [text, setText] = useState("");
+  const typed = useDeferredValue(text.trim());
+  const lines = useLines();
+
   return (
-    <Page title={t("tabs.Transport")}>
-      <Skeleton />
+    <Page title={t("general:tabs.Transport")} unscrolled>
+      <Stack style={styles.top}>
+        <SearchField label={t("search.label")} value={text} onChangeText={setText} />
+        {typed === "" && <QueryView query={lines}>{() => <SavedAge query={lines} />}</QueryView>}
+      </Stack>
+      {typed === "" ? (
+        lines.data && <LineGrid lines={lines.data} header={<Favourites />} />
+      ) : (
+        <SearchResults typed={typed} lines={lines.data} />
+      )}
     </Page>
   );
 }
+
+function Favourites() {
+  const { t } = useTranslation("transport");
+  const { stops } = useFavourites();
+  return (
+    <Stack style={styles.favourites}>
+      <Section title={t("favourites.title")}>
+        {stops.map((stop) => (
+          <FavouriteCard key={stop.id} stop={stop} />
+        ))}
+        {stops.length === 0 && (
+          <Text variant="small" colour="muted">
+            {t("favourites.none")}
+          </Text>
+        )}
+      </Section>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  favourites: { paddingVertical: space.sm },
+});

@@ -1,0 +1,115 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type CalendarDate, type LiveQuery } from "@orloj/common";
+import { useIsFocused } from "@react-navigation/native";
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useRuntime } from "@/hooks/use-runtime";
+import { keptOnPhone } from "@/lib/query-cache";
+import { packTimetable, type PackedTimetable } from "../lib/packed-timetable";
+
+export const LIVE_POLL_MS = 5 * SECOND_MS;
+const BOARD_POLL_MS = 15 * SECOND_MS;
+
+/** Polls only while its page is in front, and catches up on returning to it. */
+const usePolling = (everyMs: number) => ({
+  enabled: useIsFocused(),
+  refetchInterval: everyMs,
+  staleTime: everyMs,
+  gcTime: MINUTE_MS,
+});
+
+export function useLines() {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ["lines"],
+    queryFn: ({ signal }) => api.call("GET /lines", { signal }),
+    staleTime: HOUR_MS,
+    ...keptOnPhone,
+  });
+}
+
+export function useLine(id: string) {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ["line", id],
+    queryFn: ({ signal }) => api.call("GET /lines/:id", { params: { id }, signal }),
+    ...keptOnPhone,
+  });
+}
+
+export function useStopSearch(q: string) {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ["stop search", q],
+    queryFn: ({ signal }) => (q === "" ? [] : api.call("GET /stops", { query: { q }, signal })),
+    placeholderData: keepPreviousData,
+  });
+}
+
+const TIMETABLES = "stop timetable";
+
+const savedTimetables = (queryClient: QueryClient): PackedTimetable[] =>
+  queryClient
+    .getQueriesData<PackedTimetable>({ queryKey: [TIMETABLES] })
+    .flatMap(([, timetable]) => timetable ?? []);
+
+/** Lists the stops whose timetables are on the phone, for a search with no signal. */
+export function useSavedStops() {
+  const queryClient = useQueryClient();
+  return () => [
+    ...new Map(savedTimetables(queryClient).map(({ stop }) => [stop.id, stop])).values(),
+  ];
+}
+
+/** A stop goes by each of its platforms' ids. This is the one that its timetable was saved under. */
+function useSavedStopId(id: string): string {
+  const queryClient = useQueryClient();
+  return useMemo(() => {
+    const saved = savedTimetables(queryClient).find(
+      ({ stop, services }) => stop.id === id || services.some(({ stopId }) => stopId === id),
+    );
+    return saved?.stopId ?? id;
+  }, [queryClient, id]);
+}
+
+export function useDayTimetable(id: string, date: CalendarDate, { enabled = true } = {}) {
+  const { api } = useRuntime();
+  const savedId = useSavedStopId(id);
+  return useQuery({
+    queryKey: [TIMETABLES, savedId, date],
+    queryFn: async ({ signal }) => {
+      const request = { params: { id }, query: { date }, signal };
+      return packTimetable({
+        ...(await api.call("GET /stops/:id/timetable", request)),
+        stopId: savedId,
+      });
+    },
+    staleTime: HOUR_MS,
+    enabled,
+    ...keptOnPhone,
+  });
+}
+
+export function useNextDepartures(id: string, limit: number) {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ["next departures", id, limit],
+    queryFn: ({ signal }) =>
+      api.call("GET /stops/:id/departures", { params: { id }, query: { limit }, signal }),
+    ...usePolling(BOARD_POLL_MS),
+  });
+}
+
+export function useLiveVehicles(query: LiveQuery) {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ["live", query],
+    queryFn: ({ signal }) => api.call("GET /live", { query, signal }),
+    placeholderData: keepPreviousData,
+    ...usePolling(LIVE_POLL_MS),
+  });
+}

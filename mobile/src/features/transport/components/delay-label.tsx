@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { Text } from "@/components/text";
+import type { Tone } from "@/constants/palette";
+
+const SERIOUS_DELAY_MIN = 5;
+
+export function useDelayWording(delaySec: number | undefined): { label: string; tone: Tone } {
+  const { t } = useTranslation("transport");
+  if (delaySec === undefined) return { label: t("delay.unknown"), tone: "muted" };
+  const minutes = Math.trunc(delaySec / 60);
+  if (minutes === 0) return { label: t("delay.none"), tone: "success" };
+  if (minutes < 0) return { label: t("delay.early", { minutes: -minutes }), tone: "info" };
+  return {
+    label: t("delay.late", { minutes }),
+    tone: minutes < SERIOUS_DELAY_MIN ? "warning" : "danger",
+  };
+}
+
+export function DelayLabel({ delaySec }: { delaySec: number | undefined }) {
+  const { label, tone } = useDelayWording(delaySec);
+  return (
+    <Text variant="caption" colour={tone}>
+      {label}
+    </Text>
+  );
+}

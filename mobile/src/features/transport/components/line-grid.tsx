@@ -1,0 +1,81 @@
+import { TRANSIT_MODES, type Line, type TransitMode } from "@orloj/common";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { EmptyState } from "@/components/empty-state";
+import { usePageContentStyle } from "@/components/page";
+import { Section } from "@/components/section";
+import { Inline } from "@/components/stack";
+import { Touchable } from "@/components/touchable";
+import { column, space } from "@/constants/metrics";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { markOf } from "../lib/line-mark";
+import { LineBadge, ModeIcon } from "./line-badge";
+
+const CELL_WIDTH = 58;
+
+type Item = { mode: TransitMode; night: boolean } | Line[];
+
+function headingsAndRows(lines: Line[], columns: number): Item[] {
+  const headings = TRANSIT_MODES.flatMap((mode) => [false, true].map((night) => ({ mode, night })));
+  return headings.flatMap((heading) => {
+    const group = lines.filter(
+      ({ mode, night }) => mode === heading.mode && night === heading.night,
+    );
+    const rows = Array.from({ length: Math.ceil(group.length / columns) }, (_, row) =>
+      group.slice(row * columns, (row + 1) * columns),
+    );
+    return rows.length > 0 ? [heading, ...rows] : [];
+  });
+}
+
+export function LineGrid({ lines, header }: { lines: Line[]; header: ReactElement }) {
+  const { t } = useTranslation("transport");
+  const navigation = useAppNavigation();
+  const width = Math.min(useWindowDimensions().width, column.maxWidth) - space.xl;
+  const columns = Math.max(1, Math.floor(width / CELL_WIDTH));
+  const items = useMemo(() => headingsAndRows(lines, columns), [lines, columns]);
+
+  return (
+    <FlashList
+      data={items}
+      getItemType={(item) => (Array.isArray(item) ? "lines" : "heading")}
+      contentContainerStyle={usePageContentStyle()}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState icon="train-outline" title={t("noLines")} hint={t("noLinesHint")} />
+      }
+      renderItem={({ item }) =>
+        Array.isArray(item) ? (
+          <View style={styles.row}>
+            {item.map((line, index) => (
+              <Touchable
+                key={index}
+                style={[styles.cell, { width: `${100 / columns}%` }]}
+                onPress={() => navigation.navigate("Line", { lineId: line.id })}
+              >
+                <LineBadge line={markOf(line)} large />
+              </Touchable>
+            ))}
+          </View>
+        ) : (
+          <Inline style={styles.heading}>
+            <ModeIcon mode={item.mode} />
+            <Section
+              title={t(item.night ? "atNight" : "byDay", { modes: t(`modes.${item.mode}`) })}
+            />
+          </Inline>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.lg, paddingBottom: space.xs },
+  row: { flexDirection: "row", marginHorizontal: -space.xs },
+  cell: { padding: space.xs },
+});

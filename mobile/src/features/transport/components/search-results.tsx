@@ -1,0 +1,90 @@
+import type { Line, StopSummary } from "@orloj/common";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { Banner } from "@/components/banner";
+import { EmptyState } from "@/components/empty-state";
+import { usePageContentStyle } from "@/components/page";
+import { Row, RowGroup } from "@/components/row";
+import { Skeleton } from "@/components/skeleton";
+import { space } from "@/constants/metrics";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useSavedStops, useStopSearch } from "../api/transit";
+import { findLines, matchesName } from "../lib/find-lines";
+import { markOf } from "../lib/line-mark";
+import { LineBadge, useLineName } from "./line-badge";
+
+const LINES_SHOWN = 8;
+const CODES_SHOWN = 10;
+
+export function SearchResults({ typed, lines }: { typed: string; lines: Line[] | undefined }) {
+  const { t } = useTranslation("transport");
+  const navigation = useAppNavigation();
+  const search = useStopSearch(typed);
+  const savedStops = useSavedStops();
+  const stops = search.isError
+    ? savedStops().filter(({ name }) => matchesName(name, typed))
+    : (search.data ?? []);
+  const { byCode, byName } = useMemo(() => findLines(lines ?? [], typed), [lines, typed]);
+  const isEmpty = byCode.length + stops.length + byName.length === 0;
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[usePageContentStyle(), styles.content]}
+    >
+      {search.isError && (
+        <Banner tone="warning" icon="cloud-offline-outline" message={t("search.offline")} />
+      )}
+      <LineRows title={t("search.lines")} lines={byCode} />
+      {stops.length > 0 && (
+        <RowGroup title={t("search.stops")}>
+          {stops.map((stop) => (
+            <Row
+              key={stop.id}
+              icon="location-outline"
+              title={stop.name}
+              subtitle={codesAt(stop)}
+              onPress={() => navigation.navigate("Stop", { stopId: stop.id, name: stop.name })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <LineRows title={t("search.linesByName")} lines={byName} />
+      {isEmpty &&
+        (search.isFetching ? (
+          <Skeleton />
+        ) : (
+          <EmptyState icon="search" title={t("search.nothing")} hint={t("search.nothingHint")} />
+        ))}
+    </ScrollView>
+  );
+}
+
+function codesAt({ lines }: StopSummary): string {
+  const codes = lines
+    .slice(0, CODES_SHOWN)
+    .map(({ lineCode }) => lineCode)
+    .join(", ");
+  return lines.length > CODES_SHOWN ? `${codes}…` : codes;
+}
+
+function LineRows({ title, lines }: { title: string; lines: Line[] }) {
+  const navigation = useAppNavigation();
+  const lineName = useLineName();
+  if (lines.length === 0) return null;
+  return (
+    <RowGroup title={title}>
+      {lines.slice(0, LINES_SHOWN).map((line) => (
+        <Row
+          key={line.id}
+          leading={<LineBadge line={markOf(line)} />}
+          title={line.name || lineName(markOf(line))}
+          onPress={() => navigation.navigate("Line", { lineId: line.id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.lg, paddingTop: space.md } });
