@@ -78,6 +78,7 @@ export default defineConfig(
         module: "writable",
         require: "readonly",
         process: "readonly",
+        __dirname: "readonly",
         jest: "readonly",
       },
     },

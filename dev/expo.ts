@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { cp, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { join } from "node:path";
+import { config as readDotenv } from "dotenv";
 import express from "express";
 import { CACHE_FOLDER } from "./cache";
 import { listen, type Listener } from "./listen";
@@ -52,14 +53,11 @@ export async function startWebApp(port: number, serverUrl: string): Promise<Chil
   return spawnExpo(WEB_PROJECT, ["start", "--web", "--localhost", "--port", String(port)]);
 }
 
-export const startPhoneApp = (port: number, serverUrl: string): ChildProcess =>
-  spawnExpo(
-    join(import.meta.dirname, "phone"),
-    ["start", "--dev-client", "--lan", "--port", String(port)],
-    {
-      EXPO_PUBLIC_API_URL: serverUrl,
-    },
-  );
+export function startPhoneApp(port: number, serverUrl: string): ChildProcess {
+  readDotenv({ path: join(import.meta.dirname, "../mobile/.env"), quiet: true });
+  const args = ["start", "--dev-client", "--lan", "--port", String(port)];
+  return spawnExpo(join(import.meta.dirname, "phone"), args, { EXPO_PUBLIC_API_URL: serverUrl });
+}
 
 /** Builds the browser app as it would be released, for browser tests and the benchmark. */
 export async function exportWebApp(): Promise<void> {

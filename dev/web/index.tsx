@@ -1,23 +1,25 @@
-import { registerRootComponent } from "expo";
+import { systemClock } from "@orloj/common";
 import { maybeCompleteAuthSession } from "expo-web-browser";
-import { App } from "@/app/app";
-import type { Services } from "@/lib/services";
+import { startDevApp } from "../stand-ins/device/dev-app";
 import { BrowserDateTimePicker } from "./browser-date-time-picker";
+import { createBrowserGeofences } from "./browser-geofences";
 import { browserFiles, browserSecrets } from "./browser-storage";
 import { createBrowserMap } from "./map";
 
 async function start(): Promise<void> {
   const serverUrl = (await (await fetch("/server-address.json")).json()) as string;
-  const services: Services = {
+  startDevApp({
     serverUrl,
-    deviceClock: { now: () => new Date() },
+    deviceClock: systemClock,
     secrets: browserSecrets,
     files: browserFiles,
     map: createBrowserMap(`${serverUrl}/basemap.geojson`),
+    geofences: createBrowserGeofences(),
+    openSettings: () =>
+      alert("In a browser, permissions are in the site settings beside the address."),
     DateTimePicker: BrowserDateTimePicker,
     reportError: console.error,
-  };
-  registerRootComponent(() => <App services={services} />);
+  });
 }
 
 // The gateway's pages return to this address in a pop-up, which only has to report back.

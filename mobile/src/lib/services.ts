@@ -1,6 +1,8 @@
 import type { Clock } from "@orloj/common";
 import type { ComponentType } from "react";
+import type { Geofences } from "./geofences";
 import type { MapEngine } from "./map/map-engine";
+import type { PushGateway } from "./push-gateway";
 
 export interface SecretStore {
   get(key: string): Promise<string | null>;
@@ -37,6 +39,10 @@ export interface Services {
   secrets: SecretStore;
   files: Files;
   map: MapEngine;
+  push: PushGateway;
+  geofences: Geofences;
+  /** Opens the system's page for this app's permissions. */
+  openSettings: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   reportError: (error: unknown) => void;
 }

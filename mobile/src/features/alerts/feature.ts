@@ -1,4 +1,6 @@
 import type { Feature } from "@/lib/navigation";
+import { useArrivalWatch } from "./hooks/use-arrival-watch";
+import { AlertSettingsPage } from "./pages/alert-settings-page";
 
 declare module "@/lib/navigation" {
   interface Pages {
@@ -6,4 +8,10 @@ declare module "@/lib/navigation" {
   }
 }
 
-export const alertsFeature: Feature = {};
+export const alertsFeature: Feature = {
+  pages: { AlertSettings: AlertSettingsPage },
+  Background() {
+    useArrivalWatch();
+    return null;
+  },
+};

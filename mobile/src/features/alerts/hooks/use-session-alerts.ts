@@ -1,0 +1,57 @@
+import { useEffect, useEffectEvent, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+import { useMe } from "@/features/auth";
+import { useFormat } from "@/hooks/use-format";
+import { useRuntime } from "@/hooks/use-runtime";
+import { useSignedIn } from "@/hooks/use-signed-in";
+import { useIdentity } from "@/lib/identity";
+import { useClockOffset } from "@/lib/server-clock";
+import { usePermission } from "../api/permissions";
+import { useArrival } from "../lib/arrival-state";
+import { cancelAllAlerts, reconcileAlerts } from "../lib/reconcile";
+import { planSessionAlerts, type ParkingFacts } from "../lib/session-plan";
+
+/** Keeps the phone's scheduled alerts in step with the server's rows. */
+export function useSessionAlerts(facts: ParkingFacts): void {
+  const { t } = useTranslation("alerts");
+  const { push, clock, reportError } = useRuntime();
+  const { offsetMs } = useClockOffset();
+  const { permission } = usePermission("alerts");
+  const plan = planSessionAlerts(facts, { preferences: useMe().data, t, format: useFormat() });
+  const isKnown = !useSignedIn() || facts.sessions !== undefined;
+
+  // Each step reads the gateway's list before it writes, so steps take turns.
+  const lastStep = useRef(Promise.resolve());
+  const inTurn = useEffectEvent((step: () => Promise<void>) => {
+    lastStep.current = lastStep.current.then(step).catch(reportError);
+  });
+  const reconcile = useEffectEvent(() => {
+    if (!isKnown) return;
+    // iOS refuses to schedule without leave.
+    const wanted = permission === "granted" ? plan : [];
+    if (permission)
+      inTurn(() => reconcileAlerts(push, wanted, { now: clock.now().getTime(), offsetMs }));
+  });
+
+  const fingerprint = JSON.stringify(plan);
+  useEffect(() => reconcile(), [fingerprint, isKnown, offsetMs, permission]);
+
+  useEffect(() => {
+    const waking = AppState.addEventListener("change", (state) => {
+      if (state === "active") reconcile();
+    });
+    const stopFollowingIdentity = useIdentity.subscribe(({ userId }, before) => {
+      if (before.userId !== null && before.userId !== userId) inTurn(() => cancelAllAlerts(push));
+    });
+    return () => {
+      waking.remove();
+      stopFollowingIdentity();
+    };
+  }, [push]);
+
+  const parkedUntil = Math.max(0, ...(facts.sessions ?? []).map(({ endAt }) => Date.parse(endAt)));
+  useEffect(() => {
+    if (isKnown) useArrival.setState({ parkedUntil });
+  }, [isKnown, parkedUntil]);
+}
