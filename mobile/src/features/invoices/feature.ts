@@ -1,9 +1,14 @@
 import type { Feature } from "@/lib/navigation";
+import { InvoicesPage } from "./pages/invoices-page";
+import { PackPage } from "./pages/pack-page";
 
 declare module "@/lib/navigation" {
   interface Pages {
-    Invoices: undefined;
+    Invoices: { sessionId: string } | undefined;
+    InvoicePack: undefined;
   }
 }
 
-export const invoicesFeature: Feature = {};
+export const invoicesFeature: Feature = {
+  pages: { Invoices: InvoicesPage, InvoicePack: PackPage },
+};

@@ -1,0 +1,45 @@
+import { SECOND_MS, type Invoice } from "@orloj/common";
+import { useInfiniteQuery, useMutation, type InfiniteData } from "@tanstack/react-query";
+import { useRuntime } from "@/hooks/use-runtime";
+import { useSignedIn } from "@/hooks/use-signed-in";
+import { PERSONAL } from "@/lib/query-cache";
+import { useOutcomeToasts } from "../hooks/use-outcome-toasts";
+
+const PAGE_SIZE = 40;
+const UNSENT_POLL_MS = 5 * SECOND_MS;
+
+const joinPages = ({ pages }: InfiniteData<Invoice[]>) => pages.flat();
+
+/** Newest first, all of them or those of one session. */
+export function useInvoices(sessionId?: string) {
+  const { api } = useRuntime();
+  return useInfiniteQuery({
+    queryKey: [PERSONAL, "invoices", { sessionId }],
+    queryFn: ({ pageParam: before, signal }) =>
+      api.callAsUser("GET /invoices", { query: { sessionId, before, limit: PAGE_SIZE }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page[PAGE_SIZE - 1]?.id,
+    select: joinPages,
+    enabled: useSignedIn(),
+    // Any payment adds a document, and any edit of a card may change where a resend goes.
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.data?.pages[0]?.[0]?.sentAt === null && UNSENT_POLL_MS,
+  });
+}
+
+export function useOpenInvoice(id: string) {
+  const { api, files } = useRuntime();
+  return useMutation({
+    ...useOutcomeToasts().download,
+    mutationFn: async () =>
+      files.share(await api.callAsUser("GET /invoices/:id/pdf", { params: { id } })),
+  });
+}
+
+export function useResendInvoice(id: string) {
+  const { api } = useRuntime();
+  return useMutation({
+    ...useOutcomeToasts().mailing,
+    mutationFn: () => api.callAsUser("POST /invoices/:id/resend", { params: { id } }),
+  });
+}
