@@ -46,6 +46,7 @@ create index sessions_due on parking_sessions (due_at) where due_at is not null;
 create index sessions_of_user on parking_sessions (user_id, start_at, id)
   include (state, end_at, ended_early_at, plate_snapshot);
 create index sessions_of_vehicle on parking_sessions (vehicle_id);
+create index refused_corrections on parking_sessions (id) where registry_refusal is not null;
 
 create table payments (
   -- The key sent to the gateway. For a purchase it is also the request's Idempotency-Key.
@@ -93,6 +94,8 @@ create index payments_of_session on payments (session_id);
 create unique index one_open_purchase on payments (session_id) where outcome = 'open';
 create unique index one_refund_each on payments (parent_id)
   where type = 'refund' and status <> 'failed';
+create index unsettled_payments on payments (session_id)
+  where status = 'pending' or (type = 'refund' and status = 'failed');
 
 create table notifications (
   session_id uuid not null references parking_sessions,
