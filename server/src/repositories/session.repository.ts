@@ -195,6 +195,11 @@ export class SessionRepository {
     );
   }
 
+  async blankPlatesAndNotes(sql: Sql, userId: string): Promise<void> {
+    const text = "update parking_sessions set plate_snapshot = '', note = null where user_id = $1";
+    await sql.run(text, [userId]);
+  }
+
   /** Puts each off by an eighth of the time it has been stuck, so a failed try needs no write. */
   claimDue(sql: Sql, { now, limit }: { now: Date; limit: number }): Promise<OwnedSession[]> {
     return sql.rows(

@@ -126,6 +126,7 @@ export class CardService {
   /** Also those in use, since a refund names its charge and not the card. Needs the owner's lock. */
   async removeAll(tx: Sql, { userId }: { userId: string }): Promise<void> {
     for (const card of await this.#cards.list(tx, userId)) await this.#discard(tx, card);
+    await this.#cards.blankDetails(tx, userId);
     await this.#cards.removeEntriesOf(tx, userId);
   }
 

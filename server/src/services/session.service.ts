@@ -11,7 +11,7 @@ import type { Database, Sql } from "../db/database";
 import { Missing } from "../error/app.error";
 import { sessionView } from "../parking/session-view";
 import { stepsDue } from "../parking/steps";
-import { endEarly, planAlerts } from "../parking/transitions";
+import { catchUp, endEarly, planAlerts, type Transition } from "../parking/transitions";
 import type { PaymentRepository } from "../repositories/payment.repository";
 import type { OwnedSession, SessionRepository } from "../repositories/session.repository";
 import type { SessionAdvanceService } from "./session-advance.service";
@@ -92,16 +92,26 @@ export class SessionService {
   }
 
   /** Call it in the transaction that changed the user's preferences, after the change. */
-  async replanAlerts(tx: Sql, { userId }: { userId: string }): Promise<void> {
+  replanAlerts(tx: Sql, { userId }: { userId: string }): Promise<void> {
     // Pending ones are locked too, or one might turn active under the old preferences.
-    for (const owned of await this.#sessions.listUnfinished(tx, userId)) {
-      await this.#changes.lockAndApply(tx, owned, planAlerts);
-    }
+    return this.#changeUnfinished(tx, userId, planAlerts);
   }
 
   /** Whether any of the user's parking is running, waits for an answer, or is owed a refund. */
   anyUnsettled(tx: Sql, { userId }: { userId: string }): Promise<boolean> {
     return this.#sessions.anyUnsettled(tx, { userId, now: this.#clock.now() });
+  }
+
+  /** For an account that is being deleted, and has nothing unsettled. */
+  async anonymiseAll(tx: Sql, { userId }: { userId: string }): Promise<void> {
+    await this.#changeUnfinished(tx, userId, catchUp);
+    await this.#sessions.blankPlatesAndNotes(tx, userId);
+  }
+
+  async #changeUnfinished(tx: Sql, userId: string, transition: Transition): Promise<void> {
+    for (const owned of await this.#sessions.listUnfinished(tx, userId)) {
+      await this.#changes.lockAndApply(tx, owned, transition);
+    }
   }
 
   async #get(owned: OwnedSession): Promise<ParkingSession> {
