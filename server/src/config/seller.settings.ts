@@ -1,6 +1,8 @@
+import { isValidDic, isValidIco, normaliseDic, normaliseIco } from "@orloj/common";
 import Joi from "joi";
 import type { Party } from "../documents/tax-document";
 import type { VatRate } from "../documents/vat";
+import { parsed } from "../validators/general.validator";
 
 export interface SellerSettings {
   SELLER_NAME: string;
@@ -17,32 +19,37 @@ function parseRate(text: string): VatRate | undefined {
   return /^\s*\d{1,2}\s*%?\s*$/.test(text) ? parseInt(text, 10) : undefined;
 }
 
-const rate = Joi.string().custom((text: string, helpers) => {
-  const parsed = parseRate(text);
-  if (parsed !== undefined) return parsed;
-  return helpers.message({ custom: "{#label} must be a whole percentage, or none" });
-});
-
-const ratesByOperator = Joi.string().custom((text: string, helpers) => {
+function parseRatesByOperator(text: string): Map<string, VatRate> | undefined {
   const rates = new Map<string, VatRate>();
   for (const entry of text.split(/[,;]/).filter((part) => part.trim())) {
     const [, operator, typedRate = ""] = /^\s*([^=]*[^=\s])\s*=(.*)$/.exec(entry) ?? [];
-    const parsed = parseRate(typedRate);
-    if (!operator || parsed === undefined) {
-      return helpers.message({ custom: "{#label} must be a list such as city=none, mall=21" });
-    }
-    rates.set(operator.toLowerCase(), parsed);
+    const rate = parseRate(typedRate);
+    if (!operator || rate === undefined) return undefined;
+    rates.set(operator.toLowerCase(), rate);
   }
   return rates;
+}
+
+// Null is a rate, so this can't be `parsed`, which takes it for a refusal.
+const vatRate = Joi.string().custom((text: string, helpers) => {
+  const rate = parseRate(text);
+  if (rate !== undefined) return rate;
+  return helpers.message({ custom: "{#label} must be a whole percentage, or none" });
 });
+
+// A mistyped number would stand on documents that can never be changed.
+const ico = parsed("a valid IČO", (text) => (isValidIco(text) ? normaliseIco(text) : undefined));
+const dic = parsed("a valid DIČ", (text) => (isValidDic(text) ? normaliseDic(text) : undefined));
 
 export const sellerSettings: Record<keyof SellerSettings, Joi.Schema> = {
   SELLER_NAME: Joi.string().required(),
   SELLER_ADDRESS: Joi.string().required(),
-  SELLER_ICO: Joi.string().required(),
-  SELLER_DIC: Joi.string().required(),
-  VAT_RATE: rate.default(21),
-  VAT_BY_OPERATOR: ratesByOperator.default(() => new Map()),
+  SELLER_ICO: ico.required(),
+  SELLER_DIC: dic.required(),
+  VAT_RATE: vatRate.default(21),
+  VAT_BY_OPERATOR: parsed("a list such as city=none, mall=21", parseRatesByOperator).default(
+    () => new Map(),
+  ),
 };
 
 export const sellerOf = (settings: SellerSettings): Party => ({
