@@ -1,0 +1,23 @@
+import { addDays, type CalendarDate } from "@orloj/common";
+import type { ServiceTime } from "../../transit/timetable-data";
+
+const TIME = /^\d?\d:[0-5]\d(?::[0-5]\d)?$/;
+const DATE = /^(\d{4})-?(\d\d)-?(\d\d)$/;
+
+const digitAt = (text: string, at: number): number =>
+  at >= 0 && at < text.length ? text.charCodeAt(at) - 48 : 0;
+
+const pairAt = (text: string, at: number): number => digitAt(text, at) * 10 + digitAt(text, at + 1);
+
+/** Reads by character, as a feed has millions of times. */
+export function parseTime(text: string): ServiceTime | undefined {
+  if (!TIME.test(text)) return undefined;
+  const colon = text[1] === ":" ? 1 : 2;
+  return pairAt(text, colon - 2) * 3600 + pairAt(text, colon + 1) * 60 + pairAt(text, colon + 4);
+}
+
+export function parseDate(text: string): CalendarDate | undefined {
+  const date = text.replace(DATE, "$1-$2-$3");
+  const exists = DATE.test(text) && !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
+  return exists ? date : undefined;
+}

@@ -1,0 +1,84 @@
+import { posix } from "node:path";
+import { Transform } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { crc32 } from "node:zlib";
+import yauzl, { type Entry, type ZipFile } from "yauzl";
+import { messageOf, OperatorError } from "../../error/operator.error";
+import type { TimetableData } from "../../transit/timetable-data";
+import { readTable } from "./read-table";
+import type { Table } from "./table";
+import { timetableBuilder } from "./timetable-builder";
+
+const MAX_UNZIPPED_BYTES = 1500e6;
+const MAX_ENTRIES = 1000;
+
+/** Reads a zipped GTFS feed, or refuses it with an `OperatorError` that says where it is broken. */
+export async function readGtfs(
+  path: string,
+  report: (line: string) => void,
+): Promise<TimetableData> {
+  const zip = await yauzl.openPromise(path, { autoClose: false }).catch(damaged("The timetable"));
+  try {
+    const { tables, build } = timetableBuilder();
+    const entries = await findEntries(zip, tables).catch(damaged("The timetable"));
+    for (const table of tables) {
+      const entry = entries.get(table);
+      if (!entry) continue;
+      const rowCount = await readEntry(zip, entry, table).catch(damaged(table.file));
+      if (table.required && rowCount === 0) throw new OperatorError(`${table.file} has no rows`);
+      report(`Read ${table.file}: ${rowCount.toLocaleString("en")} rows`);
+    }
+    return build();
+  } finally {
+    zip.close();
+  }
+}
+
+const damaged = (subject: string) => (error: unknown) => {
+  if (error instanceof OperatorError) throw error;
+  throw new OperatorError(`${subject} can't be unzipped: ${messageOf(error)}`, { cause: error });
+};
+
+async function findEntries(zip: ZipFile, tables: Table[]): Promise<Map<Table, Entry>> {
+  if (zip.entryCount > MAX_ENTRIES) {
+    throw new OperatorError(`The zip is over the limit of ${MAX_ENTRIES} files`);
+  }
+  const entries = new Map<Table, Entry>();
+  // yauzl stops an entry that outgrows its stated size, so the stated sizes can be trusted.
+  let unzippedBytes = 0;
+  for await (const entry of zip.eachEntry()) {
+    // People often zip the folder rather than its files.
+    const name = posix.basename(entry.fileName).toLowerCase();
+    const table = tables.find(({ file }) => file === name);
+    if (!table) continue;
+    if (entries.has(table)) throw new OperatorError(`The zip holds ${name} twice`);
+    entries.set(table, entry);
+    unzippedBytes += entry.uncompressedSize;
+    if (unzippedBytes > MAX_UNZIPPED_BYTES) {
+      const limit = `${MAX_UNZIPPED_BYTES / 1e6} MB`;
+      throw new OperatorError(`${name} takes the feed over the limit of ${limit} unzipped`);
+    }
+  }
+  const missing = tables.find((table) => table.required && !entries.has(table));
+  if (missing) throw new OperatorError(`The zip has no ${missing.file}`);
+  return entries;
+}
+
+async function readEntry(zip: ZipFile, entry: Entry, table: Table): Promise<number> {
+  // yauzl leaves checksums to its caller.
+  let checksum = 0;
+  const checked = new Transform({
+    transform(chunk: Buffer, _encoding, pass) {
+      checksum = crc32(chunk, checksum);
+      pass(null, chunk);
+    },
+    flush: (end) => end(checksum === entry.crc32 ? null : new Error("its checksum is wrong")),
+  });
+  try {
+    const unzipping = pipeline(await zip.openReadStreamPromise(entry), checked);
+    const [rowCount] = await Promise.all([readTable(table, checked), unzipping]);
+    return rowCount;
+  } finally {
+    checked.destroy();
+  }
+}
