@@ -1,1 +1,28 @@
-export const transit = { classes: {} };
+import { TransitController } from "../api/controllers/transit.controller";
+import { transitRouter } from "../api/routers/transit.router";
+import { liveTransitJob } from "../jobs/live-transit.job";
+import { TimetableRepository } from "../repositories/timetable.repository";
+import { LineService } from "../services/line.service";
+import { LiveFeedService } from "../services/live-feed.service";
+import { LiveVehicleService } from "../services/live-vehicle.service";
+import { ServiceAlertService } from "../services/service-alert.service";
+import { StopService } from "../services/stop.service";
+import { TimetableService } from "../services/timetable.service";
+import { TripUpdateService } from "../services/trip-update.service";
+
+export const transit = {
+  classes: {
+    timetableRepository: TimetableRepository,
+    timetableService: TimetableService,
+    liveFeedService: LiveFeedService,
+    tripUpdateService: TripUpdateService,
+    liveVehicleService: LiveVehicleService,
+    serviceAlertService: ServiceAlertService,
+    lineService: LineService,
+    stopService: StopService,
+    transitController: TransitController,
+  },
+  routers: [transitRouter],
+  datasets: [({ timetableService }: { timetableService: TimetableService }) => timetableService],
+  jobs: [liveTransitJob],
+};

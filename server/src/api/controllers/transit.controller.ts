@@ -1,0 +1,36 @@
+import type { LineService } from "../../services/line.service";
+import type { LiveVehicleService } from "../../services/live-vehicle.service";
+import type { StopService } from "../../services/stop.service";
+import type { Handler } from "../route";
+
+interface Dependencies {
+  lineService: LineService;
+  stopService: StopService;
+  liveVehicleService: LiveVehicleService;
+}
+
+export class TransitController {
+  readonly #lines;
+  readonly #stops;
+  readonly #vehicles;
+
+  constructor({ lineService, stopService, liveVehicleService }: Dependencies) {
+    this.#lines = lineService;
+    this.#stops = stopService;
+    this.#vehicles = liveVehicleService;
+  }
+
+  listLines: Handler<"GET /lines"> = () => this.#lines.list();
+
+  getLine: Handler<"GET /lines/:id"> = ({ params }) => this.#lines.get(params);
+
+  searchStops: Handler<"GET /stops"> = ({ query }) => this.#stops.search(query);
+
+  getTimetable: Handler<"GET /stops/:id/timetable"> = ({ params, query }) =>
+    this.#stops.timetable({ ...params, ...query });
+
+  getNextDepartures: Handler<"GET /stops/:id/departures"> = ({ params, query }) =>
+    this.#stops.nextDepartures({ ...params, ...query });
+
+  listVehicles: Handler<"GET /live"> = ({ query }) => this.#vehicles.list(query);
+}

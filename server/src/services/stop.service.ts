@@ -1,0 +1,100 @@
+import {
+  addDays,
+  pragueDate,
+  pragueInstant,
+  type ById,
+  type Clock,
+  type NextDeparturesQuery,
+  type StopBoard,
+  type StopSearchQuery,
+  type StopSummary,
+  type StopTimetable,
+  type StopTimetableQuery,
+} from "@orloj/common";
+import { Missing } from "../error/app.error";
+import { departuresBetween, nextDepartures, type BoardSources } from "../transit/departures";
+import { perTimetable } from "../transit/per-timetable";
+import { StopSearch } from "../transit/stop-search";
+import type { Timetable } from "../transit/timetable";
+import type { StopGroup } from "../transit/timetable-data";
+import type { ServiceAlertService } from "./service-alert.service";
+import type { TimetableService } from "./timetable.service";
+import type { TripUpdateService } from "./trip-update.service";
+
+interface Dependencies {
+  clock: Clock;
+  timetableService: TimetableService;
+  tripUpdateService: TripUpdateService;
+  serviceAlertService: ServiceAlertService;
+}
+
+const SEARCH_RESULTS = 20;
+const USUAL_DEPARTURE_COUNT = 20;
+
+export class StopService {
+  readonly #clock;
+  readonly #timetables;
+  readonly #tripUpdates;
+  readonly #alerts;
+  readonly #searchOf = perTimetable(({ groups }) => new StopSearch(groups));
+
+  constructor({ clock, timetableService, tripUpdateService, serviceAlertService }: Dependencies) {
+    this.#clock = clock;
+    this.#timetables = timetableService;
+    this.#tripUpdates = tripUpdateService;
+    this.#alerts = serviceAlertService;
+  }
+
+  search({ q }: StopSearchQuery): StopSummary[] {
+    const timetable = this.#timetables.current;
+    const groups = this.#searchOf(timetable).find(q, SEARCH_RESULTS);
+    return groups.map((group) => summarise(timetable, group));
+  }
+
+  timetable({
+    id,
+    date = pragueDate(this.#clock.now()),
+  }: ById & StopTimetableQuery): StopTimetable {
+    const sources = this.#sourcesFor(id);
+    const { timetable, group } = sources;
+    const fromMs = pragueInstant(date).getTime();
+    const untilMs = pragueInstant(addDays(date, 1)).getTime();
+    return {
+      stopId: id,
+      stop: summarise(timetable, group),
+      date,
+      covered: timetable.covers(date),
+      validFrom: timetable.validFrom,
+      validUntil: timetable.validUntil,
+      alerts: this.#alerts.forStop(group),
+      departures: departuresBetween(sources, fromMs, untilMs),
+    };
+  }
+
+  nextDepartures({ id, limit = USUAL_DEPARTURE_COUNT }: ById & NextDeparturesQuery): StopBoard {
+    const sources = this.#sourcesFor(id);
+    const { timetable, group } = sources;
+    const now = this.#clock.now();
+    return {
+      stopId: id,
+      stop: summarise(timetable, group),
+      covered: timetable.covers(pragueDate(now)),
+      alerts: this.#alerts.forStop(group),
+      departures: nextDepartures(sources, now.getTime(), limit),
+    };
+  }
+
+  #sourcesFor(id: string): BoardSources {
+    const timetable = this.#timetables.current;
+    const group = timetable.findGroup(id);
+    if (!group) throw new Missing("STOP_NOT_FOUND");
+    return { timetable, group, liveState: this.#tripUpdates.current };
+  }
+}
+
+function summarise(
+  { lineMarks }: Timetable,
+  { id, name, lat, lon, lines }: StopGroup,
+): StopSummary {
+  return { id, name, lat, lon, lines: lines.flatMap((line) => lineMarks[line] ?? []) };
+}
