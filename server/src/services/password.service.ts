@@ -19,6 +19,11 @@ export interface FromClient {
   clientAddress: string;
 }
 
+interface Guess extends Credentials, FromClient {
+  /** Counted apart, so that strangers can't use up the tries of one who holds a link or a sign-in. */
+  via: "login" | "link" | "change";
+}
+
 interface Dependencies {
   settings: Settings;
   db: Database;
@@ -50,15 +55,12 @@ export class PasswordService {
   }
 
   /** The login that the password opens. An unknown address takes the same steps and time. */
-  async check({
-    email,
-    password,
-    clientAddress,
-  }: Credentials & FromClient): Promise<Login | undefined> {
-    const guesser = `${clientAddress} ${email}`;
+  async check({ email, password, via, clientAddress }: Guess): Promise<Login | undefined> {
+    const target = `${via} ${email}`;
+    const guesser = `${clientAddress} ${target}`;
     await this.countTry({ clientAddress });
     await this.#spendGuess(GUESSES_OF_CLIENT, guesser);
-    await this.#spendGuess(GUESSES_OF_ALL, email);
+    await this.#spendGuess(GUESSES_OF_ALL, target);
 
     const login = await this.#users.findLogin(this.#db, email);
     const hash = login?.passwordHash ?? DECOY_HASH;
@@ -68,7 +70,7 @@ export class PasswordService {
     if (!isRight) return undefined;
 
     await this.#attempts.forget(GUESSES_OF_CLIENT, guesser);
-    await this.#attempts.forget(GUESSES_OF_ALL, email);
+    await this.#attempts.forget(GUESSES_OF_ALL, target);
     return login;
   }
 

@@ -61,8 +61,16 @@ export class SignInService {
     return this.#signIns.removeByToken(this.#db, hashOfToken(refreshToken));
   }
 
+  endAll(
+    tx: Sql,
+    { userId, sparedSignInId }: { userId: string; sparedSignInId?: string },
+  ): Promise<void> {
+    return this.#signIns.removeAll(tx, userId, sparedSignInId);
+  }
+
   /** The user whom the token could sign in right now, if any. It spends nothing. */
-  async holderOf({ refreshToken }: { refreshToken: string }): Promise<string | undefined> {
+  async holderOf({ refreshToken }: { refreshToken?: string }): Promise<string | undefined> {
+    if (!refreshToken) return undefined;
     const hash = hashOfToken(refreshToken);
     const presented = await this.#signIns.findByToken(this.#db, hash, this.#clock.now());
     return presented?.isCurrent ? presented.userId : undefined;

@@ -28,4 +28,8 @@ export class AuthController {
   logOut: Handler<"POST /auth/logout"> = async ({ body }) => {
     await this.#signIns.end(body);
   };
+
+  changePassword: Handler<"PUT /me/password"> = async ({ userId, signInId, body }, { request }) => {
+    await this.#auth.changePassword({ userId, signInId, ...body, ...fromClient(request) });
+  };
 }

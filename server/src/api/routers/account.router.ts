@@ -18,4 +18,15 @@ export const accountRouter = ({
     body: preferenceChanges,
     handle: accountController.update,
   }),
+  route("GET /me/export", {
+    summary: "Download the user's data as a ZIP archive",
+    signedIn: true,
+    handle: accountController.export,
+  }),
+  route("DELETE /me", {
+    summary: "Delete the account, all but its tax documents, and show it as it was",
+    signedIn: true,
+    otherStatuses: { 409: "Parking is running or a refund is owed" },
+    handle: accountController.remove,
+  }),
 ];

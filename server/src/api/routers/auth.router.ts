@@ -1,4 +1,9 @@
-import { credentials, heldToken, registration } from "../../validators/account.validator";
+import {
+  credentials,
+  heldToken,
+  passwordChange,
+  registration,
+} from "../../validators/account.validator";
 import type { AuthController } from "../controllers/auth.controller";
 import { route, type Route } from "../route";
 
@@ -26,5 +31,11 @@ export const authRouter = ({ authController }: { authController: AuthController 
     summary: "End the sign-in that a refresh token belongs to",
     body: heldToken,
     handle: authController.logOut,
+  }),
+  route("PUT /me/password", {
+    summary: "Change the password, which ends every other sign-in",
+    signedIn: true,
+    body: passwordChange,
+    handle: authController.changePassword,
   }),
 ];
