@@ -1,13 +1,70 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button";
+import { QueryView } from "@/components/query-view";
 import { Sheet } from "@/components/sheet";
-import { Skeleton } from "@/components/skeleton";
-import { closeZoneSheet, useZoneDraft } from "../lib/zone-draft";
+import { Inline } from "@/components/stack";
+import { Text } from "@/components/text";
+import { useZone, useZoneWording, ZoneBadge } from "@/features/zones";
+import { useZoneOffer } from "../hooks/use-zone-offer";
+import { dismissSetbacks, startIn } from "../lib/attempts";
+import { closeZoneSheet, useZoneDraft, type ZoneDraft } from "../lib/zone-draft";
+import { NothingToPay } from "./nothing-to-pay";
+import { OfflineNotice } from "./payment-notice";
+import { ZoneOrder } from "./zone-order";
+import { ZonePayFooter } from "./zone-pay-footer";
+import { ZoneTerms } from "./zone-terms";
 
+/** Any page that can open the sheet mounts this, and the one in front shows it. */
 export function ZoneSheet() {
   const { draft } = useZoneDraft();
-  if (!draft) return null;
+  return useIsFocused() && draft ? <OpenZoneSheet draft={draft} /> : null;
+}
+
+function OpenZoneSheet({ draft }: { draft: ZoneDraft }) {
+  const { t } = useTranslation("parking");
+  const wording = useZoneWording();
+  const query = useZone(draft.zoneCode);
+  const zone = query.data;
+  const { offer, now } = useZoneOffer(draft, zone);
+  const title = zone ? wording.title(zone) : draft.zoneCode;
+
+  function footer() {
+    if (offer) return <ZonePayFooter offer={offer} />;
+    if (zone) return <NothingToPay zone={zone} now={now} />;
+    return (
+      <>
+        <OfflineNotice />
+        <Button label={t("pay.bare")} disabled />
+      </>
+    );
+  }
+
   return (
-    <Sheet title={draft.zoneCode} onClose={closeZoneSheet}>
-      <Skeleton />
+    <Sheet
+      title={title}
+      subtitle={
+        zone && (
+          <Inline wrap>
+            <ZoneBadge type={zone.type} />
+            {zone.name !== title && (
+              <Text variant="small" colour="muted">
+                {zone.name}
+              </Text>
+            )}
+          </Inline>
+        )
+      }
+      footer={footer()}
+      onClose={() => {
+        dismissSetbacks(startIn(draft.zoneCode));
+        closeZoneSheet();
+      }}
+    >
+      <QueryView query={query} skeletonRows={4}>
+        {(loaded) => <ZoneTerms zone={loaded} />}
+      </QueryView>
+      {offer && <ZoneOrder offer={offer} now={now} />}
     </Sheet>
   );
 }

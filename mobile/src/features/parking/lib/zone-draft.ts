@@ -1,17 +1,43 @@
+import type { ParkingSession } from "@orloj/common";
 import { create } from "zustand";
+import type { Choice } from "./choice";
+import { boughtMin } from "./session-facts";
 
 /** What the driver has chosen on the Zone sheet. Whatever is left out takes its default. */
 export interface ZoneDraft {
   zoneCode: string;
   minutes?: number;
-  vehicleId?: string;
-  cardId?: string;
+  vehicle?: Choice;
+  card?: Choice;
+  /** The session that it was filled in from. If that one still runs, this one is to replace it. */
+  fromSessionId?: string;
 }
 
 export const useZoneDraft = create<{ draft?: ZoneDraft }>(() => ({}));
 
 /** Opens the Zone sheet on the page in front, which must mount `<ZoneSheet />`. */
-export const openZoneSheet = (draft: ZoneDraft): void => useZoneDraft.setState({ draft });
+export function openZoneSheet({
+  zoneCode,
+  minutes,
+  vehicleId,
+}: Pick<ZoneDraft, "zoneCode" | "minutes"> & { vehicleId?: string }): void {
+  useZoneDraft.setState({ draft: { zoneCode, minutes, vehicle: { id: vehicleId } } });
+}
+
+export function openZoneSheetLike(session: ParkingSession, minutes = boughtMin(session)): void {
+  useZoneDraft.setState({
+    draft: {
+      zoneCode: session.zoneCode,
+      minutes,
+      vehicle: { id: session.vehicleId },
+      card: { id: session.cardId },
+      fromSessionId: session.id,
+    },
+  });
+}
+
+export const changeZoneDraft = (change: Partial<ZoneDraft>): void =>
+  useZoneDraft.setState(({ draft }) => ({ draft: draft && { ...draft, ...change } }));
 
 export const closeZoneSheet = (): void => useZoneDraft.setState({ draft: undefined });
 

@@ -1,0 +1,75 @@
+import { bboxOf, distanceM, type LatLon } from "@orloj/common";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { MapSource } from "@/components/map/map-source";
+import { MapView } from "@/components/map/map-view";
+import { themedLayers } from "@/components/map/themed-layers";
+import { corner } from "@/constants/metrics";
+import { usePosition } from "@/hooks/use-position";
+import { ZOOM, type MapCamera } from "@/lib/map/camera";
+import { featureCollection, lineFeature, pointFeature } from "@/lib/map/features";
+import { mapIcon } from "@/lib/map/layers";
+
+const FITS_STREET_ZOOM_M = 120;
+
+/** Frames the car and where the driver was last seen, and follows the driver's steps within that. */
+export function CarMap({ car, lastSeen }: { car: LatLon; lastSeen: LatLon | undefined }) {
+  const { t } = useTranslation("parking");
+  const driver = usePosition() ?? lastSeen;
+  const camera: MapCamera =
+    lastSeen && distanceM(car, lastSeen) > FITS_STREET_ZOOM_M
+      ? { bounds: bboxOf([car, lastSeen]), padding: 48 }
+      : { centre: car, zoom: ZOOM.street };
+  const data = useMemo(
+    () =>
+      featureCollection([
+        pointFeature(car, { kind: "car" }),
+        ...(driver
+          ? [pointFeature(driver, { kind: "driver" }), lineFeature([driver, car], { kind: "way" })]
+          : []),
+      ]),
+    [car, driver],
+  );
+
+  return (
+    <MapView label={t("wayBack.map")} camera={camera} style={styles.map}>
+      <MapSource id="way-back" level="landmarks" data={data} layers={useLayers()} />
+    </MapView>
+  );
+}
+
+const only = (kind: string) => ["==", ["get", "kind"], kind] as const;
+
+const useLayers = themedLayers((colours, palette) => {
+  const outlined = { "circle-stroke-color": colours.onPin, "circle-stroke-width": 2.5 };
+  return [
+    {
+      id: "way-to-car",
+      type: "line",
+      filter: only("way"),
+      layout: { "line-cap": "round" },
+      paint: { "line-color": palette.accent, "line-width": 3, "line-dasharray": [0.1, 2] },
+    },
+    {
+      id: "driver",
+      type: "circle",
+      filter: only("driver"),
+      paint: { ...outlined, "circle-color": palette.info, "circle-radius": 7 },
+    },
+    {
+      id: "parked-car",
+      type: "circle",
+      filter: only("car"),
+      paint: { ...outlined, "circle-color": palette.accentFill, "circle-radius": 15 },
+    },
+    {
+      id: "parked-car-icon",
+      type: "symbol",
+      filter: only("car"),
+      layout: { "icon-image": mapIcon("car"), "icon-allow-overlap": true },
+    },
+  ];
+});
+
+const styles = StyleSheet.create({ map: { flex: 1, minHeight: 160, borderRadius: corner.xl } });

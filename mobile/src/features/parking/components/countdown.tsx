@@ -1,0 +1,71 @@
+import { SECOND_MS, type ParkingSession } from "@orloj/common";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Dial } from "@/components/dial";
+import { Inline, Stack } from "@/components/stack";
+import { Text } from "@/components/text";
+import { useMe } from "@/features/auth";
+import { useFormat } from "@/hooks/use-format";
+import { useNow } from "@/hooks/use-now";
+import { boughtMin, countdownText, minutesLeft } from "../lib/session-facts";
+
+const USUAL_LEAD_MIN = 10;
+
+interface Props {
+  session: ParkingSession;
+}
+
+function useCountdown(session: ParkingSession) {
+  const { t } = useTranslation("parking");
+  const format = useFormat();
+  const leadMin = useMe().data?.expiryLeadMin ?? USUAL_LEAD_MIN;
+  const minutes = minutesLeft(session, useNow(SECOND_MS));
+  const isEndNear = minutes <= leadMin;
+  return {
+    text: countdownText(minutes),
+    isEndNear,
+    dial: { fraction: minutes / boughtMin(session), colour: isEndNear ? "warning" : "accent" },
+    timer: {
+      accessible: true,
+      role: "timer",
+      "aria-label": t("session.timeLeft", { duration: format.duration(minutes) }),
+    },
+  } as const;
+}
+
+export function CountdownDial({ session }: Props) {
+  const { t } = useTranslation("parking");
+  const { text, isEndNear, dial, timer } = useCountdown(session);
+  return (
+    <Dial size={200} {...dial}>
+      <Stack gap="none" {...timer}>
+        <Text
+          variant="display"
+          colour={isEndNear ? "warning" : "text"}
+          centred
+          tabular
+          style={styles.large}
+        >
+          {text}
+        </Text>
+      </Stack>
+      <Text variant="overline" colour={isEndNear ? "warning" : "muted"} maxFontSizeMultiplier={1.2}>
+        {isEndNear ? t("session.endsSoon") : t("session.remaining")}
+      </Text>
+    </Dial>
+  );
+}
+
+export function SmallCountdown({ session }: Props) {
+  const { text, isEndNear, dial, timer } = useCountdown(session);
+  return (
+    <Inline {...timer}>
+      <Dial size={28} {...dial} />
+      <Text variant="headline" colour={isEndNear ? "warning" : "text"} tabular>
+        {text}
+      </Text>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ large: { fontSize: 46, lineHeight: 52 } });

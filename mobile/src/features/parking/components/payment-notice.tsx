@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import { Banner, type Action } from "@/components/banner";
+import { Button } from "@/components/button";
+import { toast } from "@/components/toast";
+import { useErrorText } from "@/hooks/use-error-text";
+import { useOnline } from "@/hooks/use-online";
+import { useEndSession } from "../api/sessions";
+import { usePaymentWording } from "../hooks/use-payment-wording";
+import { isUndecided, type Attempt } from "../lib/attempts";
+import { openBankPage } from "../lib/bank-page";
+
+export function PaymentNotice({ attempt, action }: { attempt: Attempt; action?: Action }) {
+  const wording = usePaymentWording().standing(attempt);
+  return isUndecided(attempt) ? (
+    <Banner tone="warning" icon="hourglass-outline" action={action} {...wording} />
+  ) : (
+    <Banner tone="danger" action={action} {...wording} />
+  );
+}
+
+export function OfflineNotice() {
+  const { t } = useTranslation("parking");
+  if (useOnline()) return null;
+  return <Banner tone="warning" icon="cloud-offline-outline" message={t("payment.offline")} />;
+}
+
+interface ApprovalProps {
+  approvalUrl: string;
+  /** Given for a start only: an extension can't be called off without ending its session. */
+  pendingSessionId?: string;
+}
+
+export function ApprovalButtons({ approvalUrl, pendingSessionId }: ApprovalProps) {
+  const { t } = useTranslation("parking");
+  const errorText = useErrorText();
+  const cancelling = useEndSession();
+  const onError = (error: unknown) => toast({ tone: "danger", title: errorText(error) });
+  return (
+    <>
+      <Button
+        label={t("payment.openBank")}
+        icon="shield-checkmark-outline"
+        onPress={() => openBankPage(approvalUrl)}
+      />
+      {pendingSessionId !== undefined && (
+        <Button
+          label={t("payment.cancel")}
+          variant="quiet"
+          compact
+          busy={cancelling.isPending || cancelling.isSuccess}
+          onPress={() => cancelling.mutate(pendingSessionId, { onError })}
+        />
+      )}
+    </>
+  );
+}

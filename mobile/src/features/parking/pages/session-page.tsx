@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { NumberPlate } from "@/components/number-plate";
+import { Page } from "@/components/page";
+import { QueryView } from "@/components/query-view";
+import { Stack } from "@/components/stack";
+import type { PageProps } from "@/lib/navigation";
+import { useSession } from "../api/sessions";
+import { CountdownDial } from "../components/countdown";
+import { ExtendSheet } from "../components/extend-sheet";
+import { SessionActions } from "../components/session-actions";
+import { SessionFactsGrid } from "../components/session-facts-grid";
+import { RunningSessionLinks, SessionRecords } from "../components/session-links";
+import { SessionNotices } from "../components/session-notices";
+import { SessionPayments } from "../components/session-payments";
+import { StateBadge } from "../components/state-badge";
+import { ZoneSheet } from "../components/zone-sheet";
+import { useStillRunning } from "../hooks/use-running-sessions";
+import { asRunOut, extendableMin } from "../lib/session-facts";
+import { useZoneDraft } from "../lib/zone-draft";
+
+export function SessionPage({ route, navigation }: PageProps<"Session">) {
+  const { sessionId, extend } = route.params;
+  const { t } = useTranslation("parking");
+  const query = useSession(sessionId);
+  const running = useStillRunning(query.data && [query.data])?.[0];
+  const session = running ?? (query.data && asRunOut(query.data));
+  // An alert may open this page while the map's sheet is open, and that sheet isn't wanted here.
+  const hasOwnDraft = useZoneDraft(({ draft }) => draft?.fromSessionId === sessionId);
+
+  if (!session) {
+    return (
+      <Page title={t("title")}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      key={sessionId}
+      title={session.zoneName}
+      action={<StateBadge state={session.state} />}
+      footer={
+        <SessionActions session={session} onExtend={() => navigation.setParams({ extend: true })} />
+      }
+    >
+      <SessionNotices session={session} />
+      <Stack gap="lg" style={styles.hero}>
+        {running && <CountdownDial session={session} />}
+        <NumberPlate plate={session.plateSnapshot} large />
+      </Stack>
+      <SessionFactsGrid session={session} />
+      {running && <RunningSessionLinks session={session} />}
+      <SessionRecords session={session} />
+      <SessionPayments payments={session.payments} />
+
+      {extend && running && extendableMin(session) > 0 && (
+        <ExtendSheet session={session} onClose={() => navigation.setParams({ extend: false })} />
+      )}
+      {hasOwnDraft && <ZoneSheet />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ hero: { alignItems: "center" } });

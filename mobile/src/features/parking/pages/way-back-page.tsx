@@ -1,0 +1,106 @@
+import { SECOND_MS, type ParkingSession } from "@orloj/common";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { Banner } from "@/components/banner";
+import { Page, usePageContentStyle } from "@/components/page";
+import { QueryView } from "@/components/query-view";
+import { Row, RowGroup } from "@/components/row";
+import { Stack } from "@/components/stack";
+import { Text } from "@/components/text";
+import { space } from "@/constants/metrics";
+import { useFormat } from "@/hooks/use-format";
+import { useNow } from "@/hooks/use-now";
+import { useLocationAccess } from "@/hooks/use-position";
+import { useRuntime } from "@/hooks/use-runtime";
+import type { PageProps } from "@/lib/navigation";
+import { askForLocation } from "@/lib/position";
+import { useSession } from "../api/sessions";
+import { CarMap } from "../components/car-map";
+import { useWaysBack } from "../hooks/use-ways-back";
+import { useCarSpots } from "../lib/car-spots";
+import { placeOf } from "../lib/session-facts";
+
+export function WayBackPage({ route: { params } }: PageProps<"WayBack">) {
+  const { t } = useTranslation("parking");
+  const contentStyle = usePageContentStyle();
+  const query = useSession(params.sessionId);
+  const { bySession, driverLastSeen } = useCarSpots();
+  const spot = bySession[params.sessionId];
+
+  return (
+    <Page title={t("wayBack.title")} unscrolled={query.data !== undefined}>
+      <QueryView query={query}>
+        {(session) => (
+          <>
+            <Stack gap="sm" grow style={styles.map}>
+              <CarMap car={spot ?? session.position} lastSeen={driverLastSeen} />
+              <Text variant="caption" colour="muted">
+                {t(spot ? "wayBack.exactSpot" : "wayBack.zoneOnly", { place: placeOf(session) })}
+              </Text>
+            </Stack>
+            <ScrollView style={styles.directions} contentContainerStyle={contentStyle}>
+              <Directions session={session} />
+            </ScrollView>
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+}
+
+function Directions({ session }: { session: ParkingSession }) {
+  const { t } = useTranslation("parking");
+  const format = useFormat();
+  const now = useNow(10 * SECOND_MS);
+  const [way] = useWaysBack([session]);
+  if (!way) return <WhereAreYou />;
+
+  const isDue = !way.isAtTheCar && now >= way.leaveAt;
+  const leaveBy = (leaveAt: number) => t("wayBack.leaveBy", { time: format.time(leaveAt) });
+  const advice = isDue ? t("wayBack.leaveNow") : leaveBy(way.leaveAt);
+  const walkNotes = [
+    format.distance(way.distanceM),
+    way.ride && now < way.walk.leaveAt && leaveBy(way.walk.leaveAt),
+  ];
+
+  return (
+    <Stack>
+      <Stack gap="none">
+        <Text variant="headline" colour={isDue ? "warning" : "text"} tabular>
+          {way.isAtTheCar ? t("wayBack.atTheCar") : advice}
+        </Text>
+        <Text variant="small" colour="muted" tabular>
+          {t("session.paidUntil", { time: format.time(session.endAt) })}
+        </Text>
+      </Stack>
+      {!way.isAtTheCar && (
+        <RowGroup>
+          <Row
+            icon="walk"
+            title={t("wayBack.onFoot", { duration: format.duration(way.walk.minutes) })}
+            subtitle={walkNotes.filter(Boolean).join(" · ")}
+          />
+        </RowGroup>
+      )}
+    </Stack>
+  );
+}
+
+function WhereAreYou() {
+  const { t } = useTranslation(["parking", "general"]);
+  const { openSettings } = useRuntime();
+  const access = useLocationAccess();
+  if (access === "checking" || access === "granted") {
+    return <Banner icon="locate-outline" message={t("wayBack.locating")} />;
+  }
+  const action =
+    access === "unasked"
+      ? { label: t("wayBack.allowLocation"), onPress: () => void askForLocation() }
+      : { label: t("general:openSettings"), onPress: openSettings };
+  return <Banner icon="locate-outline" message={t("wayBack.needsLocation")} action={action} />;
+}
+
+const styles = StyleSheet.create({
+  map: { minHeight: 220, paddingHorizontal: space.lg, paddingBottom: space.md },
+  directions: { flexGrow: 0 },
+});
