@@ -1,8 +1,9 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { corner, space } from "@/constants/metrics";
 import { tinted, type Tone } from "@/constants/palette";
 import { usePalette } from "@/hooks/use-theme";
-import { Button } from "./button";
+import { Button, IconButton } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Inline, Stack } from "./stack";
 import { Text } from "./text";
@@ -18,9 +19,11 @@ interface Props {
   title?: string;
   message: string;
   action?: Action;
+  onDismiss?: () => void;
 }
 
-export function Banner({ tone = "info", icon, title, message, action }: Props) {
+export function Banner({ tone = "info", icon, title, message, action, onDismiss }: Props) {
+  const { t } = useTranslation();
   const isFault = tone === "danger" || tone === "warning";
   return (
     <Inline
@@ -39,11 +42,21 @@ export function Banner({ tone = "info", icon, title, message, action }: Props) {
         </Text>
         {action && <Button variant="secondary" compact style={styles.action} {...action} />}
       </Stack>
+      {onDismiss && (
+        <IconButton
+          label={t("close")}
+          icon="close"
+          variant="quiet"
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { alignItems: "flex-start", padding: space.md, borderRadius: corner.lg, borderWidth: 1 },
+  dismiss: { margin: -space.md },
   action: { alignSelf: "flex-start", marginTop: space.sm },
 });
