@@ -76,7 +76,7 @@ export const parking = {
     extended: "Parkování prodlouženo",
   },
   failure: {
-    declined: "Platba kartou byla zamítnuta",
+    declined: "Platba zamítnuta",
     registryRefused: "Městský registr parkování odmítl",
     timedOut: "Platbu se nepodařilo včas potvrdit",
     cancelled: "Platba byla zrušena",

@@ -75,8 +75,8 @@ export const parking = {
     extended: "Parking extended",
   },
   failure: {
-    declined: "The card was declined",
-    registryRefused: "The city's registry refused the parking",
+    declined: "Payment declined",
+    registryRefused: "Refused by the city's registry",
     timedOut: "The payment wasn't confirmed in time",
     cancelled: "The payment was cancelled",
   },

@@ -34,11 +34,7 @@ export function SessionNotices({ session }: { session: ParkingSession }) {
         />
       )}
       {failure && (
-        <Banner
-          tone="danger"
-          title={wording.failure(failure)}
-          message={t("session.neverCovered", { plate })}
-        />
+        <Banner tone="danger" {...wording.failure(failure, t("session.neverCovered", { plate }))} />
       )}
       {owedRefundMinor > 0 && (
         <Banner

@@ -11,8 +11,10 @@ export function usePaymentWording() {
   const errorText = useErrorText();
 
   /** The provider's own words come unchanged. */
-  const failure = ({ cause, reason }: Failure): string =>
-    reason ? `${t(`failure.${cause}`)}: ${reason}` : t(`failure.${cause}`);
+  const failure = ({ cause, reason }: Failure, consequence: string) => ({
+    title: t(`failure.${cause}`),
+    message: reason ? `${reason}\n${consequence}` : consequence,
+  });
 
   /** Where an attempt stands, and what that means for the car. */
   function standing(attempt: Attempt): { title: string; message: string } {
@@ -33,10 +35,10 @@ export function usePaymentWording() {
         // A charge that was given up on can still turn out to have gone through.
         const money = standing.wasCharged ? "refundedInFull" : "refundedIfCharged";
         const isDecline = standing.failure.cause === "declined";
-        return {
-          title: failure(standing.failure),
-          message: isDecline ? uncharged : `${t(`payment.${money}`)} ${notAtAll}`,
-        };
+        return failure(
+          standing.failure,
+          isDecline ? uncharged : `${t(`payment.${money}`)} ${notAtAll}`,
+        );
       }
       case "refused": {
         const amountMinor = correctedPrice(attempt, body.minutes);
