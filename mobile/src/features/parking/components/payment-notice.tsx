@@ -6,7 +6,7 @@ import { useErrorText } from "@/hooks/use-error-text";
 import { useOnline } from "@/hooks/use-online";
 import { useEndSession } from "../api/sessions";
 import { usePaymentWording } from "../hooks/use-payment-wording";
-import { isUndecided, type Attempt } from "../lib/attempts";
+import { forgetAttempt, isUndecided, type Attempt } from "../lib/attempts";
 import { openBankPage } from "../lib/bank-page";
 
 export function PaymentNotice({ attempt, action }: { attempt: Attempt; action?: Action }) {
@@ -14,7 +14,12 @@ export function PaymentNotice({ attempt, action }: { attempt: Attempt; action?: 
   return isUndecided(attempt) ? (
     <Banner tone="warning" icon="hourglass-outline" action={action} {...wording} />
   ) : (
-    <Banner tone="danger" action={action} {...wording} />
+    <Banner
+      tone="danger"
+      action={action}
+      onDismiss={() => forgetAttempt(attempt.key)}
+      {...wording}
+    />
   );
 }
 

@@ -3,28 +3,22 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/banner";
 import { useFormat } from "@/hooks/use-format";
 import { usePaymentWording } from "../hooks/use-payment-wording";
-import { dismissSetbacks, extensionOf, isUndecided, useAttempt } from "../lib/attempts";
+import { extensionOf, useAttempt } from "../lib/attempts";
 import { extendableMin, openPurchase } from "../lib/session-facts";
 import { PaymentNotice } from "./payment-notice";
 
 /** Whatever about this session the driver shouldn't miss. */
 export function SessionNotices({ session }: { session: ParkingSession }) {
-  const { t } = useTranslation(["parking", "general"]);
+  const { t } = useTranslation("parking");
   const format = useFormat();
   const wording = usePaymentWording();
   const extension = useAttempt(extensionOf(session.id));
   const { state, failure, owedRefundMinor, plateSnapshot: plate } = session;
   const purchase = openPurchase(session);
-  const dismiss = {
-    label: t("general:close"),
-    onPress: () => dismissSetbacks(extensionOf(session.id)),
-  };
 
   return (
     <>
-      {extension && (
-        <PaymentNotice attempt={extension} action={isUndecided(extension) ? undefined : dismiss} />
-      )}
+      {extension && <PaymentNotice attempt={extension} />}
       {purchase && !extension && (
         <Banner
           tone="warning"

@@ -12,7 +12,7 @@ import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
 import { onSettlement, resumePayments, type Settlement } from "../api/payments";
 import { cachedLiveSessions, noteSession, refreshOwnData } from "../api/sessions";
-import { dismissSetbacks, forgetAttempts, setStanding, type Attempt } from "../lib/attempts";
+import { dismissSetbacks, forgetAttempt, setStanding, type Attempt } from "../lib/attempts";
 import { rememberCarSpot } from "../lib/car-spots";
 import type { Setback } from "../lib/payment-protocol";
 import { isRunning, placeOf, zoneTitle } from "../lib/session-facts";
@@ -88,7 +88,7 @@ export function usePaymentFollowUp(): void {
     const refreshed = refreshOwnData(client);
     if (code === "ALREADY_PARKED" || code === "FREE_NOW") {
       // The car is in no danger, and the refreshed sheet says why.
-      return void refreshed.then(() => forgetAttempts(({ key }) => key === attempt.key));
+      return void refreshed.then(() => forgetAttempt(attempt.key));
     }
     setStanding(attempt.key, setback);
     void notificationAsync(NotificationFeedbackType.Error);
@@ -99,7 +99,7 @@ export function usePaymentFollowUp(): void {
   const followUp = useEffectEvent(({ attempt, outcome }: Settlement) => {
     if (outcome.kind !== "paid") return explain(attempt, outcome);
     noteSession(client, outcome.session);
-    forgetAttempts(({ key }) => key === attempt.key);
+    forgetAttempt(attempt.key);
     void notificationAsync(NotificationFeedbackType.Success);
     if (attempt.kind === "start") void welcome(outcome.session, attempt);
     else announce(t("payment.extended"), outcome.session);

@@ -49,9 +49,11 @@ export function setStanding(key: string, standing: Attempt["standing"]): void {
   }));
 }
 
-export function forgetAttempts(matches: (attempt: Attempt) => boolean): void {
+function forgetAttempts(matches: (attempt: Attempt) => boolean): void {
   useAttempts.setState(({ attempts }) => ({ attempts: attempts.filter((each) => !matches(each)) }));
 }
+
+export const forgetAttempt = (key: string): void => forgetAttempts((each) => each.key === key);
 
 /** Undecided attempts stay: only the server's answer ends one. */
 export const dismissSetbacks = (matches: (attempt: Attempt) => boolean): void =>
