@@ -1,0 +1,89 @@
+import sharp from "sharp";
+import { expectAccessible } from "./support/accessibility";
+import { expect, test } from "./support/fixtures";
+import { swipeLeft } from "./support/swipe";
+
+async function openVehicles({ page, openApp }, user) {
+  await openApp({ as: user });
+  await page.getByRole("tab", { name: "Account" }).click();
+  await page.getByRole("button", { name: "Vehicles" }).click();
+}
+
+test("a plate is tidied, saved once, and deleted by a swipe or from its form", async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  const button = (name) => page.getByRole("button", { name, exact: true });
+  const plate = page.getByRole("textbox", { name: "Number plate" });
+  const confirmDeletion = () =>
+    page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
+  const user = await backend.register();
+  await openVehicles({ page, openApp }, user);
+  await expect(page.getByText("No vehicles yet")).toBeVisible();
+
+  await button("Add vehicle").click();
+  await plate.pressSequentially("1ab 2345");
+  await page.getByRole("textbox", { name: "Description" }).fill("Blue Octavia");
+  await button("Save").click();
+  await expect(button("1AB2345 Blue Octavia")).toBeVisible();
+  await expectAccessible(page);
+
+  await button("Add vehicle").click();
+  await plate.fill("1ab\u00a02345");
+  await button("Save").click();
+  await expect(page.getByText("You already have a vehicle with this plate.")).toBeVisible();
+  await expectAccessible(page);
+
+  await plate.fill("M-AB 1234");
+  await expect(plate).toHaveValue("MAB1234");
+  await plate.fill("1AB 2O45");
+  await expect(plate).toHaveValue("1AB2O45");
+  await button("Use 1AB2045").click();
+  await button("Save").click();
+
+  await swipeLeft(button("1AB2045"));
+  await button("Delete 1AB2045").click();
+  await confirmDeletion();
+  await expect(page.getByText("1AB2045")).toBeHidden();
+
+  await button("1AB2345 Blue Octavia").click();
+  await button("Delete vehicle").click();
+  await confirmDeletion();
+  await expect(page.getByText("No vehicles yet")).toBeVisible();
+  expect((await user.get("/vehicles")).body).toEqual([]);
+});
+
+test("a photo whose upload failed stays in the form, and is sent on the next try", async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  const user = await backend.register();
+  const buffer = await sharp({
+    create: { width: 2000, height: 1500, channels: 3, background: "teal" },
+  })
+    .png()
+    .toBuffer();
+  await openVehicles({ page, openApp }, user);
+  await page.getByRole("button", { name: "Add vehicle" }).click();
+  await page.getByRole("textbox", { name: "Number plate" }).fill("EL123AB");
+  page.once("filechooser", (chooser) =>
+    chooser.setFiles({ name: "car.png", mimeType: "image/png", buffer }),
+  );
+  await page.getByRole("button", { name: "Gallery" }).click();
+  await expect(page.getByRole("button", { name: "Remove photo" })).toBeVisible();
+
+  await page.route("**/photo", (route) => route.abort(), { times: 1 });
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByText("The vehicle is saved, but its photo isn't.")).toBeVisible();
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("heading", { name: "Vehicles" })).toBeVisible();
+
+  await openVehicles({ page, openApp }, user);
+  await expect(page.getByRole("img", { name: "Photo of the vehicle" })).toHaveJSProperty(
+    "naturalWidth",
+    960,
+  );
+  expect((await user.get("/vehicles")).body).toHaveLength(1);
+});
