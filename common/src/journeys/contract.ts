@@ -9,15 +9,19 @@ export interface JourneyPoint extends LatLon {
   platform?: string;
 }
 
-interface Stretch {
-  from: JourneyPoint;
-  to: JourneyPoint;
+export interface JourneyStop extends JourneyPoint {
+  stopId: string;
+}
+
+interface Stretch<Point> {
+  from: Point;
+  to: Point;
   departAt: Instant;
   arriveAt: Instant;
 }
 
 /** Its times allow for the delays of the rides around it. */
-export interface WalkSection extends Stretch {
+export interface WalkSection extends Stretch<JourneyPoint> {
   mode: "walk";
   /** Along the straight line. The times also cover the way into or out of a station. */
   distanceM: number;
@@ -36,7 +40,7 @@ export interface PassedStop {
 }
 
 /** Its times are the scheduled ones. */
-export interface RideSection extends Stretch, LineMark, RideDelays {
+export interface RideSection extends Stretch<JourneyStop>, LineMark, RideDelays {
   tripId: string;
   headsign: string;
   lowFloor: boolean;
@@ -82,6 +86,8 @@ export interface RideQuery {
 }
 
 export type RideStatus = RideDelays & Pick<Departure, "disruption">;
+
+export const USUAL_PARK_AND_RIDE_MIN = 8 * 60;
 
 export interface ParkAndRideQuery extends Pick<
   JourneyQuery,

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { Banner } from "@/components/banner";
+import { Page, usePageContentStyle } from "@/components/page";
+import { Inline, Stack } from "@/components/stack";
+import { Text } from "@/components/text";
+import { space } from "@/constants/metrics";
+import { useLineName } from "@/features/transport";
+import { useOnline } from "@/hooks/use-online";
+import type { PageProps } from "@/lib/navigation";
+import { useLiveJourney } from "../api/journey-queries";
+import { JourneyMap } from "../components/journey-map";
+import { LeavesIn } from "../components/leaves-in";
+import { Timeline } from "../components/timeline";
+import { useJourneyWording } from "../hooks/use-journey-wording";
+import { findTrouble } from "../lib/live-journey";
+
+export function JourneyPage({ route: { params }, navigation }: PageProps<"Journey">) {
+  const { t } = useTranslation("journeys");
+  const lineName = useLineName();
+  const isOnline = useOnline();
+  const journey = useLiveJourney(params.journey);
+  const { times, duration, effort } = useJourneyWording(journey);
+  const trouble = findTrouble(journey);
+
+  return (
+    <Page
+      overline={params.destination.name}
+      title={times}
+      action={<Text variant="strong">{duration}</Text>}
+      unscrolled
+    >
+      <Stack style={styles.top}>
+        <JourneyMap journey={params.journey} />
+      </Stack>
+      <ScrollView tabIndex={0} contentContainerStyle={[usePageContentStyle(), styles.content]}>
+        <Inline spread wrap gap="xs">
+          <Text variant="caption" colour="muted">
+            {effort}
+          </Text>
+          <LeavesIn departAt={journey.departAt} />
+        </Inline>
+        {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={t("offline")} />}
+        {trouble && (
+          <Banner
+            tone="danger"
+            message={t(`trouble.${trouble.kind}`, {
+              line: lineName(trouble.ride),
+              stop: trouble.ride.from.name,
+            })}
+            action={{ label: t("trouble.findAnother"), onPress: () => navigation.goBack() }}
+          />
+        )}
+        <Timeline {...params} journey={journey} />
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  content: { gap: space.sm },
+});
