@@ -22,7 +22,7 @@ interface Run {
   trip: FeedTrip;
   start: ServiceTime;
   /** Each call's arrival and departure by turns, counted from `start`. */
-  offsets: Int32Array;
+  offsets: number[];
 }
 
 /** Runs that make the same calls, with those of the first as the example. */
@@ -47,15 +47,35 @@ function passengerCalls(calls: FeedCall[]): FeedCall[] {
   return kept;
 }
 
-function keyOf({ line, direction, headsign, shapeId }: FeedTrip, calls: FeedCall[]): string {
-  const parts = [line.id, direction, headsign, shapeId];
-  for (const call of calls)
-    parts.push(call.location.index, call.sequence, call.rules, call.headsign);
-  return parts.join("\n");
+/** Trips of one pattern share this, and few others do. */
+function roughKey({ line, direction, headsign, shapeId }: FeedTrip, calls: FeedCall[]): string {
+  const hash = calls.reduce((sum, call) => (sum * 31 + call.location.index + call.sequence) | 0, 0);
+  return `${line.id}\n${direction}\n${headsign}\n${shapeId}\n${calls.length}\n${hash}`;
+}
+
+const isAlike = (a: FeedCall, b: FeedCall): boolean =>
+  a.location === b.location &&
+  a.sequence === b.sequence &&
+  a.rules === b.rules &&
+  a.headsign === b.headsign;
+
+/** Most trips take as long as the one before, and then share its array. */
+function offsetsOf(calls: FeedCall[], start: ServiceTime, previous: number[] = []): number[] {
+  const isSame = calls.every(
+    ({ arrival, departure }, call) =>
+      previous[2 * call] === arrival - start && previous[2 * call + 1] === departure - start,
+  );
+  if (isSame) return previous;
+  const offsets = new Array<number>(2 * calls.length);
+  calls.forEach(({ arrival, departure }, call) => {
+    offsets[2 * call] = arrival - start;
+    offsets[2 * call + 1] = departure - start;
+  });
+  return offsets;
 }
 
 function draftPatterns({ trips, callsOf }: Sources): Draft[] {
-  const drafts = new Map<string, Draft>();
+  const drafts = new Map<string, Draft[]>();
   const withoutCalls: FeedTrip[] = [];
   let callCount = 0;
 
@@ -74,13 +94,11 @@ function draftPatterns({ trips, callsOf }: Sources): Draft[] {
       throw faultAt("trips.txt", trip.fileLine, `its runs pass the limit of ${MAX_CALLS} calls`);
     }
 
-    const offsets = new Int32Array(2 * calls.length);
-    calls.forEach(({ arrival, departure }, call) => {
-      offsets[2 * call] = arrival - firstDeparture;
-      offsets[2 * call + 1] = departure - firstDeparture;
-    });
-    const { runs } = entryOf(drafts, keyOf(trip, calls), () => ({ trip, calls, runs: [] }));
-    for (const start of starts) runs.push({ trip, start, offsets });
+    const similar = entryOf(drafts, roughKey(trip, calls), () => []);
+    let draft = similar.find((other) => calls.every((call, at) => isAlike(call, other.calls[at]!)));
+    if (!draft) similar.push((draft = { trip, calls, runs: [] }));
+    const offsets = offsetsOf(calls, firstDeparture, draft.runs.at(-1)?.offsets);
+    for (const start of starts) draft.runs.push({ trip, start, offsets });
   }
 
   if (withoutCalls.length > trips.length * MAX_SHARE_WITHOUT_CALLS) {
@@ -88,7 +106,7 @@ function draftPatterns({ trips, callsOf }: Sources): Draft[] {
     const problem = `stop_times.txt lacks the stops of trip "${id}" (${withoutCalls.length} in all)`;
     throw faultAt("trips.txt", fileLine, `${problem}, so it seems cut short`);
   }
-  return [...drafts.values()];
+  return [...drafts.values()].flat();
 }
 
 function timesOf({ runs, calls }: Draft, side: 0 | 1): Int32Array {
@@ -132,9 +150,9 @@ export function buildPatterns(sources: Sources) {
       stops: Int32Array.from(locations, (stop) =>
         entryOf(stopIndexes, stop, () => stopIndexes.size),
       ),
-      rules: Uint8Array.from(calls, ({ rules }) => rules),
+      rules: new Uint8Array(calls.map(({ rules }) => rules)),
       headsigns: calls.map(({ headsign }) => headsign || trip.headsign || locations.at(-1)!.name),
-      sequences: Int32Array.from(calls, ({ sequence }) => sequence),
+      sequences: new Int32Array(calls.map(({ sequence }) => sequence)),
       firstTrip,
       tripCount: draft.runs.length,
       arrivals: timesOf(draft, 0),

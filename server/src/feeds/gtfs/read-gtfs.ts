@@ -1,6 +1,5 @@
 import { posix } from "node:path";
-import { Transform } from "node:stream";
-import { pipeline } from "node:stream/promises";
+import { Readable } from "node:stream";
 import { crc32 } from "node:zlib";
 import yauzl, { type Entry, type ZipFile } from "yauzl";
 import { messageOf, OperatorError } from "../../error/operator.error";
@@ -64,21 +63,21 @@ async function findEntries(zip: ZipFile, tables: Table[]): Promise<Map<Table, En
   return entries;
 }
 
-async function readEntry(zip: ZipFile, entry: Entry, table: Table): Promise<number> {
-  // yauzl leaves checksums to its caller.
+/** yauzl leaves checksums to its caller. */
+async function* checkedChunks(zip: ZipFile, entry: Entry): AsyncIterable<Buffer> {
   let checksum = 0;
-  const checked = new Transform({
-    transform(chunk: Buffer, _encoding, pass) {
-      checksum = crc32(chunk, checksum);
-      pass(null, chunk);
-    },
-    flush: (end) => end(checksum === entry.crc32 ? null : new Error("its checksum is wrong")),
-  });
+  for await (const chunk of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32) throw new Error("its checksum is wrong");
+}
+
+async function readEntry(zip: ZipFile, entry: Entry, table: Table): Promise<number> {
+  const bytes = Readable.from(checkedChunks(zip, entry), { objectMode: false });
   try {
-    const unzipping = pipeline(await zip.openReadStreamPromise(entry), checked);
-    const [rowCount] = await Promise.all([readTable(table, checked), unzipping]);
-    return rowCount;
+    return await readTable(table, bytes);
   } finally {
-    checked.destroy();
+    bytes.destroy();
   }
 }

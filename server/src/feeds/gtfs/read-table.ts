@@ -83,6 +83,8 @@ export async function readTable(table: Table, bytes: Readable): Promise<number> 
     Papa.parse<string[]>(bytes, {
       // A carriage return goes when its field is trimmed, so line endings may be mixed.
       newline: "\n",
+      // Despite its name, that mode is the slower one on V8.
+      fastMode: false,
       delimiter: (text) => /_[a-z]+"? *([,;\t|])/i.exec(text)?.[1] ?? ",",
       beforeFirstChunk: (text) => text.replace(/^\uFEFF/, ""),
       chunk({ data, errors }) {

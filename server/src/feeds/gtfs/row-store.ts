@@ -7,7 +7,7 @@ const PAGE_ROWS = 1 << PAGE_BITS;
  */
 export class RowStore {
   readonly #pages: Int32Array[] = [];
-  readonly #lastRows = new Map<number, number>();
+  readonly #lastRows: number[] = [];
   readonly #width;
   #count = 0;
 
@@ -21,8 +21,8 @@ export class RowStore {
     const page = (this.#pages[row >> PAGE_BITS] ??= new Int32Array(PAGE_ROWS * this.#width));
     let at = (row % PAGE_ROWS) * this.#width;
     for (const field of fields) page[at++] = field;
-    page[at] = this.#lastRows.get(owner) ?? -1;
-    this.#lastRows.set(owner, row);
+    page[at] = this.#lastRows[owner] ?? -1;
+    this.#lastRows[owner] = row;
   }
 
   get(row: number, field: number): number {
@@ -31,7 +31,7 @@ export class RowStore {
 
   rowsOf(owner: number): number[] {
     const rows: number[] = [];
-    let row = this.#lastRows.get(owner) ?? -1;
+    let row = this.#lastRows[owner] ?? -1;
     for (; row >= 0; row = this.get(row, this.#width - 1)) rows.push(row);
     return rows.reverse().sort((a, b) => this.get(a, 0) - this.get(b, 0));
   }

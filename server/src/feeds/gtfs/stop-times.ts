@@ -83,6 +83,7 @@ export function stopTimesReader(trips: Map<string, FeedTrip>, stops: Map<string,
   const store = new RowStore(7);
   const headsigns: string[] = [];
   const headsignIndexes = new Map<string, number>();
+  let trip: FeedTrip | undefined;
 
   const table: Table = {
     file: FILE,
@@ -90,7 +91,7 @@ export function stopTimesReader(trips: Map<string, FeedTrip>, stops: Map<string,
     columns: ["trip_id", "arrival_time", "departure_time", "stop_id", "stop_sequence"],
     maxLines: MAX_CALLS,
     read(row) {
-      const trip = row.reference("trip_id", trips, "trips.txt");
+      if (trip?.id !== row.text("trip_id")) trip = row.reference("trip_id", trips, "trips.txt");
       const arrival = row.has("arrival_time") ? row.time("arrival_time") : UNTIMED;
       const departure = row.has("departure_time") ? row.time("departure_time") : arrival;
       const headsign = row.label("stop_headsign");
@@ -108,8 +109,8 @@ export function stopTimesReader(trips: Map<string, FeedTrip>, stops: Map<string,
   };
 
   /** All of a trip's calls in order, each with a time. */
-  function callsOf(trip: FeedTrip, locations: Location[]): FeedCall[] {
-    const calls = store.rowsOf(trip.index).map((row) => ({
+  function callsOf({ index }: FeedTrip, locations: Location[]): FeedCall[] {
+    const calls = store.rowsOf(index).map((row) => ({
       sequence: store.get(row, 0),
       location: locations[store.get(row, 1)]!,
       arrival: store.get(row, 2),

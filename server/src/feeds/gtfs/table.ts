@@ -27,7 +27,7 @@ export class Row {
 
   constructor(file: string, header: string[]) {
     this.#file = file;
-    this.#columns = new Map(header.map((column, place) => [column, place]));
+    this.#columns = Object.fromEntries(header.map((column, place) => [column, place]));
   }
 
   fault(problem: string): OperatorError {
@@ -40,8 +40,9 @@ export class Row {
 
   /** Empty where the field or its whole column is absent. */
   text(column: string): string {
-    const place = this.#columns.get(column);
-    return place === undefined ? "" : (this.fields[place]?.trim() ?? "");
+    const place = this.#columns[column];
+    if (place === undefined || place >= this.fields.length) return "";
+    return this.fields[place]!.trim();
   }
 
   has(column: string): boolean {
@@ -89,7 +90,9 @@ export class Row {
 
   /** One of GTFS's numbered options, of which an empty field means 0. */
   option(column: string, max: number): number {
-    return this.has(column) ? this.integer(column, 0, max) : 0;
+    const option = Number(this.text(column));
+    if (option >= 0 && option <= max && Number.isInteger(option)) return option;
+    throw this.invalid(column, `must be a whole number from 0 to ${max}`);
   }
 
   time(column: string): ServiceTime {

@@ -59,7 +59,8 @@ export function transfersReader(locations: Map<string, Location>) {
   /** A rule about a stop, trip or line that has no service can never apply, so it is left out. */
   function build({ tripIds, stopIndexes, lineIndexes }: Numbering) {
     const runsById = new Map<string, TripIndex[]>();
-    tripIds.forEach((id, trip) => entryOf(runsById, id, () => []).push(trip));
+    for (const { from, to } of rows) runsById.set(from.tripId, []).set(to.tripId, []);
+    tripIds.forEach((id, trip) => runsById.get(id)?.push(trip));
 
     /** A station stands for all its platforms, and a repeated trip for all its runs. */
     function spellOut({ stopId, tripId, lineId }: End) {
