@@ -3,6 +3,7 @@ import type { MapColours } from "@/constants/map-colours";
 import { ceilingOf, MAP_LEVELS } from "@/lib/map/layers";
 
 export const BASEMAP = "basemap";
+export const BASEMAP_CREDIT = "© OpenStreetMap, ČÚZK";
 
 const byZoom = (...stops: number[]) =>
   ["interpolate", ["exponential", 1.7], ["zoom"], ...stops] as ExpressionSpecification;

@@ -1,9 +1,13 @@
 import type { LatLon } from "@orloj/common";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import { Text } from "@/components/text";
+import { space } from "@/constants/metrics";
 import type { EngineViewProps, Viewport } from "@/lib/map/map-engine";
+import { BASEMAP_CREDIT } from "./basemap-style";
 import { MapSurface, SurfaceContext } from "./map-surface";
 
 const FILL = { position: "absolute", inset: 0 } as const;
+const CORNER = { position: "absolute", left: space.lg, bottom: space.xs, fontSize: 11 } as const;
 
 export function BrowserView({
   ref,
@@ -58,6 +62,9 @@ export function BrowserView({
   return (
     <>
       <div ref={element} data-testid={inFront ? "map" : undefined} style={FILL} />
+      <Text variant="caption" colour="muted" style={CORNER}>
+        {BASEMAP_CREDIT}
+      </Text>
       <SurfaceContext value={readySurface}>{children}</SurfaceContext>
     </>
   );

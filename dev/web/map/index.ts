@@ -2,6 +2,7 @@ import "maplibre-gl/dist/maplibre-gl.css";
 import { setWorkerUrl } from "maplibre-gl";
 import { createElement } from "react";
 import type { MapEngine } from "@/lib/map/map-engine";
+import { BASEMAP_CREDIT } from "./basemap-style";
 import { BrowserSource } from "./browser-source";
 import { BrowserView } from "./browser-view";
 
@@ -11,6 +12,6 @@ export function createBrowserMap(basemapUrl: string): MapEngine {
   return {
     View: (props) => createElement(BrowserView, { ...props, basemapUrl }),
     Source: BrowserSource,
-    credit: "© OpenStreetMap, ČÚZK, MapLibre",
+    credit: BASEMAP_CREDIT,
   };
 }

@@ -16,7 +16,7 @@ const dark = {
   zonePurple: "#b268f8",
   zoneOrange: "#f97316",
   // A pin carries a white icon, so it is as deep by night as by day.
-  carPark: "#2563eb",
+  carPark: "#5e6ad2",
   bike: "#0f766e",
   car: "#be185d",
   charger: "#4d7c0f",

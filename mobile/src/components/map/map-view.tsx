@@ -1,4 +1,4 @@
-import type { LatLon } from "@orloj/common";
+import { isInBbox, type LatLon } from "@orloj/common";
 import { useIsFocused } from "@react-navigation/native";
 import {
   useCallback,
@@ -51,9 +51,17 @@ export function MapView({
   const inFront = useIsFocused();
   const flightMs = useReducedMotion() ? 0 : FLIGHT_MS;
   const engine = useRef<EngineHandle>(null);
-  const zoom = useRef<number>(ZOOM.street);
+  const inView = useRef<Viewport>(undefined);
 
-  const flyTo = useCallback((to: MapCamera) => engine.current?.moveTo(to, flightMs), [flightMs]);
+  const flyTo = useCallback(
+    (to: MapCamera) => {
+      // A flight to somewhere out of view is a blur that loads every street on the way.
+      const isFar =
+        !inView.current || ("centre" in to && !isInBbox(to.centre, inView.current.bbox));
+      engine.current?.moveTo(to, isFar ? 0 : flightMs);
+    },
+    [flightMs],
+  );
   useImperativeHandle(ref, () => ({ flyTo }), [flyTo]);
 
   const [initialCamera] = useState(camera);
@@ -66,7 +74,8 @@ export function MapView({
   const context = useMemo(
     () => ({
       inFront,
-      zoomInOn: (centre: LatLon) => flyTo({ centre, zoom: zoom.current + ZOOM_STEP }),
+      zoomInOn: (centre: LatLon) =>
+        flyTo({ centre, zoom: (inView.current?.zoom ?? ZOOM.street) + ZOOM_STEP }),
     }),
     [inFront, flyTo],
   );
@@ -81,7 +90,7 @@ export function MapView({
           interactive={interactive}
           inFront={inFront}
           onViewportChange={(viewport) => {
-            zoom.current = viewport.zoom;
+            inView.current = viewport;
             onViewportChange?.(viewport);
           }}
           {...props}

@@ -1,4 +1,5 @@
 import type { Feature } from "@/lib/navigation";
+import { DataCreditsPage } from "./pages/data-credits-page";
 
 declare module "@/lib/navigation" {
   interface Pages {
@@ -6,4 +7,4 @@ declare module "@/lib/navigation" {
   }
 }
 
-export const mapFeature: Feature = {};
+export const mapFeature: Feature = { pages: { DataCredits: DataCreditsPage } };

@@ -9,8 +9,8 @@ interface LayerOf<Type extends string, Prefix extends string = Type> {
   minzoom?: number;
   maxzoom?: number;
   filter?: Expression;
-  layout?: Record<`${Prefix}-${string}`, StyleValue>;
-  paint?: Record<`${Prefix}-${string}`, StyleValue>;
+  layout?: Partial<Record<`${Prefix}-${string}`, StyleValue>>;
+  paint?: Partial<Record<`${Prefix}-${string}`, StyleValue>>;
 }
 
 /**

@@ -51,3 +51,6 @@ export interface MapEngine {
   /** Whom to credit for the base map. */
   credit: string;
 }
+
+/** An engine credits its base map along the foot. The licences ask that nothing covers it. */
+export const CREDIT_STRIP_HEIGHT = 32;

@@ -1,1 +1,60 @@
-export const map = {};
+export const map = {
+  label: "Mapa parkovacích zón",
+  locate: "Ukázat mou polohu",
+  search: { question: "Kam jedete?", hint: "Místo či zóna" },
+  layers: { vehicles: "MHD", bikes: "Kola", cars: "Auta", chargers: "Nabíječky" },
+  location: {
+    denied: "Poloha není povolená",
+    off: "Poloha je vypnutá",
+    why: "Podle polohy Orloj pozná, ve které zóně stojíte. Bez ní se mapa otevírá v centru města.",
+    allow: "Zapnout polohu",
+    dismiss: "Skrýt upozornění",
+  },
+  notice: {
+    offline: "Bez připojení — vidíte uložené zóny",
+    offlineWithGaps: "Bez připojení — zóny tu mohou chybět",
+    failed: "Zóny se nenačetly. Zkusit znovu",
+    zoomIn: "Zóny uvidíte po přiblížení",
+  },
+  parkHere: {
+    label: "Parkování ve vašem okolí",
+    action: "Zaparkovat",
+    nearby: "Poblíž",
+    unsure: "Z polohy to není jisté",
+  },
+  choice: { title: "Která zóna?", hint: "Řiďte se kódem na značce.", here: "Tady" },
+  legend: {
+    title: "Legenda",
+    zones: "Zóny v ulicích",
+    residential: "Pro rezidenty. Návštěvníci platí za krátké stání.",
+    mixed: "Pro rezidenty i platící návštěvníky.",
+    visitor: "Pro placené stání návštěvníků.",
+    unpriced: "Čárkovaná · cena neznámá",
+    unpricedHint: "V Orloji nejde zaplatit. Řiďte se značkou.",
+    pins: "Body na mapě",
+    bike: "Sdílená kola",
+    car: "Sdílená auta",
+    charger: "Nabíjecí stanice",
+    grey: "Šedá",
+    greyHint: "Nic není volné, nebo neznáme počet či cenu.",
+  },
+  credits: {
+    title: "Zdroje dat",
+    intro:
+      "Orloj vychází z dat těchto vydavatelů, upravených pro aplikaci. Pokud se liší od dopravní značky, platí značka.",
+    sources: "Zdroje",
+    licences: "Licence",
+    baseMap: "Podkladová mapa",
+    zones: { what: "Parkovací zóny a tarify", who: "TSK Praha a IPR Praha, CC BY-SA 4.0" },
+    carParks: {
+      what: "Parkoviště",
+      who: "TSK Praha, Golemio a IPR Praha; © přispěvatelé OpenStreetMap, ODbL",
+    },
+    transit: { what: "Jízdní řády a polohy spojů", who: "ROPID (PID), CC BY 4.0; Golemio" },
+    places: {
+      what: "Adresy a místa",
+      who: "ČÚZK (RÚIAN), CC BY 4.0; © přispěvatelé OpenStreetMap, ODbL",
+    },
+    mobility: { what: "Kola, auta a nabíječky", who: "Provozovatel uvedený v detailu místa" },
+  },
+};

@@ -1,1 +1,60 @@
-export const map = {};
+export const map = {
+  label: "Map of parking zones",
+  locate: "Show my position",
+  search: { question: "Where to?", hint: "Place or zone code" },
+  layers: { vehicles: "Live transport", bikes: "Bikes", cars: "Cars", chargers: "Chargers" },
+  location: {
+    denied: "Location isn't allowed",
+    off: "Location is switched off",
+    why: "With it, Orloj finds the zone you are standing in. Without it, the map opens on the city centre.",
+    allow: "Turn on location",
+    dismiss: "Hide this notice",
+  },
+  notice: {
+    offline: "Offline — showing saved zones",
+    offlineWithGaps: "Offline — zones may be missing here",
+    failed: "Zones didn't load. Try again",
+    zoomIn: "Zoom in to see zones",
+  },
+  parkHere: {
+    label: "Parking where you are",
+    action: "Park here",
+    nearby: "Nearby",
+    unsure: "Your position doesn't settle it",
+  },
+  choice: { title: "Which zone?", hint: "Match the code on the street sign.", here: "Here" },
+  legend: {
+    title: "Legend",
+    zones: "Street zones",
+    residential: "For residents. Visitors pay for a short stay.",
+    mixed: "For residents and paying visitors.",
+    visitor: "For visitors' paid stays.",
+    unpriced: "Dashed · price unknown",
+    unpricedHint: "Can't be paid in Orloj. Follow the sign.",
+    pins: "Pins",
+    bike: "Shared bikes",
+    car: "Shared cars",
+    charger: "Charging station",
+    grey: "Grey",
+    greyHint: "Nothing is free, or we lack the count or price.",
+  },
+  credits: {
+    title: "Data credits",
+    intro:
+      "Orloj is built on these publishers' data, adapted for the app. Where it differs from a street sign, the sign counts.",
+    sources: "Sources",
+    licences: "Licences",
+    baseMap: "Base map",
+    zones: { what: "Street zones and tariffs", who: "TSK Praha and IPR Praha, CC BY-SA 4.0" },
+    carParks: {
+      what: "Car parks",
+      who: "TSK Praha, Golemio and IPR Praha; © OpenStreetMap contributors, ODbL",
+    },
+    transit: { what: "Timetables and live vehicles", who: "ROPID (PID), CC BY 4.0; Golemio" },
+    places: {
+      what: "Addresses and places",
+      who: "ČÚZK (RÚIAN), CC BY 4.0; © OpenStreetMap contributors, ODbL",
+    },
+    mobility: { what: "Bikes, cars and chargers", who: "The operator named on each pin's sheet" },
+  },
+};

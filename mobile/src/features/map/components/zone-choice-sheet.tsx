@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { Row, RowGroup } from "@/components/row";
+import { Sheet } from "@/components/sheet";
+import { Text } from "@/components/text";
+import { openZoneSheet } from "@/features/parking";
+import { useZoneWording, ZoneTile } from "@/features/zones";
+import { useFormat } from "@/hooks/use-format";
+import type { Candidate } from "../lib/zone-choice";
+
+interface Props {
+  candidates: Candidate[];
+  onClose: () => void;
+}
+
+export function ZoneChoiceSheet({ candidates, onClose }: Props) {
+  const { t } = useTranslation("map");
+  const format = useFormat();
+  const wording = useZoneWording();
+
+  function choose(zoneCode: string) {
+    onClose();
+    openZoneSheet({ zoneCode });
+  }
+
+  return (
+    <Sheet title={t("choice.title")} subtitle={t("choice.hint")} onClose={onClose}>
+      <RowGroup>
+        {candidates.map((zone) => {
+          const title = wording.title(zone);
+          const street = zone.name === title ? "" : zone.name;
+          return (
+            <Row
+              key={zone.code}
+              leading={<ZoneTile type={zone.type} />}
+              title={title}
+              subtitle={[street, wording.typeName(zone.type)].filter(Boolean).join(" · ")}
+              trailing={
+                <Text variant="caption" colour="muted" tabular>
+                  {zone.distanceM < 1 ? t("choice.here") : format.distance(zone.distanceM)}
+                </Text>
+              }
+              onPress={() => choose(zone.code)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+}

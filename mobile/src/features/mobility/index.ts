@@ -1,0 +1,2 @@
+export { MobilityPins } from "./components/mobility-pins";
+export { MOBILITY_ICONS } from "./lib/pins";
