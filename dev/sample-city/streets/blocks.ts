@@ -13,6 +13,7 @@ import {
 
 /** From the middle of a street to the houses. */
 export const HALF_STREET_M = 9;
+const LONGEST_LANE_M = 1000;
 
 interface Junction {
   at: Point;
@@ -22,7 +23,8 @@ interface Junction {
 
 /** Fills the ground that the lines enclose, open spaces aside, with side streets and houses. */
 export function layOutBlocks(lines: Point[][], openSpaces: Point[][]) {
-  const sideStreets: Edge[] = [];
+  const edges = [...lines, ...openSpaces.map(closed)].flatMap(edgesOf);
+  const sideStreets = openSpaces.flatMap((space) => lanesFrom(space, edges));
 
   function divide(plot: Point[]): Point[][] {
     const cut = areaOf(plot) > largestBlockAt(plot) ? bestCut(plot) : undefined;
@@ -36,13 +38,25 @@ export function layOutBlocks(lines: Point[][], openSpaces: Point[][]) {
       openSpaces.some((space) => encloses(space, beside(edge, 0.5, 0.1))),
     );
 
-  const houses = plotsBetween([...lines, ...openSpaces.map(closed)].flatMap(edgesOf))
+  const houses = plotsBetween([...edges, ...sideStreets])
     .filter((plot) => isWide(plot) && !isOpen(plot))
     .flatMap(divide)
     .filter(isWide)
     .map(setBack)
     .filter((block) => areaOf(block) > 0);
   return { sideStreets, houses };
+}
+
+/** Ties a park to the streets west and east of it. As an island in a plot, it would be built over. */
+function lanesFrom(space: Point[], edges: Edge[]): Edge[] {
+  return [-1, 1].flatMap((direction): Edge[] => {
+    const tip = space.reduce((far, next) => (direction * (next[0] - far[0]) > 0 ? next : far));
+    const ray: Edge = [tip, [tip[0] + direction * LONGEST_LANE_M, tip[1]]];
+    const shares = edges
+      .flatMap((edge) => crossing(ray, edge) ?? [])
+      .filter((share) => share > 1e-6);
+    return shares.length > 0 ? [[tip, beside(ray, Math.min(...shares))]] : [];
+  });
 }
 
 /** Blocks are smallest in the Old Town. */
