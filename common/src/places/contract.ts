@@ -1,5 +1,5 @@
 import type { LatLon } from "../geo";
-import type { ZoneType } from "../zones/contract";
+import type { ZoneSummary } from "../zones/contract";
 
 export interface Place extends LatLon {
   name: string;
@@ -8,8 +8,9 @@ export interface Place extends LatLon {
   kind: string;
   district?: string;
   stopId?: string;
-  zoneCode?: string;
-  zoneType?: ZoneType;
+  /** The lines that call at a stop. */
+  lineCodes?: string[];
+  zone?: Pick<ZoneSummary, "code" | "type" | "name">;
 }
 
 export const PLACE_QUERY_MAX_LENGTH = 200;

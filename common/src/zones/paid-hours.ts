@@ -36,6 +36,14 @@ function firstMinute(tariff: Tariff, from: When, { paid }: { paid: boolean }): D
   return null;
 }
 
+/** From a stay's first minute in paid hours to its last: the part that the max stay must cover. */
+export function paidSpanMin(tariff: Tariff, start: When, minutes: number): number {
+  if (tariff.kind === "carPark") return minutes;
+  const paid = [...stretchesOf(tariff.clauses, start, minutes)].filter(({ clause }) => clause);
+  const [first, last] = [paid[0], paid[paid.length - 1]];
+  return first && last ? last.start + last.minutes - first.start : 0;
+}
+
 /** The week's paid hours in order, with overnight and overlapping clauses spelt out. */
 export const paidPeriods = (tariff: Tariff): PaidPeriod[] =>
   WEEKDAYS.flatMap((weekday) =>

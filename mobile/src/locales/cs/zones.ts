@@ -6,7 +6,7 @@ export const zones = {
     pr: "Parkoviště P+R",
     mall: "Obchodní centrum",
   },
-  letters: { residential: "R", mixed: "S", visitor: "N", pr: "P+R" },
+  letters: { residential: "R", mixed: "S", visitor: "N", pr: "P+R", mall: "P" },
   rate: {
     perHour: "{{price}} / h",
     perDay: "{{price}} / den",

@@ -6,7 +6,7 @@ export const zones = {
     pr: "Park and ride",
     mall: "Shopping centre",
   },
-  letters: { residential: "R", mixed: "M", visitor: "V", pr: "P+R" },
+  letters: { residential: "R", mixed: "M", visitor: "V", pr: "P+R", mall: "P" },
   rate: {
     perHour: "{{price}} / h",
     perDay: "{{price}} / day",

@@ -1,4 +1,5 @@
 import type { NearbyZone, Zone, ZoneFeature } from "@orloj/common";
+import { onceEach } from "../../search/once-each";
 import type { ZoneService } from "../../services/zone.service";
 import { JsonText, type Handler } from "../route";
 
@@ -27,27 +28,17 @@ export class ZoneController {
   };
 }
 
-/** An answer holds hundreds of zones, and a zone never changes: an import makes new ones. */
-function writtenOnce(view: (zone: Zone) => object): (zone: Zone) => string {
-  const written = new WeakMap<Zone, string>();
-  return (zone) => {
-    let json = written.get(zone);
-    if (json === undefined) {
-      json = JSON.stringify(view(zone));
-      written.set(zone, json);
-    }
-    return json;
-  };
-}
+// An answer holds hundreds of zones, so each is written out only once.
+const featureJson = onceEach(({ code, type, name, tariff, polygon }: Zone) =>
+  JSON.stringify({
+    type: "Feature",
+    properties: { code, type, name, priced: tariff !== null },
+    geometry: polygon,
+  } satisfies ZoneFeature),
+);
 
-const featureJson = writtenOnce(({ code, type, name, tariff, polygon }): ZoneFeature => ({
-  type: "Feature",
-  properties: { code, type, name, priced: tariff !== null },
-  geometry: polygon,
-}));
-
-const rowJson = writtenOnce((zone): Omit<NearbyZone, "distanceM"> => {
-  const { code, type, name, lat, lon, tariff, maxStayMin, spaces } = zone;
-  const pricePerHourMinor = zone.tariffPerHourMinor;
-  return { code, type, name, lat, lon, spaces, pricePerHourMinor, tariff, maxStayMin };
+const rowJson = onceEach((zone: Zone) => {
+  const { polygon, currency, hours, operatorId, tariffPerHourMinor, ...summary } = zone;
+  const row: Omit<NearbyZone, "distanceM"> = { ...summary, pricePerHourMinor: tariffPerHourMinor };
+  return JSON.stringify(row);
 });

@@ -55,6 +55,9 @@ export function createZoneWording(t: TFunction<"zones">, format: Format) {
       t("terms.holidayCap", { price: format.money(holidayCapMinor) }),
   ];
 
+  const freeAtFirst = (minutes: number) =>
+    t("terms.freeAtFirst", { length: format.duration(minutes) });
+
   function blockTerm(blockMin: number): string {
     if (blockMin === MINUTES_PER_DAY) return t("terms.startedDay");
     if (blockMin === MINUTES_PER_HOUR) return t("terms.startedHour");
@@ -65,7 +68,7 @@ export function createZoneWording(t: TFunction<"zones">, format: Format) {
     priceMinor === 0
       ? []
       : [
-          freeMin > 0 && t("terms.freeAtFirst", { length: format.duration(freeMin) }),
+          freeMin > 0 && freeAtFirst(freeMin),
           blockMin !== undefined && blockTerm(blockMin),
           dayCapMinor !== undefined && t("terms.dayCap", { price: format.money(dayCapMinor) }),
         ];
@@ -73,6 +76,7 @@ export function createZoneWording(t: TFunction<"zones">, format: Format) {
   return {
     hours,
     hourlyRate,
+    freeAtFirst,
     typeName: (type: ZoneType) => t(`types.${type}`),
 
     /** What the sign says: a street zone's code, or a car park's name. */
