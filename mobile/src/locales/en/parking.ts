@@ -3,8 +3,8 @@ export const parking = {
   empty: "No parking yet — pick a zone on the map.",
   openMap: "Open the map",
   running: "Running",
-  moreRunning_one: "{{count}} more",
-  moreRunning_other: "{{count}} more",
+  moreRunning_one: "and {{count}} more",
+  moreRunning_other: "and {{count}} more",
   until: "until {{time}}",
   parkAgain: "Park again",
   guest: {
@@ -147,6 +147,7 @@ export const parking = {
     map: "Map of where the car is",
     exactSpot: "Where you paid, in {{place}}. Only this phone knows the spot.",
     zoneOnly: "Somewhere in {{place}}. The exact spot wasn't recorded.",
+    here: "Where you are",
     atTheCar: "You're by the car",
     leaveBy: "Leave by {{time}}",
     leaveNow: "Leave now",

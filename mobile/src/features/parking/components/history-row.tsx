@@ -8,7 +8,7 @@ import { Card } from "@/components/card";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { space } from "@/constants/metrics";
+import { space, TOUCH_SIZE } from "@/constants/metrics";
 import { ZoneTile } from "@/features/zones";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
@@ -16,13 +16,16 @@ import { awaitedRefundMinor, placeOf } from "../lib/session-facts";
 import { openZoneSheetLike } from "../lib/zone-draft";
 import { StateBadge } from "./state-badge";
 
+const TILE_SIZE = 36;
+
 export const HistoryRow = memo(function HistoryRow({ session }: { session: ParkingSession }) {
   const { t } = useTranslation("parking");
   const format = useFormat();
   const navigation = useAppNavigation();
   const { id: sessionId, state, startAt, note } = session;
-  const end =
-    state === "failed" ? "" : `–${format.clockTime(session.endedEarlyAt ?? session.endAt)}`;
+  const neverCovered = state === "failed" || state === "pending";
+  const awaitsRefund = awaitedRefundMinor(session) > 0;
+  const end = neverCovered ? "" : `–${format.clockTime(session.endedEarlyAt ?? session.endAt)}`;
 
   return (
     <Card style={styles.card}>
@@ -30,7 +33,7 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
         onPress={() => navigation.navigate("Session", { sessionId })}
         style={styles.summary}
       >
-        <ZoneTile type={session.zoneType} />
+        <ZoneTile type={session.zoneType} size={TILE_SIZE} />
         <Stack gap="none" grow>
           <Text numberOfLines={2}>{placeOf(session)}</Text>
           <Text variant="caption" colour="muted" tabular>
@@ -41,19 +44,21 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
               {note}
             </Text>
           ) : null}
+          {(neverCovered || awaitsRefund) && (
+            <Inline wrap gap="xs" style={styles.badges}>
+              {neverCovered && <StateBadge state={state} />}
+              {awaitsRefund && <Badge label={t("refund.badge")} tone="warning" />}
+            </Inline>
+          )}
         </Stack>
         <Text variant="strong" tabular>
           {format.money(session.amountMinor - session.refundedMinor)}
         </Text>
       </Touchable>
-      <Inline style={styles.foot}>
-        <Inline grow wrap>
-          <Text variant="label" colour="soft" tabular>
-            {session.plateSnapshot}
-          </Text>
-          <StateBadge state={state} />
-          {awaitedRefundMinor(session) > 0 && <Badge label={t("refund.badge")} tone="warning" />}
-        </Inline>
+      <Inline spread wrap gap="none" style={styles.foot}>
+        <Text variant="label" colour="soft" tabular>
+          {session.plateSnapshot}
+        </Text>
         {state !== "pending" && (
           <Button
             label={t("parkAgain")}
@@ -75,5 +80,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.md,
   },
-  foot: { minHeight: 48, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: 2 },
+  foot: {
+    minHeight: TOUCH_SIZE,
+    paddingLeft: space.lg + TILE_SIZE + space.md,
+    paddingRight: space.xs,
+  },
+  badges: { marginTop: space.xs },
 });

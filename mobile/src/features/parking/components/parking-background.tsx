@@ -1,15 +1,17 @@
 import { MINUTE_MS, type ParkingSession } from "@orloj/common";
+import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAlertTaps, useSessionAlerts } from "@/features/alerts";
 import { useMe } from "@/features/auth";
 import { usePosition } from "@/hooks/use-position";
 import { useRuntime } from "@/hooks/use-runtime";
+import { replanRidesBack } from "../api/rides-back";
 import { useLiveSessions } from "../api/sessions";
 import { usePaymentFollowUp } from "../hooks/use-payment-follow-up";
 import { useStillRunning } from "../hooks/use-running-sessions";
 import { useWaysBack } from "../hooks/use-ways-back";
 import { isUndecided, useAttempt } from "../lib/attempts";
-import { updateCarSpots } from "../lib/car-spots";
+import { updateCarSpots, useCarSpots } from "../lib/car-spots";
 import { openZoneSheet } from "../lib/zone-draft";
 
 export function ParkingBackground() {
@@ -21,12 +23,17 @@ export function ParkingBackground() {
     if (running) updateCarSpots(running, position, clock.now().getTime());
   }, [running, position, clock]);
 
+  const client = useQueryClient();
+  const lastSeen = useCarSpots(({ driverLastSeen }) => driverLastSeen);
+  const leaveAt = useEarlyDepartures(running ?? []);
+  useEffect(() => replanRidesBack(client), [client, lastSeen]);
+
   usePaymentFollowUp();
   useAlertTaps(openZoneSheet);
   useSessionAlerts({
     sessions: live,
     unconfirmed: useAttempt(isUndecided),
-    leaveAt: useEarlyDepartures(running ?? []),
+    leaveAt,
   });
   return null;
 }

@@ -9,17 +9,20 @@ import { usePaymentWording } from "../hooks/use-payment-wording";
 import { forgetAttempt, isUndecided, type Attempt } from "../lib/attempts";
 import { openBankPage } from "../lib/bank-page";
 
-export function PaymentNotice({ attempt, action }: { attempt: Attempt; action?: Action }) {
+interface NoticeProps {
+  attempt: Attempt;
+  action?: Action;
+  /** Closing a sheet dismisses its setback, so there the notice needs no button for that. */
+  inSheet?: boolean;
+}
+
+export function PaymentNotice({ attempt, action, inSheet }: NoticeProps) {
   const wording = usePaymentWording().standing(attempt);
+  const dismiss = inSheet ? undefined : () => forgetAttempt(attempt.key);
   return isUndecided(attempt) ? (
     <Banner tone="warning" icon="hourglass-outline" action={action} {...wording} />
   ) : (
-    <Banner
-      tone="danger"
-      action={action}
-      onDismiss={() => forgetAttempt(attempt.key)}
-      {...wording}
-    />
+    <Banner tone="danger" action={action} onDismiss={dismiss} {...wording} />
   );
 }
 

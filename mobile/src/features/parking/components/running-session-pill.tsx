@@ -1,3 +1,4 @@
+import type { ParkingSession } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Row } from "@/components/row";
@@ -8,56 +9,59 @@ import { useFormat } from "@/hooks/use-format";
 import { themed } from "@/hooks/use-theme";
 import { usePaymentWording } from "../hooks/use-payment-wording";
 import { useRunningSessions } from "../hooks/use-running-sessions";
-import { isUndecided, useAttempt } from "../lib/attempts";
+import { useWayBack } from "../hooks/use-ways-back";
+import { isUndecided, useAttempt, type Attempt } from "../lib/attempts";
 import { soonestFirst, zoneTitle } from "../lib/session-facts";
 import { useOpenZoneCode } from "../lib/zone-draft";
 import { SmallCountdown } from "./countdown";
 
 /** The session that ends first. A payment that hasn't gone through matters more, and takes its place. */
 export function RunningSessionPill() {
-  const { t } = useTranslation("parking");
-  const styles = useStyles();
-  const format = useFormat();
-  const wording = usePaymentWording();
-  const navigation = useAppNavigation();
   const openZoneCode = useOpenZoneCode();
   const attempt = useAttempt(({ zoneCode }) => zoneCode !== openZoneCode);
   const [session, ...others] = soonestFirst(useRunningSessions() ?? []);
-  const showAll = () => navigation.navigate("Tabs", { screen: "Parking" });
+  if (attempt) return <PaymentPill attempt={attempt} />;
+  return session ? <SessionPill session={session} otherCount={others.length} /> : null;
+}
 
-  if (attempt) {
-    const isWaiting = isUndecided(attempt);
-    return (
-      <Row
-        icon={isWaiting ? "hourglass-outline" : "alert-circle-outline"}
-        tone={isWaiting ? "warning" : "danger"}
-        title={wording.standing(attempt).title}
-        subtitle={t(`payment.${isWaiting ? "notYet" : "notAtAll"}.${attempt.kind}`, {
-          plate: attempt.plate,
-        })}
-        onPress={showAll}
-        style={styles.pill}
-      />
-    );
-  }
-  if (!session) return null;
+function PaymentPill({ attempt }: { attempt: Attempt }) {
+  const { t } = useTranslation("parking");
+  const navigation = useAppNavigation();
+  const { kind, plate } = attempt;
+  const isWaiting = isUndecided(attempt);
+  return (
+    <Row
+      icon={isWaiting ? "hourglass-outline" : "alert-circle-outline"}
+      tone={isWaiting ? "warning" : "danger"}
+      title={usePaymentWording().standing(attempt).title}
+      subtitle={t(`payment.${isWaiting ? "notYet" : "notAtAll"}.${kind}`, { plate })}
+      onPress={() => navigation.navigate("Tabs", { screen: "Parking" })}
+      style={useStyles().pill}
+    />
+  );
+}
 
-  const until = t("until", { time: format.time(session.endAt) });
+function SessionPill({ session, otherCount }: { session: ParkingSession; otherCount: number }) {
+  const { t } = useTranslation("parking");
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const way = useWayBack(session);
+  const facts = [
+    way?.isDue ? way.advice : zoneTitle(session),
+    t("until", { time: format.time(session.endAt) }),
+  ];
+  const more = otherCount > 0 ? ` ${t("moreRunning", { count: otherCount })}` : "";
   return (
     <Row
       leading={<SmallCountdown session={session} />}
-      title={session.plateSnapshot}
-      subtitle={
-        others.length > 0
-          ? `${until} · ${t("moreRunning", { count: others.length })}`
-          : `${zoneTitle(session)} · ${until}`
+      title={session.plateSnapshot + more}
+      subtitle={facts.join(" · ")}
+      onPress={() =>
+        otherCount > 0
+          ? navigation.navigate("Tabs", { screen: "Parking" })
+          : navigation.navigate("Session", { sessionId: session.id })
       }
-      onPress={
-        others.length > 0
-          ? showAll
-          : () => navigation.navigate("Session", { sessionId: session.id })
-      }
-      style={styles.pill}
+      style={useStyles().pill}
     />
   );
 }

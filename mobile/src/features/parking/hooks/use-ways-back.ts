@@ -1,13 +1,39 @@
-import type { LatLon, ParkingSession } from "@orloj/common";
+import { SECOND_MS, type ParkingSession } from "@orloj/common";
+import { useQueries } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "@/hooks/use-format";
+import { useNow } from "@/hooks/use-now";
+import { useRuntime } from "@/hooks/use-runtime";
+import { ridesBackQuery } from "../api/rides-back";
 import { useCarSpots } from "../lib/car-spots";
-import { planWayBack, type WayBack } from "../lib/way-back";
+import { planWayBack, rideDeadline, type WayBack } from "../lib/way-back";
 
 /** For each session, the way from where the driver was last seen. Undefined if they never were. */
 export function useWaysBack(sessions: ParkingSession[]): (WayBack | undefined)[] {
+  const { api } = useRuntime();
   const { bySession, driverLastSeen: driver } = useCarSpots();
   const trips = sessions.map(
     ({ id, position: zone, endAt }) =>
       driver && { driver, zone, car: bySession[id] ?? zone, endAt: Date.parse(endAt) },
   );
-  return trips.map((trip) => trip && planWayBack(trip));
+  const rides = useQueries({
+    queries: sessions.map((session, index) => {
+      const trip = trips[index];
+      return ridesBackQuery(api, session, { from: driver, deadline: trip && rideDeadline(trip) });
+    }),
+  });
+  return trips.map((trip, index) => trip && planWayBack(trip, rides[index]?.data));
+}
+
+/** One session's way back, with what it asks of the driver now. */
+export function useWayBack(session: ParkingSession) {
+  const { t } = useTranslation("parking");
+  const format = useFormat();
+  const now = useNow(10 * SECOND_MS);
+  const [way] = useWaysBack([session]);
+  if (!way) return undefined;
+  if (way.isAtTheCar) return { ...way, isDue: false, advice: t("wayBack.atTheCar") };
+  const isDue = now >= way.leaveAt;
+  const time = format.time(way.leaveAt);
+  return { ...way, isDue, advice: isDue ? t("wayBack.leaveNow") : t("wayBack.leaveBy", { time }) };
 }

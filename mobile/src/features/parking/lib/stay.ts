@@ -10,7 +10,7 @@ import {
 
 const USUAL_STAY_MIN = MINUTES_PER_HOUR;
 const PRESETS_MIN = [15, 30, 60, 120, 240];
-const MOST_PRESETS = 5;
+const MOST_PRESETS = 4;
 
 /** An hour, or in a car park all the time that the price of that hour buys. */
 export function suggestedStayMin(tariff: Tariff, maxStayMin: number, now: number): number {

@@ -1,4 +1,11 @@
-import { distanceM, MINUTE_MS, walkingMinutes, type Journey, type LatLon } from "@orloj/common";
+import {
+  distanceM,
+  isRide,
+  MINUTE_MS,
+  walkingMinutes,
+  type Journey,
+  type LatLon,
+} from "@orloj/common";
 
 /** For reaching the car before the time runs out, and not as it does. */
 const SPARE_MIN = 2;
@@ -14,6 +21,7 @@ interface Whereabouts {
 }
 
 export interface WayBack {
+  from: LatLon;
   distanceM: number;
   isAtTheCar: boolean;
   walk: { minutes: number; leaveAt: number };
@@ -36,9 +44,16 @@ export function planWayBack(
   const minutes = walkingMinutes(metres);
   const walk = { minutes, leaveAt: endAt - (SPARE_MIN + minutes) * MINUTE_MS };
   const [ride] = journeys
-    .filter(({ sections }) => sections.some(({ mode }) => mode !== "walk"))
+    .filter(({ sections }) => sections.some(isRide))
     .filter(({ departAt }) => Date.parse(departAt) > walk.leaveAt)
     .sort((a, b) => Date.parse(b.departAt) - Date.parse(a.departAt));
   const leaveAt = ride ? Date.parse(ride.departAt) : walk.leaveAt;
-  return { distanceM: metres, isAtTheCar: metres <= AT_THE_CAR_M, walk, ride, leaveAt };
+  return {
+    from: driver,
+    distanceM: metres,
+    isAtTheCar: metres <= AT_THE_CAR_M,
+    walk,
+    ride,
+    leaveAt,
+  };
 }

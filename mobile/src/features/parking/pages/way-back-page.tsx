@@ -1,4 +1,4 @@
-import { SECOND_MS, type ParkingSession } from "@orloj/common";
+import type { ParkingSession } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Banner } from "@/components/banner";
@@ -8,15 +8,15 @@ import { Row, RowGroup } from "@/components/row";
 import { Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
+import { JourneyCard } from "@/features/journeys";
 import { useFormat } from "@/hooks/use-format";
-import { useNow } from "@/hooks/use-now";
 import { useLocationAccess } from "@/hooks/use-position";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { PageProps } from "@/lib/navigation";
 import { askForLocation } from "@/lib/position";
 import { useSession } from "../api/sessions";
 import { CarMap } from "../components/car-map";
-import { useWaysBack } from "../hooks/use-ways-back";
+import { useWayBack } from "../hooks/use-ways-back";
 import { useCarSpots } from "../lib/car-spots";
 import { placeOf } from "../lib/session-facts";
 
@@ -51,34 +51,38 @@ export function WayBackPage({ route: { params } }: PageProps<"WayBack">) {
 function Directions({ session }: { session: ParkingSession }) {
   const { t } = useTranslation("parking");
   const format = useFormat();
-  const now = useNow(10 * SECOND_MS);
-  const [way] = useWaysBack([session]);
+  const way = useWayBack(session);
   if (!way) return <WhereAreYou />;
 
-  const isDue = !way.isAtTheCar && now >= way.leaveAt;
-  const leaveBy = (leaveAt: number) => t("wayBack.leaveBy", { time: format.time(leaveAt) });
-  const advice = isDue ? t("wayBack.leaveNow") : leaveBy(way.leaveAt);
-  const walkNotes = [
-    format.distance(way.distanceM),
-    way.ride && now < way.walk.leaveAt && leaveBy(way.walk.leaveAt),
-  ];
+  const { from, walk, ride, isDue, advice } = way;
+  const walkNotes = [format.distance(way.distanceM)];
+  if (ride && walk.leaveAt > Date.parse(session.startAt)) {
+    walkNotes.push(t("wayBack.leaveBy", { time: format.time(walk.leaveAt) }));
+  }
 
   return (
     <Stack>
       <Stack gap="none">
         <Text variant="headline" colour={isDue ? "warning" : "text"} tabular>
-          {way.isAtTheCar ? t("wayBack.atTheCar") : advice}
+          {advice}
         </Text>
         <Text variant="small" colour="muted" tabular>
           {t("session.paidUntil", { time: format.time(session.endAt) })}
         </Text>
       </Stack>
+      {ride && (
+        <JourneyCard
+          journey={ride}
+          origin={{ name: t("wayBack.here"), ...from }}
+          destination={{ name: session.zoneName, ...session.position }}
+        />
+      )}
       {!way.isAtTheCar && (
         <RowGroup>
           <Row
             icon="walk"
-            title={t("wayBack.onFoot", { duration: format.duration(way.walk.minutes) })}
-            subtitle={walkNotes.filter(Boolean).join(" · ")}
+            title={t("wayBack.onFoot", { duration: format.duration(walk.minutes) })}
+            subtitle={walkNotes.join(" · ")}
           />
         </RowGroup>
       )}
