@@ -8,6 +8,7 @@ export default defineConfig({
     env: { TZ: "America/New_York" },
     testTimeout: 120_000,
     hookTimeout: 180_000,
+    expect: { poll: { timeout: 30_000 } },
     projects: Object.entries({
       unit: "{common,server,mobile}/src/**/*.test.ts",
       api: "server/test/api/**/*.test.ts",

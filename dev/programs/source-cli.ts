@@ -9,13 +9,14 @@ import { devEnvironment } from "../settings";
 try {
   await createDatabaseIfMissing(databaseUrl());
   const port = Number(process.env.PORT ?? 3000);
-  const settings = readSettings(
-    devEnvironment({
+  const settings = readSettings({
+    TIMETABLE_FEED: process.env.TIMETABLE_FEED,
+    ...devEnvironment({
       databaseUrl: databaseUrl(),
       apiUrl: `http://localhost:${port}`,
       standInsUrl: `http://localhost:${port + 1}`,
     }),
-  );
+  });
   await runCommand(surroundingsFor(settings, sourceRelease), process.argv.slice(2));
 } catch (error) {
   exitWith(error);
