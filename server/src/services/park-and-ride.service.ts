@@ -1,0 +1,98 @@
+import {
+  addMinutes,
+  distanceM,
+  isRide,
+  MINUTE_MS,
+  NEARBY_RADIUS_M,
+  price,
+  USUAL_PARK_AND_RIDE_MIN,
+  type Clock,
+  type Journey,
+  type LatLon,
+  type ParkAndRideOption,
+  type ParkAndRideQuery,
+  type PricedZone,
+} from "@orloj/common";
+import type { Breadth } from "../transit/journeys/shortlist";
+import type { JourneyService } from "./journey.service";
+import type { ZoneService } from "./zone.service";
+
+interface Dependencies {
+  clock: Clock;
+  journeyService: JourneyService;
+  zoneService: ZoneService;
+}
+
+const TRIED = 5;
+const OFFERED = 3;
+const NEXT_FEW: Breadth = { windowSec: 15 * 60, atLeast: 1 };
+/** How much longer than the straight line the way by a car park may be. */
+const MOST_DETOUR = 1.5;
+/** Car parks this close serve one station, so only the largest of them is offered. */
+const SAME_STATION_M = 500;
+
+// These only rank the options. Driving weighs more than riding, as leaving the car is the point.
+const MINUTES_PER_DRIVEN_KM = 3;
+const MINUTES_PER_TRANSFER = 5;
+
+export class ParkAndRideService {
+  readonly #clock;
+  readonly #journeys;
+  readonly #zones;
+
+  constructor({ clock, journeyService, zoneService }: Dependencies) {
+    this.#clock = clock;
+    this.#journeys = journeyService;
+    this.#zones = zoneService;
+  }
+
+  find({
+    departAt,
+    minutes = USUAL_PARK_AND_RIDE_MIN,
+    ...places
+  }: ParkAndRideQuery): ParkAndRideOption[] {
+    const { origin: driver, destination } = this.#journeys.locate(places);
+    const atMs = departAt ? Date.parse(departAt) : this.#clock.now().getTime();
+    const effortOfRiding = ({ arriveAt, transfers }: Journey) =>
+      (Date.parse(arriveAt) - atMs) / MINUTE_MS + transfers * MINUTES_PER_TRANSFER;
+    const effortOf = (option: ParkAndRideOption) =>
+      effortOfRiding(option.journey) + (option.distanceM / 1000) * MINUTES_PER_DRIVEN_KM;
+
+    return this.#onTheWay(driver, destination, minutes)
+      .flatMap(({ code, name, lat, lon, tariff }) => {
+        const [journey] = this.#journeys
+          .plan({ origin: { name, lat, lon }, destination, atMs }, NEXT_FEW)
+          .filter(({ sections }) => sections.some(isRide))
+          .sort((a, b) => effortOfRiding(a) - effortOfRiding(b));
+        if (!journey) return [];
+        return {
+          zoneCode: code,
+          name,
+          lat,
+          lon,
+          distanceM: Math.round(distanceM(driver, { lat, lon })),
+          amountMinor: price(tariff, atMs, addMinutes(atMs, minutes)),
+          journey,
+        };
+      })
+      .sort((a, b) => effortOf(a) - effortOf(b))
+      .slice(0, OFFERED);
+  }
+
+  /** The nearest car parks that can be paid for the stay and come before the destination. */
+  #onTheWay(driver: LatLon, destination: LatLon, minutes: number): PricedZone[] {
+    const directM = distanceM(driver, destination);
+    return this.#zones
+      .all()
+      .filter((zone): zone is PricedZone => zone.type === "pr" && zone.tariff !== null)
+      .filter((zone) => {
+        const [drivenM, riddenM] = [distanceM(driver, zone), distanceM(zone, destination)];
+        const isOnTheWay = drivenM < directM && drivenM + riddenM <= MOST_DETOUR * directM;
+        return isOnTheWay && riddenM > NEARBY_RADIUS_M && zone.maxStayMin >= minutes;
+      })
+      .sort((a, b) => (b.spaces ?? 0) - (a.spaces ?? 0))
+      .filter((zone, _, all) => all.find((one) => distanceM(one, zone) < SAME_STATION_M) === zone)
+      .sort((a, b) => distanceM(driver, a) - distanceM(driver, b))
+      .slice(0, TRIED);
+  }
+}

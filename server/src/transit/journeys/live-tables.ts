@@ -1,0 +1,104 @@
+import type { CalendarDate } from "@orloj/common";
+import { LiveState, type LiveTrip } from "../live/live-state";
+import type { Timetable } from "../timetable";
+import type { Seconds, TripIndex } from "../timetable-data";
+
+/** In place of a row, for a trip that doesn't run. */
+export const CANCELLED = -1;
+/** The row of a trip with no news, which holds only zeros. */
+export const AS_SCHEDULED = 0;
+
+/** A live state laid out for the search. A trip's entry for a call is at its row plus the call. */
+export class LiveTables {
+  readonly arrivalDelays;
+  readonly departureDelays;
+  readonly skipped;
+  /** By stop: how far from its schedule anything that calls there is. */
+  readonly mostLate;
+  readonly mostEarly;
+  /** The trips with news that still run. */
+  readonly running: LiveTrip[] = [];
+
+  readonly #timetable;
+  readonly #known;
+  readonly #rowsByDate = new Map<CalendarDate, Int32Array>();
+
+  constructor(timetable: Timetable, reported: LiveState) {
+    this.#timetable = timetable;
+    const trips = reported.trips.flatMap((live) => [live, ...this.#knockOnDelays(live, reported)]);
+    this.#known = new LiveState(trips);
+    const callsOf = ({ trip }: LiveTrip) => timetable.patternOf(trip).stops.length;
+    let row = timetable.patterns.reduce((most, { stops }) => Math.max(most, stops.length), 0);
+    const size = trips.reduce((sum, live) => sum + callsOf(live), row);
+    this.arrivalDelays = new Int32Array(size);
+    this.departureDelays = new Int32Array(size);
+    this.skipped = new Uint8Array(size);
+    this.mostLate = new Int32Array(timetable.stops.length);
+    this.mostEarly = new Int32Array(timetable.stops.length);
+
+    for (const live of trips) {
+      const rows = this.rowsOn(live.date) ?? new Int32Array(timetable.trips.ids.length);
+      this.#rowsByDate.set(live.date, rows);
+      rows[live.trip] = live.cancelled ? CANCELLED : row;
+      if (!live.cancelled) this.#write(live, row);
+      row += callsOf(live);
+    }
+  }
+
+  of(date: CalendarDate, trip: TripIndex): LiveTrip | undefined {
+    return this.#known.of(date, trip);
+  }
+
+  /** Each trip's row on a service day, unless there is no news of that day at all. */
+  rowsOn(date: CalendarDate): Int32Array | undefined {
+    return this.#rowsByDate.get(date);
+  }
+
+  #write(live: LiveTrip, row: number): void {
+    this.running.push(live);
+    for (const call of live.skippedCalls) this.skipped[row + call] = 1;
+
+    const { stops, arrivals, departures, firstTrip } = this.#timetable.patternOf(live.trip);
+    const first = (live.trip - firstTrip) * stops.length;
+    // A call without news is taken to be on time, but never before the call that precedes it.
+    let expected = -Infinity;
+    for (let call = 0; call < stops.length; call++) {
+      expected = Math.max(expected, arrivals[first + call]! + (live.arrivalDelays[call] ?? 0));
+      const onArrival = expected - arrivals[first + call]!;
+      expected = Math.max(expected, departures[first + call]! + (live.departureDelays[call] ?? 0));
+      const onDeparture = expected - departures[first + call]!;
+
+      const stop = stops[call]!;
+      this.arrivalDelays[row + call] = onArrival;
+      this.departureDelays[row + call] = onDeparture;
+      this.mostLate[stop] = Math.max(this.mostLate[stop]!, onArrival, onDeparture);
+      this.mostEarly[stop] = Math.max(this.mostEarly[stop]!, -onArrival, -onDeparture);
+    }
+  }
+
+  /** A vehicle that ends one trip late starts its next late, before any feed says so. */
+  #knockOnDelays(
+    { date, trip, cancelled, arrivalDelays }: LiveTrip,
+    reported: LiveState,
+  ): LiveTrip[] {
+    const timetable = this.#timetable;
+    const lateSec = arrivalDelays.at(-1) ?? 0;
+    if (cancelled || lateSec <= 0) return [];
+    const next = timetable.successor(trip, timetable.serviceDay(date));
+    if (next === undefined || reported.of(date, next)) return [];
+    const delaySec = timetable.endOf(trip) + lateSec - timetable.departure(next, 0);
+    // Trips that take no time could follow each other in a circle.
+    if (delaySec <= 0 || timetable.endOf(next) === timetable.endOf(trip)) return [];
+
+    const delays = Array<Seconds>(timetable.patternOf(next).stops.length).fill(delaySec);
+    const delayed: LiveTrip = {
+      date,
+      trip: next,
+      cancelled: false,
+      arrivalDelays: delays,
+      departureDelays: delays,
+      skippedCalls: [],
+    };
+    return [delayed, ...this.#knockOnDelays(delayed, reported)];
+  }
+}

@@ -1,0 +1,51 @@
+import type { LiveState } from "../live/live-state";
+import { entryOf } from "../map-entry";
+import type { ServiceDay } from "../service-day";
+import type { Timetable } from "../timetable";
+import { bestCaseGraph, quickestHops, withLiveHops } from "./best-case";
+import { Boards } from "./boards";
+import { Changes } from "./changes";
+import { LiveTables } from "./live-tables";
+import { LowerBounds } from "./lower-bounds";
+import { onwardChanges } from "./onward-changes";
+import type { Direction } from "./search-time";
+import { throughTripsOn } from "./through-trips";
+import { Walking } from "./walking";
+
+function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => entryOf(made, key, () => make(key));
+}
+
+function whileInUse<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new WeakMap<Key, Value>();
+  return (key) => entryOf(made, key, () => make(key));
+}
+
+/**
+ * The tables that searches need, each made when it is first asked for. Those of a service day or
+ * a live state go when it goes, so no run of requests can make them pile up.
+ */
+export function deriveNetwork(timetable: Timetable) {
+  const hops = remembered(quickestHops);
+  const walking = remembered((stepFree: boolean) => new Walking(timetable, stepFree));
+  const changes = remembered((stepFree: boolean) => new Changes(timetable, walking(stepFree)));
+  const live = whileInUse((state: LiveState) => new LiveTables(timetable, state));
+
+  const facing = remembered((direction: Direction) => ({
+    boards: new Boards(timetable, direction),
+    throughTripsOn: whileInUse((day: ServiceDay) => throughTripsOn(timetable, day, direction)),
+    graphs: remembered((stepFree: boolean) => {
+      const scheduled = bestCaseGraph(hops(timetable), changes(stepFree), direction);
+      return {
+        onward: onwardChanges(changes(stepFree), direction),
+        lowerBounds: new LowerBounds(scheduled),
+        bestCase: whileInUse((tables: LiveTables) =>
+          withLiveHops(scheduled, timetable, tables, direction),
+        ),
+      };
+    }),
+  }));
+
+  return { walking, changes, live, facing };
+}

@@ -1,0 +1,108 @@
+import {
+  distanceM,
+  SECOND_MS,
+  type Journey,
+  type LatLon,
+  type RideQuery,
+  type RideStatus,
+} from "@orloj/common";
+import type { LiveState } from "../live/live-state";
+import type { Timetable } from "../timetable";
+import { easeChanges } from "./ease-changes";
+import { JourneyWriter } from "./journey-writer";
+import { deriveNetwork } from "./network";
+import { rideStatus } from "./ride-status";
+import type { SearchSpace } from "./search-space";
+import { BACKWARD, FORWARD } from "./search-time";
+import { shortlist, type Breadth } from "./shortlist";
+import { Traffic } from "./traffic";
+import { walkingSec, type Terminus } from "./walking";
+import { Workspace } from "./workspace";
+
+const USUAL_BREADTH: Breadth = { windowSec: 3600, atLeast: 3 };
+const BOARDS_PER_STEP = 200;
+
+export interface JourneyRequest {
+  origin: Terminus;
+  destination: Terminus;
+  /** When to leave or, with `arriveBy`, when to be there. */
+  atMs: number;
+  arriveBy?: boolean;
+  stepFree?: boolean;
+  live: LiveState;
+}
+
+/** Plans door-to-door journeys over one timetable, which must have stops. */
+export class Planner {
+  readonly #network;
+  readonly #workspace;
+  readonly #preparation = this.#prepare();
+
+  constructor(readonly timetable: Timetable) {
+    this.#network = deriveNetwork(timetable);
+    this.#workspace = new Workspace(timetable.stops.length);
+  }
+
+  /** The journeys worth taking, by departure. */
+  plan(request: JourneyRequest, breadth = USUAL_BREADTH): Journey[] {
+    const { origin, destination, arriveBy } = request;
+    const space = this.searchSpace(request);
+    const itineraries = shortlist(space, walkingSec(distanceM(origin, destination)), breadth);
+    if (arriveBy) itineraries.sort((a, b) => b.end - a.end || b.start - a.start);
+
+    const writer = new JourneyWriter(space, origin, destination);
+    return itineraries.map((one) => writer.write({ ...one, rides: easeChanges(one.rides, space) }));
+  }
+
+  /** It holds until the next one is made, since they share their memory. */
+  searchSpace(request: JourneyRequest): SearchSpace {
+    const { origin, destination, arriveBy = false, stepFree = false } = request;
+    const { timetable } = this;
+    const direction = arriveBy ? BACKWARD : FORWARD;
+    const atMs = (arriveBy ? Math.floor : Math.ceil)(request.atMs / SECOND_MS) * SECOND_MS;
+    const walking = this.#network.walking(stepFree);
+    const live = this.#network.live(request.live);
+    const { boards, throughTripsOn, graphs } = this.#network.facing(direction);
+    const { onward, lowerBounds, bestCase } = graphs(stepFree);
+
+    const entries = walking.approaches(origin, "fromStreet");
+    const exits = walking.approaches(destination, "toStreet");
+    const [starts, goals] = arriveBy ? [exits, entries] : [entries, exits];
+    lowerBounds.measure(bestCase(live), starts, goals);
+
+    return {
+      traffic: new Traffic({ timetable, boards, live, throughTripsOn, direction, stepFree, atMs }),
+      walking,
+      changes: this.#network.changes(stepFree),
+      onward,
+      starts,
+      goals,
+      lowerBounds,
+      workspace: this.#workspace,
+    };
+  }
+
+  serves(place: LatLon): boolean {
+    return this.#network.walking(false).isServed(place);
+  }
+
+  rideStatus(ride: RideQuery, live: LiveState): RideStatus {
+    return rideStatus(this.timetable, this.#network.live(live), ride);
+  }
+
+  /** Takes a short step in making the commonest search's tables, and tells whether more remain. */
+  prepareFurther(): boolean {
+    return !this.#preparation.next().done;
+  }
+
+  *#prepare(): Generator {
+    yield this.#network.walking(false);
+    yield this.#network.changes(false);
+    const { boards, graphs } = this.#network.facing(FORWARD);
+    yield graphs(false);
+    for (let stop = 0; stop < this.timetable.stops.length; stop++) {
+      boards.prepare(stop);
+      if (stop % BOARDS_PER_STEP === 0) yield;
+    }
+  }
+}

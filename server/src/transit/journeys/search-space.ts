@@ -1,0 +1,18 @@
+import type { Changes } from "./changes";
+import type { LowerBounds } from "./lower-bounds";
+import type { OnwardChanges } from "./onward-changes";
+import type { Traffic } from "./traffic";
+import type { Approach, Walking } from "./walking";
+import type { Workspace } from "./workspace";
+
+/** All that is fixed for the length of one search. */
+export interface SearchSpace {
+  traffic: Traffic;
+  walking: Walking;
+  changes: Changes;
+  onward: OnwardChanges;
+  starts: Approach[];
+  goals: Approach[];
+  lowerBounds: LowerBounds;
+  workspace: Workspace;
+}

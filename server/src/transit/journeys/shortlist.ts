@@ -1,0 +1,79 @@
+import type { Seconds } from "../timetable-data";
+import { PATIENCE_SEC } from "./finish-line";
+import type { Itinerary } from "./itinerary";
+import { searchRange } from "./range-search";
+import type { SearchSpace } from "./search-space";
+import { HORIZON, NEVER } from "./search-time";
+import type { Traffic } from "./traffic";
+
+/** What each further change must save, in leaving later and arriving sooner together. */
+const CHANGE_WORTH_SEC: Seconds = 2 * 60;
+const LONGEST_WALK_SEC: Seconds = 50 * 60;
+/** Nobody who can be there this soon on foot wants to hear of a ride hours away. */
+const SHORT_WALK_SEC: Seconds = 20 * 60;
+
+export interface Breadth {
+  /** All that is worth taking and starts within this time is listed. */
+  windowSec: Seconds;
+  /** The search looks further until it has this many. */
+  atLeast: number;
+}
+
+const durationOf = ({ start, end }: Itinerary): Seconds => end - start;
+
+/** The itineraries to offer, by their start. The one that ends soonest is always among them. */
+export function shortlist(
+  space: SearchSpace,
+  walkSec: Seconds,
+  { windowSec, atLeast }: Breadth,
+): Itinerary[] {
+  const onFootSec = walkSec <= LONGEST_WALK_SEC ? walkSec : Infinity;
+  const walk: Itinerary = { start: 0, end: walkSec, transfers: 0, rides: [] };
+  const found: Itinerary[] = [];
+
+  for (let from = 0, until = windowSec; ; from = until + 1, until = Math.min(HORIZON, 2 * until)) {
+    const { itineraries, laterEnd } = searchRange(space, from, until);
+    found.push(...itineraries.filter((itinerary) => durationOf(itinerary) < onFootSec));
+
+    const soonestEnd = Math.min(onFootSec, laterEnd, ...found.map(({ end }) => end));
+    const candidates = soonestEnd === onFootSec ? [walk, ...found] : found;
+    const soonest = candidates.find(({ end }) => end === soonestEnd);
+    const sensible = candidates.filter(
+      (one) => one === soonest || !found.some((other) => isPointlessBeside(one, other)),
+    );
+
+    const lastStart = Math.max(
+      windowSec,
+      soonest?.start ?? NEVER,
+      sensible[atLeast - 1]?.start ?? NEVER,
+    );
+    const offered = sensible.filter(({ start }) => start <= lastStart);
+    // A long wait on the way hints that setting out that much later does just as well.
+    const isSettled = (one: Itinerary) => {
+      const waitSec = longestWait(space.traffic, one);
+      return waitSec <= 2 * PATIENCE_SEC || one.start + waitSec <= until;
+    };
+    const isEnough = lastStart <= until && offered.every(isSettled);
+    const isShortWalk = soonest === walk && walkSec <= SHORT_WALK_SEC;
+    if (isEnough || isShortWalk || laterEnd === NEVER) return offered;
+  }
+}
+
+/** Best by some measure, yet nobody who saw the other would take it. */
+function isPointlessBeside(one: Itinerary, other: Itinerary): boolean {
+  const soonerSec = Math.max(0, other.end - one.end);
+  const laterSec = Math.max(0, one.start - other.start);
+  const changesForLittle =
+    soonerSec + laterSec < (one.transfers - other.transfers) * CHANGE_WORTH_SEC;
+  const dragsOn =
+    laterSec === 0 && durationOf(one) - durationOf(other) > 2 * (PATIENCE_SEC + soonerSec);
+  return changesForLittle || dragsOn;
+}
+
+function longestWait(traffic: Traffic, { rides }: Itinerary): Seconds {
+  const waits = rides.slice(1).map((ride, index) => {
+    const before = rides[index]!;
+    return traffic.departure(ride, ride.from) - traffic.arrival(before, before.to);
+  });
+  return Math.max(0, ...waits);
+}
