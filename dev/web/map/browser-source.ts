@@ -1,18 +1,10 @@
-import { memo, use, useEffect, useEffectEvent } from "react";
+import { use, useEffect } from "react";
 import type { EngineSourceProps } from "@/lib/map/map-engine";
 import { SurfaceContext } from "./map-surface";
 
-export const BrowserSource = memo(function BrowserSource(props: EngineSourceProps) {
-  const { id, level, layers, cluster, data, onPress } = props;
+export function BrowserSource(source: EngineSourceProps) {
   const surface = use(SurfaceContext);
-  const content = useEffectEvent(() => ({ data, onPress }));
-
-  useEffect(() => {
-    surface?.addSource({ id, level, layers, cluster, ...content() });
-    return () => surface?.removeSource(id);
-  }, [surface, id, level, layers, cluster]);
-
-  useEffect(() => surface?.updateSource(id, data, onPress), [surface, id, data, onPress]);
-
+  useEffect(() => surface?.putSource(source), [surface, source]);
+  useEffect(() => () => surface?.removeSource(source.id), [surface, source.id]);
   return null;
-});
+}

@@ -1,5 +1,4 @@
 import type { LatLon } from "@orloj/common";
-import type { FeatureCollection } from "geojson";
 import {
   Map as MapLibre,
   type GeoJSONSource,
@@ -13,7 +12,7 @@ import { TOUCH_SIZE } from "@/constants/metrics";
 import type { Scheme } from "@/constants/palette";
 import { insetsOf, ZOOM, type MapCamera } from "@/lib/map/camera";
 import { toPosition } from "@/lib/map/features";
-import { ceilingOf, MAP_LEVELS } from "@/lib/map/layers";
+import { ceilingOf, MAP_LEVELS, type MapLayer } from "@/lib/map/layers";
 import type { EngineSourceProps, EngineViewProps } from "@/lib/map/map-engine";
 import { BASEMAP, basemapLayers, basemapStyle, BOLD_FONT } from "./basemap-style";
 import { addIcon } from "./icons";
@@ -30,6 +29,14 @@ interface Options extends Pick<EngineViewProps, "label" | "scheme" | "interactiv
 }
 
 const fromLngLat = ({ lat, lng }: LngLat): LatLon => ({ lat, lon: lng });
+
+const toClusterOptions = (cluster: EngineSourceProps["cluster"]) =>
+  cluster && { cluster: true, clusterRadius: cluster.radius, clusterMaxZoom: cluster.maxZoom };
+
+function toSpecification(layer: MapLayer, source: string): LayerSpecification {
+  const font = layer.type === "symbol" && { "text-font": BOLD_FONT };
+  return { ...layer, source, layout: { ...layer.layout, ...font } } as LayerSpecification;
+}
 
 /** One MapLibre map, in the terms of the app's engine. */
 export class MapSurface {
@@ -98,32 +105,18 @@ export class MapSurface {
         this.#map.setPaintProperty(id, name as keyof typeof paint, value as never);
   }
 
-  addSource(source: EngineSourceProps): void {
+  /** Adds a source, or changes only what differs from its last props. */
+  putSource(source: EngineSourceProps): void {
     const { id, level, data, layers, cluster } = source;
+    const before = this.#sources.get(id);
     this.#sources.set(id, source);
-    this.#map.addSource(id, {
-      type: "geojson",
-      data,
-      ...(cluster && {
-        cluster: true,
-        clusterRadius: cluster.radius,
-        clusterMaxZoom: cluster.maxZoom,
-      }),
-    });
-    for (const layer of layers) {
-      const layout = {
-        ...layer.layout,
-        ...(layer.type === "symbol" && { "text-font": BOLD_FONT }),
-      };
-      this.#map.addLayer({ ...layer, layout, source: id } as LayerSpecification, ceilingOf(level));
-    }
-  }
 
-  updateSource(id: string, data: FeatureCollection, onPress: EngineSourceProps["onPress"]): void {
-    const source = this.#sources.get(id);
-    if (!source) return;
-    this.#sources.set(id, { ...source, data, onPress });
-    if (data !== source.data) void this.#map.getSource<GeoJSONSource>(id)?.setData(data);
+    if (!before) this.#map.addSource(id, { type: "geojson", data, ...toClusterOptions(cluster) });
+    else if (data !== before.data) void this.#map.getSource<GeoJSONSource>(id)?.setData(data);
+
+    if (layers === before?.layers) return;
+    for (const layer of before?.layers ?? []) this.#map.removeLayer(layer.id);
+    for (const layer of layers) this.#map.addLayer(toSpecification(layer, id), ceilingOf(level));
   }
 
   removeSource(id: string): void {

@@ -20,7 +20,10 @@ export const map = {
     label: "Parkování ve vašem okolí",
     action: "Zaparkovat",
     nearby: "Poblíž",
-    unsure: "Z polohy to není jisté",
+    zones_one: "{{count}} zóna poblíž",
+    zones_few: "{{count}} zóny poblíž",
+    zones_other: "{{count}} zón poblíž",
+    checkSign: "Vyberte podle značky",
   },
   choice: { title: "Která zóna?", hint: "Řiďte se kódem na značce.", here: "Tady" },
   legend: {

@@ -2,7 +2,7 @@ export const map = {
   label: "Map of parking zones",
   locate: "Show my position",
   search: { question: "Where to?", hint: "Place or zone code" },
-  layers: { vehicles: "Live transport", bikes: "Bikes", cars: "Cars", chargers: "Chargers" },
+  layers: { vehicles: "Transit", bikes: "Bikes", cars: "Cars", chargers: "Chargers" },
   location: {
     denied: "Location isn't allowed",
     off: "Location is switched off",
@@ -20,7 +20,9 @@ export const map = {
     label: "Parking where you are",
     action: "Park here",
     nearby: "Nearby",
-    unsure: "Your position doesn't settle it",
+    zones_one: "{{count}} zone nearby",
+    zones_other: "{{count}} zones nearby",
+    checkSign: "Choose by the sign",
   },
   choice: { title: "Which zone?", hint: "Match the code on the street sign.", here: "Here" },
   legend: {

@@ -48,8 +48,11 @@ function Offer({ fix, onDoubt }: Props & { fix: Fix }) {
           <ZoneUnderfoot zone={certain} />
         ) : (
           <>
-            <IconTile name="help" tone="warning" />
-            <Heading title={t("choice.title")} note={t("parkHere.unsure")} />
+            <IconTile name="car" />
+            <Heading
+              title={t("parkHere.zones", { count: candidates.length })}
+              note={t("parkHere.checkSign")}
+            />
           </>
         )}
         <Button

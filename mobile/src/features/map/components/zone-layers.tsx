@@ -43,7 +43,7 @@ const useZoneLayers = themedLayers((colours, palette) => [
     minzoom: ZONES_MIN_ZOOM,
     paint: {
       "fill-color": byType(colours),
-      "fill-opacity": ["case", IS_PRICED, 0.6, 0.08],
+      "fill-opacity": ["case", IS_PRICED, 0.22, 0.05],
       "fill-antialias": false,
     },
   },
@@ -53,7 +53,7 @@ const useZoneLayers = themedLayers((colours, palette) => [
     minzoom: ZONES_MIN_ZOOM,
     filter: IS_PRICED,
     layout: { "line-join": "round" },
-    paint: { "line-color": byType(colours), "line-width": 1.25 },
+    paint: { "line-color": byType(colours), "line-width": 1, "line-opacity": 0.75 },
   },
   {
     id: "unpriced-zone-edges",
@@ -66,7 +66,13 @@ const useZoneLayers = themedLayers((colours, palette) => [
     id: "zone-codes",
     type: "symbol",
     minzoom: CODES_MIN_ZOOM,
-    layout: { "text-field": ["get", "code"], "text-size": 11, "text-padding": 6 },
+    layout: {
+      "text-field": ["get", "code"],
+      "text-size": 11,
+      // Leaves room for the codes of both sides of a narrow street.
+      "text-variable-anchor": ["center", "top", "bottom"],
+      "text-radial-offset": 1.1,
+    },
     paint: {
       "text-color": byType(palette),
       "text-halo-color": colours.halo,
