@@ -7,7 +7,7 @@ import {
 } from "@orloj/common";
 import { WHY_THIS_ADDRESS } from "./invoice-mail";
 import { composeMail } from "./mail-layout";
-import { inLanguage, printedCard, TOTALS } from "./printed";
+import { CARD, inLanguage, printedCard, TOTALS } from "./printed";
 
 interface MailedPack {
   locale: Locale;
@@ -25,7 +25,7 @@ export function packMail({ locale, month, cards }: MailedPack) {
     timeZone: "UTC",
   });
   const perCard = cards.map((card): [string, string] => [
-    `${card.label} ${printedCard(card.last4)}`,
+    `${say(CARD)} ${printedCard(card.last4)}`,
     money(card.totalMinor),
   ]);
 

@@ -2,6 +2,7 @@ import { InvoiceController } from "../api/controllers/invoice.controller";
 import { invoiceRouter } from "../api/routers/invoice.router";
 import { DocumentPress } from "../documents/document-press";
 import { documentMailJob } from "../jobs/document-mail.job";
+import { vatOperatorsJob } from "../jobs/vat-operators.job";
 import { DocumentRepository } from "../repositories/document.repository";
 import { InvoiceRepository } from "../repositories/invoice.repository";
 import { PackRepository } from "../repositories/pack.repository";
@@ -32,5 +33,5 @@ export const documents = {
   },
   routers: [invoiceRouter],
   queues: [MAIL_INVOICE, MAIL_PACK],
-  jobs: [documentMailJob],
+  jobs: [documentMailJob, vatOperatorsJob],
 };

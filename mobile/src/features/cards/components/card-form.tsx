@@ -9,6 +9,7 @@ import { Row, RowGroup } from "@/components/row";
 import { Segments } from "@/components/segments";
 import { useFormExit } from "@/components/use-form-exit";
 import { useErrorText } from "@/hooks/use-error-text";
+import { isRefusal } from "@/lib/api/errors";
 import { useCardDeletion } from "../hooks/use-card-deletion";
 import { useSaveCard } from "../hooks/use-save-card";
 import { formValuesOf } from "../lib/card-form";
@@ -22,32 +23,36 @@ import { NewCardFields } from "./new-card-fields";
 export function CardForm({ card, accountEmail }: { card?: PaymentCard; accountEmail: string }) {
   const { t } = useTranslation(["cards", "general"]);
   const errorText = useErrorText();
-  const { save, isSaved, error } = useSaveCard(card?.id);
+  const save = useSaveCard(card?.id);
   const { askAndDelete, isDeleting, isDeleted } = useCardDeletion();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: formValuesOf(card, accountEmail),
   });
+  const { errors, dirtyFields, isSubmitting, isSubmitSuccessful: isSaved } = formState;
   const kind = useWatch({ control, name: "kind" });
   const { field: purpose } = useController({ control, name: "purpose" });
   useFormExit({
     // Having only looked at the other kind of card is nothing to lose.
-    dirty: Object.keys(formState.dirtyFields).some((name) => name !== "kind"),
+    dirty: Object.keys(dirtyFields).some((name) => name !== "kind"),
     done: isSaved || isDeleted,
   });
 
+  const submit = handleSubmit((values) =>
+    save(values).catch((error: unknown) => {
+      const message = isBlockedPopUp(error) ? t("form.popUpBlocked") : errorText(error);
+      const isAboutPin = isRefusal(error) && error.body.field === "pin";
+      setError(isAboutPin ? "pin" : "root", { message }, { shouldFocus: isAboutPin });
+    }),
+  );
+
   const footer = (
     <>
-      {error !== undefined && (
-        <Banner
-          tone="danger"
-          message={isBlockedPopUp(error) ? t("form.popUpBlocked") : errorText(error)}
-        />
-      )}
+      {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
       <Button
         label={card ? t("general:save") : t(`form.submit.${kind}`)}
-        busy={formState.isSubmitting}
+        busy={isSubmitting}
         disabled={isDeleting || isSaved}
-        onPress={() => void handleSubmit(save)()}
+        onPress={() => void submit()}
       />
     </>
   );

@@ -4,7 +4,7 @@ import {
   type CardEntry,
   type PaymentCard,
 } from "@orloj/common";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "@/components/toast";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -25,7 +25,6 @@ export function useSaveCard(cardId: string | undefined) {
   const { api } = useRuntime();
   const listSavedCard = useListSavedCard();
   const openEntry = useRef<OpenEntry>(undefined);
-  const [outcome, setOutcome] = useState<{ isSaved?: boolean; error?: unknown }>({});
 
   const update = (id: string, body: CardDetails) =>
     api.callAsUser("PATCH /cards/:id", { params: { id }, body });
@@ -38,7 +37,12 @@ export function useSaveCard(cardId: string | undefined) {
     entry.wasVisited = true;
 
     const params = { id: entry.id };
-    const card = await api.callAsUser("POST /cards/entries/:id/finish", { params });
+    const card = await api
+      .callAsUser("POST /cards/entries/:id/finish", { params })
+      .catch((error: unknown) => {
+        if (isRefusal(error) && error.status < 500) openEntry.current = undefined;
+        throw error;
+      });
     // The form may have changed since an earlier try opened the entry.
     return entry.details === details ? card : update(card.id, details);
   }
@@ -52,17 +56,8 @@ export function useSaveCard(cardId: string | undefined) {
     return api.callAsUser("POST /cards", { body });
   }
 
-  async function save(values: CardFormValues): Promise<void> {
-    setOutcome({});
-    try {
-      listSavedCard(await send(values));
-      toast({ tone: "success", title: t("saved") });
-      setOutcome({ isSaved: true });
-    } catch (error) {
-      if (isRefusal(error) && error.status < 500) openEntry.current = undefined;
-      setOutcome({ error });
-    }
-  }
-
-  return { save, isSaved: outcome.isSaved === true, error: outcome.error };
+  return async (values: CardFormValues): Promise<void> => {
+    listSavedCard(await send(values));
+    toast({ tone: "success", title: t("saved") });
+  };
 }

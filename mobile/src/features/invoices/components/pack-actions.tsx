@@ -1,14 +1,15 @@
-import { packsByAddress, type CardMonth, type PackChoice, type PackFormat } from "@orloj/common";
+import type { CardMonth, PackChoice, PackFormat } from "@orloj/common";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
-import { confirm } from "@/components/dialog";
 import { Stack } from "@/components/stack";
-import { useDownloadPack, useMailPack } from "../api/packs";
+import { useDownloadPack } from "../api/packs";
+import { MailPackSheet } from "./mail-pack-sheet";
 
 export function PackActions({ choice, cards }: { choice: PackChoice; cards: CardMonth[] }) {
   const { t } = useTranslation("invoices");
   const download = useDownloadPack();
-  const mail = useMailPack();
+  const [isMailing, setMailing] = useState(false);
 
   const downloading = (format: PackFormat) => ({
     label: t(`pack.download.${format}`),
@@ -17,19 +18,6 @@ export function PackActions({ choice, cards }: { choice: PackChoice; cards: Card
     onPress: () => download.mutate({ ...choice, format }),
   });
 
-  async function askAndMail(): Promise<void> {
-    const deliveries = packsByAddress(cards).map(
-      (pack) => `${pack.to}\n${pack.cards.map(({ label }) => label).join(", ")}`,
-    );
-    const opening = t(deliveries.length > 1 ? "pack.mailApart" : "pack.mailTogether");
-    const agreed = await confirm({
-      title: t("pack.mailQuestion"),
-      message: [opening, ...deliveries].join("\n\n"),
-      confirmLabel: t("pack.mailConfirm"),
-    });
-    if (agreed) mail.mutate(choice);
-  }
-
   return (
     <Stack gap="sm">
       <Button icon="download-outline" {...downloading("zip")} />
@@ -37,10 +25,12 @@ export function PackActions({ choice, cards }: { choice: PackChoice; cards: Card
         variant="secondary"
         icon="mail-outline"
         label={t("pack.mail")}
-        busy={mail.isPending}
-        onPress={() => void askAndMail()}
+        onPress={() => setMailing(true)}
       />
       <Button variant="quiet" compact {...downloading("csv")} />
+      {isMailing && (
+        <MailPackSheet choice={choice} cards={cards} onClose={() => setMailing(false)} />
+      )}
     </Stack>
   );
 }
