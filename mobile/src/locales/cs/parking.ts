@@ -53,6 +53,7 @@ export const parking = {
   payment: {
     offline: "Bez připojení – platba není dostupná",
     sending: "Probíhá platba…",
+    starting: "Platí se… zatím nekryto",
     checking: "Ověřujeme platbu…",
     chargedOnce: "Dvakrát platit nebudete.",
     awaitingApproval: "Potvrďte platbu ve své bance",

@@ -52,6 +52,7 @@ export const parking = {
   payment: {
     offline: "No connection — payment unavailable",
     sending: "Paying…",
+    starting: "Paying… not covered yet",
     checking: "Checking payment…",
     chargedOnce: "You won't be charged twice.",
     awaitingApproval: "Approve the payment with your bank",

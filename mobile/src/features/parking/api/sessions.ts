@@ -45,6 +45,7 @@ export function useLiveSessions() {
     queryKey: LIVE_KEY,
     enabled: useSignedIn(),
     refetchOnWindowFocus: "always",
+    refetchOnReconnect: "always",
     async queryFn({ client, signal }): Promise<ParkingSession[]> {
       const live = await api.callAsUser("GET /sessions", { query: { state: "live" }, signal });
       for (const session of live) client.setQueryData(sessionKey(session.id), session);
@@ -85,7 +86,6 @@ export function useSession(id: string) {
     queryKey: sessionKey(id),
     queryFn: ({ signal }) => api.callAsUser("GET /sessions/:id", { params: { id }, signal }),
     enabled: useSignedIn(),
-    initialDataUpdatedAt: () => client.getQueryState(LIVE_KEY)?.dataUpdatedAt,
     initialData() {
       const past = client
         .getQueriesData<InfiniteData<ParkingSession[]>>({ queryKey: HISTORY_KEY })

@@ -1,4 +1,4 @@
-import type { ParkingSession } from "@orloj/common";
+import { pragueDate, type ParkingSession } from "@orloj/common";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -25,7 +25,9 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
   const { id: sessionId, state, startAt, note } = session;
   const neverCovered = state === "failed" || state === "pending";
   const awaitsRefund = awaitedRefundMinor(session) > 0;
-  const end = neverCovered ? "" : `–${format.clockTime(session.endedEarlyAt ?? session.endAt)}`;
+  const endAt = session.endedEarlyAt ?? session.endAt;
+  const endDay = pragueDate(endAt) === pragueDate(startAt) ? "–" : ` – ${format.date(endAt)} · `;
+  const end = neverCovered ? "" : endDay + format.clockTime(endAt);
 
   return (
     <Card style={styles.card}>

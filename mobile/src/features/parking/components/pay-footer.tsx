@@ -22,7 +22,9 @@ export function PayFooter({ attempt, next }: Props) {
   const isBusy = isUndecided(attempt);
   return (
     <>
-      {attempt && attempt.standing.kind !== "sending" && <PaymentNotice attempt={attempt} />}
+      {attempt && attempt.standing.kind !== "sending" && (
+        <PaymentNotice attempt={attempt} inSheet />
+      )}
       <OfflineNotice />
       {attempt?.standing.kind === "awaitingApproval" ? (
         <ApprovalButtons
@@ -31,7 +33,11 @@ export function PayFooter({ attempt, next }: Props) {
         />
       ) : (
         <Button
-          label={isBusy ? t("payment.sending") : next.label}
+          label={
+            isBusy
+              ? t(attempt?.kind === "start" ? "payment.starting" : "payment.sending")
+              : next.label
+          }
           busy={isBusy}
           disabled={!isOnline || !next.onPress}
           onPress={next.onPress}

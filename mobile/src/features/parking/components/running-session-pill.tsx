@@ -25,16 +25,15 @@ export function RunningSessionPill() {
 }
 
 function PaymentPill({ attempt }: { attempt: Attempt }) {
-  const { t } = useTranslation("parking");
+  const wording = usePaymentWording();
   const navigation = useAppNavigation();
-  const { kind, plate } = attempt;
   const isWaiting = isUndecided(attempt);
   return (
     <Row
       icon={isWaiting ? "hourglass-outline" : "alert-circle-outline"}
       tone={isWaiting ? "warning" : "danger"}
-      title={usePaymentWording().standing(attempt).title}
-      subtitle={t(`payment.${isWaiting ? "notYet" : "notAtAll"}.${kind}`, { plate })}
+      title={wording.standing(attempt).title}
+      subtitle={wording.cover(attempt)}
       onPress={() => navigation.navigate("Tabs", { screen: "Parking" })}
       style={useStyles().pill}
     />

@@ -24,7 +24,7 @@ export function SessionActions({ session, onExtend }: Props) {
     return approvalUrl ? (
       <ApprovalButtons approvalUrl={approvalUrl} pendingSessionId={session.id} />
     ) : (
-      <Button label={t("payment.sending")} busy />
+      <Button label={t("payment.starting")} busy />
     );
   }
   if (session.state !== "active") {

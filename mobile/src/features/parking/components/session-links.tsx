@@ -6,6 +6,7 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useErrorText } from "@/hooks/use-error-text";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useShareProof } from "../api/sessions";
+import { useCarSpots } from "../lib/car-spots";
 import { minutesLeft } from "../lib/session-facts";
 import { openZoneSheetLike } from "../lib/zone-draft";
 import { WayBackRow } from "./way-back-row";
@@ -14,9 +15,12 @@ interface Props {
   session: ParkingSession;
 }
 
-export function RunningSessionLinks({ session }: Props) {
+export function CarLinks({ session }: Props) {
   const { t } = useTranslation("parking");
   const { clock } = useRuntime();
+  const isActive = session.state === "active";
+  const isSpotKnown = useCarSpots(({ bySession }) => session.id in bySession);
+  if (!isActive && !(session.state === "expired" && isSpotKnown)) return null;
 
   function correct() {
     const left = minutesLeft(session, clock.now().getTime());
@@ -26,7 +30,9 @@ export function RunningSessionLinks({ session }: Props) {
   return (
     <RowGroup>
       <WayBackRow session={session} />
-      <Row icon="swap-horizontal" tone="muted" title={t("wrong.action")} onPress={correct} />
+      {isActive && (
+        <Row icon="swap-horizontal" tone="muted" title={t("wrong.action")} onPress={correct} />
+      )}
     </RowGroup>
   );
 }

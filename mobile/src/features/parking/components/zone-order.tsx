@@ -6,6 +6,7 @@ import { Skeleton } from "@/components/skeleton";
 import { useSignedIn } from "@/hooks/use-signed-in";
 import type { ZoneOffer } from "../hooks/use-zone-offer";
 import { refundsNothing } from "../lib/stay";
+import { changeZoneDraft } from "../lib/zone-draft";
 import { CardRow, VehicleRow } from "./chooser-rows";
 import { DurationPicker } from "./duration-picker";
 import { OtherZoneRow } from "./other-zone-row";
@@ -14,7 +15,7 @@ import { OtherZoneRow } from "./other-zone-row";
 export function ZoneOrder({ offer, now }: { offer: ZoneOffer; now: number }) {
   const { t } = useTranslation("parking");
   const signedIn = useSignedIn();
-  const { tariff, minutes, mostMin, endAt, amountMinor, isLocked, change } = offer;
+  const { tariff, minutes, mostMin, endAt, amountMinor, isLocked } = offer;
   return (
     <>
       {refundsNothing(tariff, now, minutes) && <Banner message={t("zone.refundsNothing")} />}
@@ -24,7 +25,7 @@ export function ZoneOrder({ offer, now }: { offer: ZoneOffer; now: number }) {
         endAt={endAt}
         amountMinor={amountMinor}
         disabled={isLocked}
-        onChange={(chosen) => change({ minutes: chosen })}
+        onChange={(chosen) => changeZoneDraft({ minutes: chosen })}
       />
       {signedIn && <Choices offer={offer} />}
     </>
@@ -32,7 +33,7 @@ export function ZoneOrder({ offer, now }: { offer: ZoneOffer; now: number }) {
 }
 
 function Choices({ offer }: { offer: ZoneOffer }) {
-  const { zone, vehicle, card, amountMinor, replaced, unloaded, isLocked, change } = offer;
+  const { zone, vehicle, card, amountMinor, replaced, unloaded, isLocked } = offer;
   if (unloaded?.error) return <ErrorState error={unloaded.error} onRetry={unloaded.refetch} />;
   if (unloaded) return <Skeleton rows={2} />;
   return (
@@ -42,7 +43,7 @@ function Choices({ offer }: { offer: ZoneOffer }) {
           zone={zone}
           around={replaced.position}
           disabled={isLocked}
-          onChoose={(zoneCode) => change({ zoneCode })}
+          onChoose={(zoneCode) => changeZoneDraft({ zoneCode })}
         />
       )}
       <VehicleRow chooser={vehicle} disabled={isLocked} />

@@ -7,7 +7,6 @@ import { Inline } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useZone, useZoneWording, ZoneBadge } from "@/features/zones";
 import { useZoneOffer } from "../hooks/use-zone-offer";
-import { dismissSetbacks, startIn } from "../lib/attempts";
 import { closeZoneSheet, useZoneDraft, type ZoneDraft } from "../lib/zone-draft";
 import { NothingToPay } from "./nothing-to-pay";
 import { OfflineNotice } from "./payment-notice";
@@ -56,10 +55,7 @@ function OpenZoneSheet({ draft }: { draft: ZoneDraft }) {
         )
       }
       footer={footer()}
-      onClose={() => {
-        dismissSetbacks(startIn(draft.zoneCode));
-        closeZoneSheet();
-      }}
+      onClose={closeZoneSheet}
     >
       <QueryView query={query} skeletonRows={4}>
         {(loaded) => <ZoneTerms zone={loaded} />}

@@ -3,6 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 import { useIsCovered } from "@/components/overlay";
 import { toast } from "@/components/toast";
 import { useAskForAlerts } from "@/features/alerts";
@@ -82,18 +83,15 @@ export function usePaymentFollowUp(): void {
   }
 
   function explain(attempt: Attempt, setback: Setback) {
-    const code = setback.kind === "refused" ? setback.body.code : undefined;
-    // A refusal mostly means that what the phone knew was out of date.
-    if (code) void client.invalidateQueries(zoneQueries.zone(attempt.zoneCode));
-    const refreshed = refreshOwnData(client);
-    if (code === "ALREADY_PARKED" || code === "FREE_NOW") {
-      // The car is in no danger, and the refreshed sheet says why.
-      return void refreshed.then(() => forgetAttempt(attempt.key));
-    }
     setStanding(attempt.key, setback);
+    // A refusal mostly means that what the phone knew was out of date.
+    void client.invalidateQueries(zoneQueries.zone(attempt.zoneCode));
+    void refreshOwnData(client);
+
+    const { title, message } = wording.standing({ ...attempt, standing: setback });
     void notificationAsync(NotificationFeedbackType.Error);
-    if (!isSheetOpen)
-      toast({ tone: "danger", ...wording.standing({ ...attempt, standing: setback }) });
+    if (isSheetOpen) AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+    else toast({ tone: "danger", title, message });
   }
 
   const followUp = useEffectEvent(({ attempt, outcome }: Settlement) => {

@@ -1,9 +1,12 @@
-import type { Failure } from "@orloj/common";
+import type { ErrorCode, Failure } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { useErrorText } from "@/hooks/use-error-text";
 import { useFormat } from "@/hooks/use-format";
 import { Refusal } from "@/lib/api/errors";
-import { correctedPrice, type Attempt } from "../lib/attempts";
+import { correctedPrice, isUndecided, type Attempt } from "../lib/attempts";
+
+/** These refuse a payment because it isn't needed, so they are no reason to fear for the car. */
+const HARMLESS: (ErrorCode | undefined)[] = ["ALREADY_PARKED", "FREE_NOW", "END_CHANGED"];
 
 export function usePaymentWording() {
   const { t } = useTranslation("parking");
@@ -16,29 +19,31 @@ export function usePaymentWording() {
     message: reason ? `${reason}\n${consequence}` : consequence,
   });
 
-  /** Where an attempt stands, and what that means for the car. */
+  /** What the attempt means for the car. */
+  function cover(attempt: Attempt): string {
+    const { standing, kind, plate } = attempt;
+    if (standing.kind === "refused" && HARMLESS.includes(standing.body.code)) return "";
+    return t(`payment.${isUndecided(attempt) ? "notYet" : "notAtAll"}.${kind}`, { plate });
+  }
+
   function standing(attempt: Attempt): { title: string; message: string } {
-    const { standing, kind, plate, body } = attempt;
-    const notYet = t(`payment.notYet.${kind}`, { plate });
-    const notAtAll = t(`payment.notAtAll.${kind}`, { plate });
-    const uncharged = `${t("payment.nothingCharged")} ${notAtAll}`;
+    const { standing, body } = attempt;
+    const car = cover(attempt);
+    const uncharged = `${t("payment.nothingCharged")} ${car}`.trim();
     switch (standing.kind) {
       case "sending":
-        return { title: t("payment.sending"), message: notYet };
+        return { title: t("payment.sending"), message: car };
       case "checking":
-        return { title: t("payment.checking"), message: `${notYet} ${t("payment.chargedOnce")}` };
+        return { title: t("payment.checking"), message: `${car} ${t("payment.chargedOnce")}` };
       case "awaitingApproval":
-        return { title: t("payment.awaitingApproval"), message: notYet };
+        return { title: t("payment.awaitingApproval"), message: car };
       case "neverArrived":
         return { title: t("payment.neverArrived"), message: uncharged };
       case "failed": {
+        if (standing.failure.cause === "declined") return failure(standing.failure, uncharged);
         // A charge that was given up on can still turn out to have gone through.
-        const money = standing.wasCharged ? "refundedInFull" : "refundedIfCharged";
-        const isDecline = standing.failure.cause === "declined";
-        return failure(
-          standing.failure,
-          isDecline ? uncharged : `${t(`payment.${money}`)} ${notAtAll}`,
-        );
+        const money = t(`payment.${standing.wasCharged ? "refundedInFull" : "refundedIfCharged"}`);
+        return failure(standing.failure, `${money} ${car}`);
       }
       case "refused": {
         const amountMinor = correctedPrice(attempt, body.minutes);
@@ -49,11 +54,10 @@ export function usePaymentWording() {
                 from: format.money(body.expectedAmountMinor ?? 0),
                 to: format.money(amountMinor),
               });
-        const isCovered = standing.body.code === "END_CHANGED";
-        return { title, message: isCovered ? t("payment.nothingCharged") : uncharged };
+        return { title, message: uncharged };
       }
     }
   }
 
-  return { failure, standing };
+  return { failure, cover, standing };
 }

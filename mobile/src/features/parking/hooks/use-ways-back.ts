@@ -19,7 +19,8 @@ export function useWaysBack(sessions: ParkingSession[]): (WayBack | undefined)[]
   const rides = useQueries({
     queries: sessions.map((session, index) => {
       const trip = trips[index];
-      return ridesBackQuery(api, session, { from: driver, deadline: trip && rideDeadline(trip) });
+      const deadline = trip && session.state === "active" ? rideDeadline(trip) : undefined;
+      return ridesBackQuery(api, session, { from: driver, deadline });
     }),
   });
   return trips.map((trip, index) => trip && planWayBack(trip, rides[index]?.data));

@@ -11,7 +11,7 @@ import {
 import { useCards } from "@/features/cards";
 import { useVehicles } from "@/features/vehicles";
 import { useNow } from "@/hooks/use-now";
-import { correctedPrice, dismissSetbacks, isUndecided, startIn, useAttempt } from "../lib/attempts";
+import { correctedPrice, isUndecided, startIn, useAttempt } from "../lib/attempts";
 import { suggestedStayMin } from "../lib/stay";
 import { useUsualCards } from "../lib/usual-cards";
 import { changeZoneDraft, type ZoneDraft } from "../lib/zone-draft";
@@ -40,17 +40,12 @@ export function useZoneOffer(chosen: ZoneDraft, zone: Zone | undefined) {
       }
     : chosen;
 
-  function change(part: Partial<ZoneDraft>) {
-    dismissSetbacks(startIn(draft.zoneCode));
-    changeZoneDraft(part);
-  }
-
   const vehicles = useVehicles();
   const vehicle = useChooser({
     items: vehicles.data,
     choice: draft.vehicle,
     form: "VehicleForm",
-    onChange: (choice) => change({ vehicle: choice }),
+    onChange: (choice) => changeZoneDraft({ vehicle: choice }),
   });
   const cards = useCards();
   const card = useChooser({
@@ -58,10 +53,10 @@ export function useZoneOffer(chosen: ZoneDraft, zone: Zone | undefined) {
     choice: draft.card,
     usualId: useUsualCards((usual) => vehicle.chosen && usual[vehicle.chosen.id]),
     form: "CardForm",
-    onChange: (choice) => change({ card: choice }),
+    onChange: (choice) => changeZoneDraft({ card: choice }),
   });
 
-  if (!zone?.tariff || (isFreeNow(zone.tariff, now) && !attempt)) return { now };
+  if (!zone?.tariff || (isFreeNow(zone.tariff, now) && !isLocked)) return { now };
   const { tariff, maxStayMin } = zone;
   const mostMin = buyableMin(maxStayMin);
   const wantedMin = wholeStepsMin(draft.minutes ?? suggestedStayMin(tariff, maxStayMin, now));
@@ -80,7 +75,6 @@ export function useZoneOffer(chosen: ZoneDraft, zone: Zone | undefined) {
     card,
     attempt,
     isLocked,
-    change,
     /** The list of vehicles or of cards, for as long as one is missing. */
     unloaded: [vehicles, cards].find(({ data }) => !data),
     replaced: running?.find(({ id }) => id === draft.fromSessionId),

@@ -1,5 +1,6 @@
 import type { ParkingSession } from "@orloj/common";
 import { create } from "zustand";
+import { dismissSetbacks, startIn } from "./attempts";
 import type { Choice } from "./choice";
 import { boughtMin } from "./session-facts";
 
@@ -36,10 +37,18 @@ export function openZoneSheetLike(session: ParkingSession, minutes = boughtMin(s
   });
 }
 
-export const changeZoneDraft = (change: Partial<ZoneDraft>): void =>
-  useZoneDraft.setState(({ draft }) => ({ draft: draft && { ...draft, ...change } }));
+/** A setback is about the choices that were sent, so it goes when they change. */
+function replaceDraft(next: (draft: ZoneDraft) => ZoneDraft | undefined): void {
+  const { draft } = useZoneDraft.getState();
+  if (!draft) return;
+  dismissSetbacks(startIn(draft.zoneCode));
+  useZoneDraft.setState({ draft: next(draft) });
+}
 
-export const closeZoneSheet = (): void => useZoneDraft.setState({ draft: undefined });
+export const changeZoneDraft = (change: Partial<ZoneDraft>): void =>
+  replaceDraft((draft) => ({ ...draft, ...change }));
+
+export const closeZoneSheet = (): void => replaceDraft(() => undefined);
 
 /** The zone whose sheet is open, for the map to mark. */
 export const useOpenZoneCode = (): string | undefined =>

@@ -10,7 +10,7 @@ import { CountdownDial } from "../components/countdown";
 import { ExtendSheet } from "../components/extend-sheet";
 import { SessionActions } from "../components/session-actions";
 import { SessionFactsGrid } from "../components/session-facts-grid";
-import { RunningSessionLinks, SessionRecords } from "../components/session-links";
+import { CarLinks, SessionRecords } from "../components/session-links";
 import { SessionNotices } from "../components/session-notices";
 import { SessionPayments } from "../components/session-payments";
 import { StateBadge } from "../components/state-badge";
@@ -36,6 +36,7 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
     );
   }
 
+  const isExtending = extend && running && extendableMin(session) > 0;
   return (
     <Page
       key={sessionId}
@@ -45,17 +46,17 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
         <SessionActions session={session} onExtend={() => navigation.setParams({ extend: true })} />
       }
     >
-      <SessionNotices session={session} />
+      {!isExtending && <SessionNotices session={session} />}
       <Stack gap="lg" style={styles.hero}>
         {running && <CountdownDial session={session} />}
         <NumberPlate plate={session.plateSnapshot} large />
       </Stack>
       <SessionFactsGrid session={session} />
-      {running && <RunningSessionLinks session={session} />}
+      <CarLinks session={session} />
       <SessionRecords session={session} />
       <SessionPayments payments={session.payments} />
 
-      {extend && running && extendableMin(session) > 0 && (
+      {isExtending && (
         <ExtendSheet session={session} onClose={() => navigation.setParams({ extend: false })} />
       )}
       {hasOwnDraft && <ZoneSheet />}

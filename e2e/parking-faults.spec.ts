@@ -1,0 +1,198 @@
+import { SAMPLE_ZONES } from "../dev/sample-city/parking";
+import { registerDriver, submitGatewayPage, TEST_CARDS } from "../server/test/support/driver";
+import { expect, test } from "./support/fixtures";
+import {
+  button,
+  expectTimeLeft,
+  fact,
+  openRunningSession,
+  parkHere,
+  passMinutes,
+  showTab,
+  watchLedger,
+} from "./support/parking";
+
+const { roundTheClock, twoHourLimit } = SAMPLE_ZONES;
+const API = "**/api/v1/**";
+const PAY = "Pay 40 Kč · 1AB2345";
+const OFFLINE = "No connection — payment unavailable";
+
+/** A driver with the sheet open, about to pay for an hour. */
+async function atTheKerb({ page, openApp, backend }, account = {}) {
+  const driver = await registerDriver(backend, account);
+  await page.clock.install();
+  await openApp({ as: driver, at: roundTheClock });
+  const sheet = await parkHere(page, roundTheClock);
+  await expect(sheet.getByRole("button", { name: "· 1AB2345" })).toBeEnabled();
+  return { driver, sheet, moved: watchLedger(backend) };
+}
+
+async function extendByQuarter(page) {
+  await button(page, "Extend").click();
+  await button(page, "Pay 10 Kč and extend").click();
+}
+
+test("a changed price is shown first, a refusal is refunded, and a slow payment is checked", async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  const withOldTariff = async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replaceAll(":4000", ":3000") });
+  };
+  await page.route(`**/zones/${roundTheClock.code}`, withOldTariff);
+  const { sheet, moved } = await atTheKerb({ page, openApp, backend });
+  await page.unrouteAll({ behavior: "wait" });
+
+  await button(sheet, "Pay 30 Kč · 1AB2345").click();
+  await expect(sheet.getByRole("alert")).toContainText("The price has changed from 30 Kč to 40 Kč");
+  await expect(sheet).toContainText("40 Kč / h");
+  expect(moved()).toEqual([]);
+
+  backend.setSwitches({ registryRefuses: true });
+  await button(sheet, PAY).click();
+  await expect(sheet.getByRole("alert")).toContainText("refunded in full. 1AB2345 isn't covered.");
+  await expect.poll(moved).toEqual([40, -40]);
+
+  backend.setSwitches({ gatewayDown: true });
+  await page.route("**/sessions", (route) => void route.fetch().catch(() => undefined));
+  await button(sheet, PAY).click();
+  await expect(button(sheet, "Paying… not covered yet")).toBeDisabled();
+  await expect(sheet.getByRole("alert")).toBeHidden();
+  await page.clock.fastForward(20_000);
+  await expect(sheet).toContainText("Checking payment…1AB2345 isn't covered yet.");
+
+  backend.setSwitches();
+  await expect(fact(page, "Paid")).toContainText("40 Kč");
+  expect(moved()).toEqual([40, -40, 40]);
+});
+
+test("a lost reply and a restart charge once, for Pay and for Extend", async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  const { sheet, moved } = await atTheKerb({ page, openApp, backend });
+  const loseReplies = () =>
+    page.route(API, async (route) => {
+      if (route.request().method() === "POST") await route.fetch();
+      await route.abort();
+    });
+  async function restartUnanswered() {
+    await expect(page.getByRole("dialog")).toContainText("Checking payment…");
+    await page.reload();
+    await expect(page.getByRole("button", { name: "Checking payment…" })).toBeVisible();
+    await page.unrouteAll();
+    await page.clock.fastForward(2000);
+  }
+
+  await loseReplies();
+  await button(sheet, PAY).click();
+  await restartUnanswered();
+  await expectTimeLeft(page, "1:00");
+
+  await openRunningSession(page);
+  await button(page, "Extend").click();
+  await expect(button(page, "Pay 10 Kč and extend")).toBeEnabled();
+  await loseReplies();
+  await button(page, "Pay 10 Kč and extend").click();
+  await restartUnanswered();
+  await expectTimeLeft(page, "1:15");
+  expect(moved()).toEqual([40, 10]);
+});
+
+test("only the server decides what came of the bank's approval", async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  const account = { card: { number: TEST_CARDS.asksApproval } };
+  const { sheet, moved } = await atTheKerb({ page, openApp, backend }, account);
+  async function bankPageAfter(act) {
+    const [bank] = await Promise.all([page.waitForEvent("popup"), act()]);
+    await expect(button(bank, "Approve")).toBeVisible();
+    return bank;
+  }
+  async function approveWithoutReturning(bank) {
+    await submitGatewayPage(bank.url(), { decision: "approve" });
+    await bank.close();
+  }
+  const pay = () => button(sheet, PAY).click();
+
+  await test.step("the driver backs out", async () => {
+    await (await bankPageAfter(pay)).close();
+    await expect(sheet).toContainText("with your bank1AB2345 isn't covered yet.");
+    await button(sheet, "Cancel the payment").click();
+    await expect(sheet).toContainText("The payment was cancelled");
+    expect(moved()).toEqual([]);
+  });
+
+  await test.step('the browser reports "cancelled" after a success', async () => {
+    await approveWithoutReturning(await bankPageAfter(pay));
+    await expect(fact(page, "Paid")).toContainText("40 Kč");
+  });
+
+  await test.step("the bank's page returns to the app", async () => {
+    await button(await bankPageAfter(() => extendByQuarter(page)), "Approve").click();
+    await expect(fact(page, "Paid")).toContainText("50 Kč");
+  });
+
+  await test.step("the app is killed meanwhile", async () => {
+    const bank = await bankPageAfter(() => extendByQuarter(page));
+    await page.goto("about:blank");
+    await approveWithoutReturning(bank);
+    await page.goto(backend.webUrl);
+    await expectTimeLeft(page, /1:(30|29)/);
+  });
+  expect(moved()).toEqual([40, 10, 10]);
+});
+
+test("offline, nothing can be paid or is sent later, and a session counts down from the cache", async ({
+  page,
+  context,
+  openApp,
+  backend,
+}) => {
+  const { driver, sheet, moved } = await atTheKerb({ page, openApp, backend });
+
+  await context.setOffline(true);
+  await expect(sheet.getByText(OFFLINE)).toBeVisible();
+  await expect(button(sheet, PAY)).toBeDisabled();
+  const van = await driver.addVehicle({ plate: "5CD6789" });
+  await driver.park({ zoneCode: twoHourLimit.code, vehicleId: van.id, minutes: 120 });
+  await context.setOffline(false);
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem("orloj.queries")))
+    .toContain('"plateSnapshot":"5CD6789"');
+
+  await test.step("the connection drops just as Pay is tapped", async () => {
+    let isDown = false;
+    await page.route(API, (route) => {
+      isDown ||= route.request().method() === "POST";
+      return isDown ? route.abort() : route.continue();
+    });
+    await button(sheet, PAY).click();
+    await expect(sheet).toContainText("Checking payment…");
+  });
+
+  await test.step("a cold start an hour later, with no server", async () => {
+    await passMinutes(page, backend, 60);
+    await page.reload();
+    await showTab(page, "Parking");
+    await expectTimeLeft(page, "1:00");
+    await openRunningSession(page);
+    await passMinutes(page, backend, 5);
+    await expectTimeLeft(page, "0:55");
+    await expect(page.getByText(OFFLINE)).toBeVisible();
+    await expect(button(page, "Extend")).toBeDisabled();
+    await button(page, "Back").click();
+  });
+
+  await page.unrouteAll();
+  await page.clock.fastForward(2000);
+  await expect(page.getByRole("alert").filter({ hasText: "never reached us" })).toContainText(
+    "Nothing was charged. 1AB2345 isn't covered.",
+  );
+  expect(moved()).toEqual([80]);
+});
