@@ -12,7 +12,12 @@ import {
   type StopTimetableQuery,
 } from "@orloj/common";
 import { Missing } from "../error/app.error";
-import { departuresBetween, nextDepartures, type BoardSources } from "../transit/departures";
+import {
+  departuresBetween,
+  nextDepartures,
+  type Board,
+  type BoardSources,
+} from "../transit/departures";
 import { perTimetable } from "../transit/per-timetable";
 import { StopSearch } from "../transit/stop-search";
 import type { Timetable } from "../transit/timetable";
@@ -54,7 +59,7 @@ export class StopService {
   timetable({
     id,
     date = pragueDate(this.#clock.now()),
-  }: ById & StopTimetableQuery): StopTimetable {
+  }: ById & StopTimetableQuery): Board<StopTimetable> {
     const sources = this.#sourcesFor(id);
     const { timetable, group } = sources;
     const fromMs = pragueInstant(date).getTime();
@@ -71,7 +76,10 @@ export class StopService {
     };
   }
 
-  nextDepartures({ id, limit = USUAL_DEPARTURE_COUNT }: ById & NextDeparturesQuery): StopBoard {
+  nextDepartures({
+    id,
+    limit = USUAL_DEPARTURE_COUNT,
+  }: ById & NextDeparturesQuery): Board<StopBoard> {
     const sources = this.#sourcesFor(id);
     const { timetable, group } = sources;
     const now = this.#clock.now();

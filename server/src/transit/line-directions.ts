@@ -3,28 +3,36 @@ import { entryOf } from "./map-entry";
 import type { ServiceDay } from "./service-day";
 import { pathBetween } from "./shape";
 import type { Timetable } from "./timetable";
-import { OFF_ROUTE, ON_REQUEST, type LineIndex, type TripIndex } from "./timetable-data";
+import {
+  OFF_ROUTE,
+  ON_REQUEST,
+  type GroupIndex,
+  type LineIndex,
+  type Pattern,
+  type TripIndex,
+} from "./timetable-data";
 
-// Many trips turn back early, so a longer route stands for the line if it is at least this common.
-const MIN_SHARE_OF_COMMONEST = 0.25;
+// Many trips turn back early. A stop belongs to the line if at least this share of them calls there.
+const REGULAR_SHARE = 0.15;
 
-/** A trip from the middle of the day on the route that best stands for all the given trips. */
+/** A trip from the middle of the day that serves the most regular stops and the fewest others. */
 function typicalTrip(timetable: Timetable, trips: TripIndex[]): TripIndex {
-  const routeOfPattern = new Map<unknown, string>();
-  const byRoute = new Map<string, TripIndex[]>();
-  for (const trip of trips) {
-    const pattern = timetable.patternOf(trip);
-    const groups = () => pattern.stops.map((stop) => timetable.stops[stop]!.group).join();
-    entryOf(byRoute, entryOf(routeOfPattern, pattern, groups), () => []).push(trip);
-  }
+  const byPattern = new Map<Pattern, TripIndex[]>();
+  for (const trip of trips) entryOf(byPattern, timetable.patternOf(trip), () => []).push(trip);
+  const routes = [...byPattern].map(([{ stops }, runs]) => ({
+    runs,
+    groups: [...new Set(stops.map((stop) => timetable.stops[stop]!.group))],
+  }));
 
-  const routes = [...byRoute.values()].sort((a, b) => b.length - a.length);
-  const callCount = ([trip]: TripIndex[]) => timetable.patternOf(trip!).stops.length;
-  const [chosen] = routes
-    .filter((route) => route.length >= routes[0]!.length * MIN_SHARE_OF_COMMONEST)
-    .sort((a, b) => callCount(b) - callCount(a)) as [TripIndex[]];
-  chosen.sort((a, b) => timetable.departure(a, 0) - timetable.departure(b, 0));
-  return chosen[chosen.length >> 1]!;
+  const visits = new Map<GroupIndex, number>();
+  for (const { runs, groups } of routes) {
+    for (const group of groups) visits.set(group, (visits.get(group) ?? 0) + runs.length);
+  }
+  const fit = (groups: GroupIndex[]) =>
+    groups.reduce((sum, group) => sum + visits.get(group)! / trips.length - REGULAR_SHARE, 0);
+  routes.sort((a, b) => fit(b.groups) - fit(a.groups) || b.runs.length - a.runs.length);
+  const { runs } = routes[0]!;
+  return runs[runs.length >> 1]!;
 }
 
 function describe(timetable: Timetable, trip: TripIndex): LineDirection {

@@ -1,7 +1,8 @@
 import type { LineService } from "../../services/line.service";
 import type { LiveVehicleService } from "../../services/live-vehicle.service";
 import type { StopService } from "../../services/stop.service";
-import type { Handler } from "../route";
+import { boardJson } from "../../transit/board-json";
+import { JsonText, type Handler } from "../route";
 
 interface Dependencies {
   lineService: LineService;
@@ -27,10 +28,10 @@ export class TransitController {
   searchStops: Handler<"GET /stops"> = ({ query }) => this.#stops.search(query);
 
   getTimetable: Handler<"GET /stops/:id/timetable"> = ({ params, query }) =>
-    this.#stops.timetable({ ...params, ...query });
+    new JsonText(boardJson(this.#stops.timetable({ ...params, ...query })));
 
   getNextDepartures: Handler<"GET /stops/:id/departures"> = ({ params, query }) =>
-    this.#stops.nextDepartures({ ...params, ...query });
+    new JsonText(boardJson(this.#stops.nextDepartures({ ...params, ...query })));
 
   listVehicles: Handler<"GET /live"> = ({ query }) => this.#vehicles.list(query);
 }

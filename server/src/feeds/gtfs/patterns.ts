@@ -132,15 +132,25 @@ function linkBlocks(runs: Run[]): Int32Array {
   return nextInBlock;
 }
 
+function sharing<Item, Column>(make: (items: Item[]) => Column): (items: Item[]) => Column {
+  const made = new Map<string, Column>();
+  return (items) => entryOf(made, items.join("\n"), () => make(items));
+}
+
 /** Sorts trips into patterns, and numbers the trips and the stops that they serve. */
 export function buildPatterns(sources: Sources) {
   const stopIndexes = new Map<Location, StopIndex>();
   const runs: Run[] = [];
   const patternOfRun: number[] = [];
 
+  // Many patterns differ only in their stops, and what they have in common is then stored once.
+  const headsignsOf = sharing((headsigns: string[]) => headsigns);
+  const sequencesOf = sharing((sequences: number[]) => new Int32Array(sequences));
+
   const patterns = draftPatterns(sources).map((draft, pattern): Pattern => {
     const { trip, calls } = draft;
     const locations = calls.map(({ location }) => location);
+    const destination = trip.headsign || locations.at(-1)!.name;
     const firstTrip = runs.length;
     draft.runs.sort((a, b) => a.start + a.offsets[1]! - (b.start + b.offsets[1]!));
     for (const run of draft.runs) patternOfRun[runs.push(run) - 1] = pattern;
@@ -151,8 +161,8 @@ export function buildPatterns(sources: Sources) {
         entryOf(stopIndexes, stop, () => stopIndexes.size),
       ),
       rules: new Uint8Array(calls.map(({ rules }) => rules)),
-      headsigns: calls.map(({ headsign }) => headsign || trip.headsign || locations.at(-1)!.name),
-      sequences: new Int32Array(calls.map(({ sequence }) => sequence)),
+      headsigns: headsignsOf(calls.map(({ headsign }) => headsign || destination)),
+      sequences: sequencesOf(calls.map(({ sequence }) => sequence)),
       firstTrip,
       tripCount: draft.runs.length,
       arrivals: timesOf(draft, 0),

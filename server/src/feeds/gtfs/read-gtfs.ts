@@ -1,6 +1,6 @@
 import { posix } from "node:path";
-import { Readable } from "node:stream";
-import { crc32 } from "node:zlib";
+import { pipeline, Readable } from "node:stream";
+import { crc32, createInflateRaw } from "node:zlib";
 import yauzl, { type Entry, type ZipFile } from "yauzl";
 import { messageOf, OperatorError } from "../../error/operator.error";
 import type { TimetableData } from "../../transit/timetable-data";
@@ -10,6 +10,8 @@ import { timetableBuilder } from "./timetable-builder";
 
 const MAX_UNZIPPED_BYTES = 1500e6;
 const MAX_ENTRIES = 1000;
+const CHUNK_BYTES = 96 * 1024;
+const STORED = 0;
 
 /** Reads a zipped GTFS feed, or refuses it with an `OperatorError` that says where it is broken. */
 export async function readGtfs(
@@ -43,7 +45,6 @@ async function findEntries(zip: ZipFile, tables: Table[]): Promise<Map<Table, En
     throw new OperatorError(`The zip is over the limit of ${MAX_ENTRIES} files`);
   }
   const entries = new Map<Table, Entry>();
-  // yauzl stops an entry that outgrows its stated size, so the stated sizes can be trusted.
   let unzippedBytes = 0;
   for await (const entry of zip.eachEntry()) {
     // People often zip the folder rather than its files.
@@ -63,10 +64,20 @@ async function findEntries(zip: ZipFile, tables: Table[]): Promise<Map<Table, En
   return entries;
 }
 
-/** yauzl leaves checksums to its caller. */
+/** Inflates here, since yauzl would yield chunks too small to parse quickly, and checks no sums. */
 async function* checkedChunks(zip: ZipFile, entry: Entry): AsyncIterable<Buffer> {
+  if (!entry.canDecodeFileData()) throw new Error("it is encrypted, or packed in an unusual way");
+  const packed = await zip.openReadStreamPromise(entry, { decodeFileData: false });
+  const chunks: AsyncIterable<Buffer> =
+    entry.compressionMethod === STORED
+      ? packed
+      : pipeline(packed, createInflateRaw({ chunkSize: CHUNK_BYTES }), () => undefined);
+
+  let size = 0;
   let checksum = 0;
-  for await (const chunk of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
+  for await (const chunk of chunks) {
+    size += chunk.length;
+    if (size > entry.uncompressedSize) throw new Error("it is larger than the zip says");
     checksum = crc32(chunk, checksum);
     yield chunk;
   }
