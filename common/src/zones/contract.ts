@@ -95,6 +95,10 @@ export interface ZoneCollection {
   features: ZoneFeature[];
 }
 
+export interface ZonesQuery extends AreaQuery {
+  only?: "carParks";
+}
+
 export interface ByZoneCode {
   code: string;
 }
@@ -120,7 +124,7 @@ export interface NearbyQuery extends LatLon {
 }
 
 export interface ZoneRoutes {
-  "GET /zones": { query: AreaQuery; response: ZoneCollection };
+  "GET /zones": { query: ZonesQuery; response: ZoneCollection };
   "GET /zones/:code": { params: ByZoneCode; response: Zone };
   "GET /zones/:code/quote": { params: ByZoneCode; query: QuoteQuery; response: Quote };
   "GET /parking/nearby": { query: NearbyQuery; response: NearbyZone[] };

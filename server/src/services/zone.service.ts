@@ -2,11 +2,11 @@ import {
   addMinutes,
   freeUntil,
   headlineRate,
+  isCarPark,
   isFreeNow,
   NEARBY_RADIUS_M,
   paidPeriods,
   price,
-  type AreaQuery,
   type ByZoneCode,
   type Clock,
   type NearbyQuery,
@@ -14,6 +14,7 @@ import {
   type Quote,
   type QuoteQuery,
   type Zone,
+  type ZonesQuery,
 } from "@orloj/common";
 import type { Database } from "../db/database";
 import { InvalidInput, Missing, RuleViolation } from "../error/app.error";
@@ -68,8 +69,9 @@ export class ZoneService {
     return { ...zone, tariff: zone.tariff };
   }
 
-  inArea({ bbox }: AreaQuery): readonly Zone[] {
-    return bbox ? this.#index.inArea(bbox) : this.all();
+  inArea({ bbox, only }: ZonesQuery): readonly Zone[] {
+    const zones = bbox ? this.#index.inArea(bbox) : this.all();
+    return only ? zones.filter(({ type }) => isCarPark(type)) : zones;
   }
 
   nearby({ lat, lon, radiusM = NEARBY_RADIUS_M, limit }: NearbyQuery): ZoneAtDistance[] {

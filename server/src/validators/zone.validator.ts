@@ -1,8 +1,16 @@
-import { STAY_STEP_MIN, type ByZoneCode, type NearbyQuery, type QuoteQuery } from "@orloj/common";
+import {
+  STAY_STEP_MIN,
+  type ByZoneCode,
+  type NearbyQuery,
+  type QuoteQuery,
+  type ZonesQuery,
+} from "@orloj/common";
 import Joi from "joi";
-import { instant, latitude, longitude } from "./general.validator";
+import { bbox, instant, latitude, longitude } from "./general.validator";
 
 const MAX_RADIUS_M = 5000;
+
+export const zonesQuery = Joi.object<ZonesQuery>({ bbox, only: Joi.string().valid("carParks") });
 
 export const byZoneCode = Joi.object<ByZoneCode, true>({ code: Joi.string().required() });
 

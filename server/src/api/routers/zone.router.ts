@@ -1,12 +1,11 @@
-import { areaQuery } from "../../validators/general.validator";
-import { byZoneCode, nearbyQuery, quoteQuery } from "../../validators/zone.validator";
+import { byZoneCode, nearbyQuery, quoteQuery, zonesQuery } from "../../validators/zone.validator";
 import type { ZoneController } from "../controllers/zone.controller";
 import { route, type Route } from "../route";
 
 export const zoneRouter = ({ zoneController }: { zoneController: ZoneController }): Route[] => [
   route("GET /zones", {
     summary: "List the street zones and car parks in an area, as GeoJSON",
-    query: areaQuery,
+    query: zonesQuery,
     cacheSec: 300,
     handle: zoneController.inArea,
   }),

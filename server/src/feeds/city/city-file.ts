@@ -20,7 +20,7 @@ export async function readText(path: string): Promise<string> {
 export const tidy = (text: string): string =>
   text
     .normalize("NFC")
-    .replace(/[\p{Cf}\p{Cs}]/gu, "")
+    .replace(/[\u00ad\u200b\ufeff\p{Cs}]/gu, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
 

@@ -25,16 +25,24 @@ export function readSpreadsheet<Column extends string, Parsed>(
 
   const records: Parsed[] = [];
   let number = 0;
+  let wereAllFull = true;
   Papa.parse<string[]>(csv, {
     delimiter: header.separator,
-    step({ data: cells, errors }) {
+    step({ data: cells, errors, meta }) {
       number++;
       if (number <= header.number || cells.every(isBlank) || repeatsHeader(cells)) return;
       const row = new SheetRow(number, cells, positions);
       if (errors.length > 0) throw row.fault("a quotation mark is not closed or not doubled");
-      if (!cells.slice(header.keys.length).every(isBlank)) {
-        throw row.fault(`it has more cells than the header. Quote any with a separator in them`);
+      // Even an empty extra cell: an unquoted 49,50 pushes every later value one column on.
+      if (cells.length > header.keys.length) {
+        throw row.fault("it has more cells than the header. Quote any with a separator in them");
       }
+      const isFull = cells.length === header.keys.length;
+      const endsFile = meta.cursor === csv.length && !csv.endsWith("\n");
+      if (endsFile && !isFull && wereAllFull && records.length > 0) {
+        throw row.fault("the file seems cut off here, as only this row lacks cells");
+      }
+      wereAllFull &&= isFull;
       records.push(readRow(row));
     },
   });

@@ -127,7 +127,7 @@ function featuresIn(text: string): (Feature | null)[] {
   try {
     collection = JSON.parse(text) as { features?: unknown } | null;
   } catch (error) {
-    throw new OperatorError(`The file is not complete JSON: ${messageOf(error)}`);
+    throw new OperatorError(`The file is not complete JSON: ${tidy(messageOf(error))}`);
   }
   if (Array.isArray(collection?.features)) return collection.features as (Feature | null)[];
   throw new OperatorError("The file is not a GeoJSON FeatureCollection");
