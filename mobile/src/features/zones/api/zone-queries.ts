@@ -22,6 +22,14 @@ export const zoneQueries = (api: Api) => ({
       staleTime: OUTLINES_FRESH_MS,
     }),
 
+  carParks: () =>
+    queryOptions({
+      queryKey: ["car parks"],
+      queryFn: () => api.call("GET /zones", { query: { only: "carParks" } }),
+      staleTime: OUTLINES_FRESH_MS,
+      ...keptOnPhone,
+    }),
+
   /** Waits while there is no point to look around. */
   nearby: (query: NearbyQuery | undefined) =>
     queryOptions({

@@ -1,0 +1,87 @@
+import { isCarPark } from "@orloj/common";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Badge } from "@/components/badge";
+import { Card } from "@/components/card";
+import { Inline, Stack } from "@/components/stack";
+import { Text } from "@/components/text";
+import { Touchable } from "@/components/touchable";
+import { space } from "@/constants/metrics";
+import { DriveButton } from "@/features/journeys";
+import { useZoneWording, ZoneTile } from "@/features/zones";
+import { useFormat } from "@/hooks/use-format";
+import { useWalkText } from "../hooks/use-walk-text";
+import type { ParkingOption } from "../lib/parking-options";
+import { AlikeZones } from "./alike-zones";
+
+interface Props {
+  option: ParkingOption;
+  /** The number on its pin. */
+  number: number;
+  now: number;
+  onOpenZone: (code: string) => void;
+}
+
+export function OptionCard({ option, number, now, onOpenZone }: Props) {
+  const { t } = useTranslation("search");
+  const format = useFormat();
+  const wording = useZoneWording();
+  const walkText = useWalkText();
+  const { zone, alike, freeNow, totalMinor, tooShort } = option;
+  const { tariff } = zone;
+  const length = format.duration(zone.maxStayMin);
+  const rate = wording.rate(tariff);
+
+  return (
+    <Card role="listitem" style={styles.card}>
+      <Inline gap="none" style={styles.top}>
+        <Touchable onPress={() => onOpenZone(zone.code)} style={styles.main}>
+          <ZoneTile type={zone.type} mark={String(number)} />
+          <Stack gap="xs" grow>
+            <Stack gap="none">
+              <Text variant="strong">{zone.name}</Text>
+              <Text variant="caption" colour="muted">
+                {wording.typeName(zone.type)}
+                {!isCarPark(zone.type) && ` · ${zone.code}`}
+              </Text>
+              <Text variant="caption" colour="muted">
+                {walkText(zone.distanceM)}
+              </Text>
+            </Stack>
+            <Text variant="strong" colour={tooShort || !tariff ? "muted" : "text"} tabular>
+              {totalMinor === undefined ? rate : format.money(totalMinor)}
+              {totalMinor !== undefined && (
+                <Text variant="caption" colour="muted" style={styles.rate}>{` · ${rate}`}</Text>
+              )}
+            </Text>
+            {tariff && (
+              <Inline gap="xs" wrap>
+                {freeNow && <Badge tone="success" label={wording.status(tariff, now)} />}
+                {tariff.kind === "carPark" && tariff.freeMin > 0 && (
+                  <Badge tone="success" label={wording.freeAtFirst(tariff.freeMin)} />
+                )}
+                {tooShort ? (
+                  <Badge tone="warning" icon="alert-circle" label={t("car.tooShort", { length })} />
+                ) : (
+                  <Badge label={t("car.maxStay", { length })} />
+                )}
+              </Inline>
+            )}
+          </Stack>
+        </Touchable>
+        <Stack style={styles.drive}>
+          <DriveButton to={zone} />
+        </Stack>
+      </Inline>
+      {alike.length > 0 && <AlikeZones zones={alike} onOpenZone={onOpenZone} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  top: { alignItems: "flex-start" },
+  main: { flex: 1, flexDirection: "row", gap: space.md, padding: space.md, paddingRight: space.xs },
+  rate: { fontWeight: "400" },
+  drive: { paddingTop: space.md, paddingRight: space.md },
+});

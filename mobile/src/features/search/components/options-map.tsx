@@ -1,0 +1,117 @@
+import { bboxAround, bboxOf, ZONE_TYPES, type LatLon } from "@orloj/common";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { MapSource } from "@/components/map/map-source";
+import { MapView } from "@/components/map/map-view";
+import { themedLayers } from "@/components/map/themed-layers";
+import { corner } from "@/constants/metrics";
+import { ZONE_TONES } from "@/features/zones";
+import { themed } from "@/hooks/use-theme";
+import { featureCollection, pointFeature, toLatLon } from "@/lib/map/features";
+import { mapIcon } from "@/lib/map/layers";
+import type { ParkingOption } from "../lib/parking-options";
+
+const LEAST_RADIUS_M = 120;
+
+interface Props {
+  destination: LatLon;
+  options: ParkingOption[];
+  onOpenZone: (code: string) => void;
+}
+
+/** A numbered pin for each option, and a dot for each zone folded under one. */
+export function OptionsMap({ destination, options, onOpenZone }: Props) {
+  const { t } = useTranslation("search");
+  const styles = useStyles();
+
+  const flag = useMemo(() => featureCollection([pointFeature(destination, {})]), [destination]);
+  const pins = useMemo(
+    () =>
+      featureCollection(
+        options.flatMap(({ zone, alike }, index) => [
+          pointFeature(zone, { code: zone.code, type: zone.type, number: index + 1 }),
+          ...alike.map((other) => pointFeature(other, { code: other.code, type: other.type })),
+        ]),
+      ),
+    [options],
+  );
+
+  const [west, south, east, north] = bboxAround(destination, LEAST_RADIUS_M);
+  const corners = [toLatLon([west, south]), toLatLon([east, north])];
+  const bounds = bboxOf([...corners, ...options.map(({ zone }) => zone)]);
+
+  return (
+    <MapView label={t("car.map")} camera={{ bounds, padding: 24 }} style={styles.map}>
+      <MapSource
+        id="parking-options"
+        level="pins"
+        data={pins}
+        layers={usePinLayers()}
+        onPress={({ code }) => onOpenZone(code)}
+      />
+      <MapSource id="destination" level="landmarks" data={flag} layers={useFlagLayers()} />
+    </MapView>
+  );
+}
+
+const usePinLayers = themedLayers((colours, palette) => {
+  const byType = ZONE_TYPES.flatMap((type) => [type, palette[ZONE_TONES[type]]]);
+  const colour = ["match", ["get", "type"], ...byType, palette.muted];
+  const disc = { "circle-color": colour, "circle-stroke-color": colours.halo };
+  return [
+    {
+      id: "option-dots",
+      type: "circle",
+      filter: ["!", ["has", "number"]],
+      paint: { ...disc, "circle-radius": 3.5, "circle-stroke-width": 1 },
+    },
+    {
+      id: "option-pins",
+      type: "circle",
+      filter: ["has", "number"],
+      paint: { ...disc, "circle-radius": 11, "circle-stroke-width": 2 },
+    },
+    {
+      id: "option-numbers",
+      type: "symbol",
+      filter: ["has", "number"],
+      layout: {
+        "text-field": ["to-string", ["get", "number"]],
+        "text-size": 13,
+        "text-padding": 0,
+        "symbol-sort-key": ["get", "number"],
+      },
+      paint: { "text-color": palette.ground },
+    },
+  ];
+});
+
+const useFlagLayers = themedLayers((colours, palette) => [
+  {
+    id: "destination-pin",
+    type: "circle",
+    paint: {
+      "circle-color": palette.dangerFill,
+      "circle-radius": 12,
+      "circle-stroke-color": colours.halo,
+      "circle-stroke-width": 2,
+    },
+  },
+  {
+    id: "destination-flag",
+    type: "symbol",
+    layout: {
+      "icon-image": mapIcon("flag"),
+      "icon-size": 0.8,
+      "icon-allow-overlap": true,
+      "icon-ignore-placement": true,
+    },
+  },
+]);
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    map: { height: 210, borderRadius: corner.xl, borderWidth: 1, borderColor: palette.border },
+  }),
+);

@@ -1,0 +1,82 @@
+import type { Place } from "@orloj/common";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/empty-state";
+import { Page } from "@/components/page";
+import { QueryView } from "@/components/query-view";
+import { RowGroup } from "@/components/row";
+import { SearchField } from "@/components/search-field";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { usePosition } from "@/hooks/use-position";
+import { useSuggestions } from "../api/suggestions";
+import { useKnownPlaces } from "../lib/known-places";
+import { knownFirst, placeKey } from "../lib/place-lists";
+import { PlaceRow } from "./place-row";
+import { RecentPlaces } from "./recent-places";
+
+interface Props {
+  label: string;
+  onPick: (place: Place) => void;
+  /** Shown above the recent places until something is typed. */
+  children?: ReactNode;
+}
+
+/** A page that suggests places as the user types. */
+export function PlaceFinder({ label, onPick, children }: Props) {
+  const { t } = useTranslation("search");
+  const navigation = useAppNavigation();
+  const [typed, setTyped] = useState("");
+  const text = typed.trim();
+  const suggestions = useSuggestions(text, usePosition());
+  const { home, work, recents } = useKnownPlaces();
+  const known = [home, work, ...recents].filter((place) => place !== null);
+  const places = knownFirst(text, known, suggestions.data);
+
+  async function pickBest() {
+    if (text === "") return;
+    // The list may still be the one for fewer letters.
+    const isCurrent = suggestions.data && !suggestions.isPlaceholderData;
+    const { data } = isCurrent ? suggestions : await suggestions.refetch({ cancelRefetch: false });
+    const [best, next] = knownFirst(text, known, data);
+    const isUnfinishedCode = best?.zone && next?.zone;
+    if (best && !isUnfinishedCode && navigation.isFocused()) onPick(best);
+  }
+
+  return (
+    <Page
+      title={
+        <SearchField
+          autoFocus
+          label={label}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => void pickBest()}
+        />
+      }
+    >
+      {text === "" ? (
+        <>
+          {children}
+          <RecentPlaces onPick={onPick} />
+        </>
+      ) : (
+        <>
+          {places.length > 0 && (
+            <RowGroup>
+              {places.map((place) => (
+                <PlaceRow key={placeKey(place)} place={place} onPick={onPick} />
+              ))}
+            </RowGroup>
+          )}
+          <QueryView query={suggestions}>
+            {() =>
+              places.length === 0 && (
+                <EmptyState icon="search" title={t("nothing.title")} hint={t("nothing.hint")} />
+              )
+            }
+          </QueryView>
+        </>
+      )}
+    </Page>
+  );
+}

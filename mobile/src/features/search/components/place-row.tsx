@@ -1,0 +1,36 @@
+import { isCarPark, type Place } from "@orloj/common";
+import { useTranslation } from "react-i18next";
+import { Row } from "@/components/row";
+import { useZoneWording, ZoneTile } from "@/features/zones";
+import { useFormat } from "@/hooks/use-format";
+import { groupOf } from "../lib/place-groups";
+
+const MOST_LINES_NAMED = 5;
+
+export function PlaceRow({ place, onPick }: { place: Place; onPick: (place: Place) => void }) {
+  const { t } = useTranslation("search");
+  const { locale } = useFormat();
+  const wording = useZoneWording();
+  const { name, nameEn, district, zone, lineCodes = [] } = place;
+  const group = groupOf(place.kind);
+
+  const lines = lineCodes.slice(0, MOST_LINES_NAMED).join(", ");
+  const facts = zone
+    ? [!isCarPark(zone.type) && zone.name, wording.typeName(zone.type), district]
+    : [
+        locale === "en" && nameEn && nameEn !== name ? nameEn : t(`groups.${group.name}`),
+        district,
+        lineCodes.length > MOST_LINES_NAMED ? `${lines}…` : lines,
+      ];
+
+  return (
+    <Row
+      title={name}
+      subtitle={facts.filter(Boolean).join(" · ")}
+      icon={group.icon}
+      tone={place.stopId ? "accent" : "muted"}
+      leading={zone && <ZoneTile type={zone.type} />}
+      onPress={() => onPick(place)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { Place } from "@orloj/common";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button";
+import { RowGroup } from "@/components/row";
+import { Stack } from "@/components/stack";
+import { Text } from "@/components/text";
+import { forgetRecents, useKnownPlaces } from "../lib/known-places";
+import { placeKey } from "../lib/place-lists";
+import { PlaceRow } from "./place-row";
+
+export function RecentPlaces({ onPick }: { onPick: (place: Place) => void }) {
+  const { t } = useTranslation("search");
+  const recents = useKnownPlaces((known) => known.recents);
+  if (recents.length === 0) {
+    return (
+      <Text variant="small" colour="muted" centred>
+        {t("hint")}
+      </Text>
+    );
+  }
+  return (
+    <Stack gap="xs">
+      <RowGroup title={t("recent.title")}>
+        {recents.map((place) => (
+          <PlaceRow key={placeKey(place)} place={place} onPick={onPick} />
+        ))}
+      </RowGroup>
+      <Button compact variant="quiet" label={t("recent.clear")} onPress={forgetRecents} />
+    </Stack>
+  );
+}
