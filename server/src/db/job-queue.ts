@@ -11,6 +11,8 @@ export interface JobKind<Data extends object> {
   timeLimitSec: number;
   retries: number;
   retryDelaySec: number;
+  /** How many run at once, where the usual number would take too much memory. */
+  batchSize?: number;
   /** Never set: it ties the kind to the type of its data. */
   data?: Data;
 }
@@ -64,7 +66,9 @@ export class JobQueue {
     handle: (data: Data) => Promise<void>,
   ): Promise<void> {
     while (!stopping.aborted) {
-      const jobs = await this.#boss.fetch<Data>(kind.name, { batchSize: BATCH_SIZE });
+      const jobs = await this.#boss.fetch<Data>(kind.name, {
+        batchSize: kind.batchSize ?? BATCH_SIZE,
+      });
       if (jobs.length === 0) return;
       await Promise.all(jobs.map((job) => this.#run(job, handle)));
     }

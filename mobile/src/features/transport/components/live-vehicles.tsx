@@ -1,4 +1,11 @@
-import { SECOND_MS, VEHICLE_HIDES_AFTER_MS, type LiveQuery, type LiveVehicle } from "@orloj/common";
+import {
+  METRES_PER_DEGREE_LAT,
+  SECOND_MS,
+  VEHICLE_HIDES_AFTER_MS,
+  type Bbox,
+  type LiveQuery,
+  type LiveVehicle,
+} from "@orloj/common";
 import { memo, useMemo, useState } from "react";
 import { MapSource } from "@/components/map/map-source";
 import { themedLayers } from "@/components/map/themed-layers";
@@ -10,8 +17,12 @@ import { useLiveVehicles } from "../api/transit";
 import { useGliding } from "../hooks/use-gliding";
 import { VehicleSheet } from "./vehicle-sheet";
 
-// Beyond this many in view, numbered icons would bury the map, so vehicles become dots.
-const MOST_WITH_NUMBERS = 120;
+// Beyond this many in a wide view, numbered icons would bury the map, so vehicles become dots.
+const MOST_WITH_NUMBERS = 40;
+const WIDE_VIEW_M = 5000;
+
+const isWide = (bbox: Bbox | undefined) =>
+  bbox !== undefined && (bbox[3] - bbox[1]) * METRES_PER_DEGREE_LAT > WIDE_VIEW_M;
 
 /** The vehicles of an area or of one line, as a layer of the map around it. */
 export function LiveVehicles({ bbox, lineId }: LiveQuery) {
@@ -33,7 +44,11 @@ export function LiveVehicles({ bbox, lineId }: LiveQuery) {
 
   return (
     <>
-      <VehicleSource vehicles={vehicles} onChoose={setChosenId} />
+      <VehicleSource
+        vehicles={vehicles}
+        numbered={freshCount <= MOST_WITH_NUMBERS || !isWide(bbox)}
+        onChoose={setChosenId}
+      />
       {chosen && (
         <VehicleSheet
           vehicle={chosen}
@@ -47,14 +62,15 @@ export function LiveVehicles({ bbox, lineId }: LiveQuery) {
 
 const VehicleSource = memo(function VehicleSource({
   vehicles,
+  numbered,
   onChoose,
 }: {
   vehicles: LiveVehicle[];
+  numbered: boolean;
   onChoose: (id: string) => void;
 }) {
   const drawn = useGliding(vehicles);
   const data = useMemo(() => {
-    const numbered = drawn.length <= MOST_WITH_NUMBERS;
     return featureCollection(
       drawn.map((vehicle) => {
         const { id, lineCode, mode, colour, bearing = -1 } = vehicle;
@@ -69,7 +85,7 @@ const VehicleSource = memo(function VehicleSource({
         });
       }),
     );
-  }, [drawn]);
+  }, [drawn, numbered]);
   return (
     <MapSource
       id="vehicles"
