@@ -11,7 +11,11 @@ export function pathBetween(
 ): [lon: number, lat: number][] {
   const path: [number, number][] = [];
   for (let point = callPoints[from]!; point <= callPoints[to]!; point++) {
-    path.push([roundDegrees(points[2 * point]!), roundDegrees(points[2 * point + 1]!)]);
+    const lon = roundDegrees(points[2 * point]!);
+    const lat = roundDegrees(points[2 * point + 1]!);
+    const last = path[path.length - 1];
+    if (last?.[0] !== lon || last[1] !== lat) path.push([lon, lat]);
   }
-  return path;
+  // A line on a map needs two points, even between two calls at one spot.
+  return path.length > 1 ? path : [...path, ...path];
 }

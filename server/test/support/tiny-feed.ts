@@ -20,10 +20,14 @@ function withImplied(rows, key, ids) {
   return [...rows, ...implied.map((id) => ({ [key]: id }))];
 }
 
+const listOf = (calls) =>
+  typeof calls === "string" ? calls.split(", ").map((call) => call.split(" ")) : calls;
+
 /**
  * A feed's rows by file, from the little that a test cares to say. A trip has `calls`, each either
- * `[stop_id, time, other columns?]` or a row of stop_times.txt. Any other key is a file's name.
- * Stops and routes that aren't given are made up: trams, with stops 2 km apart.
+ * `[stop_id, time, other columns?]` or a row of stop_times.txt, or all in short as
+ * "A 08:00, B 08:10". Any other key is a file's name. Stops and routes that aren't given are made
+ * up: trams, with stops 2 km apart.
  */
 function tablesOf({ trips, stops = [], routes = [], calendar = [], ...others }) {
   const tripRows = trips.map(({ calls, ...trip }) => ({
@@ -32,7 +36,7 @@ function tablesOf({ trips, stops = [], routes = [], calendar = [], ...others }) 
     service_id: trip.service_id ?? "daily",
   }));
   const stopTimes = trips.flatMap(({ trip_id, calls }) =>
-    calls.map((call, place) => ({
+    listOf(calls).map((call, place) => ({
       trip_id,
       stop_sequence: place + 1,
       ...(Array.isArray(call)
