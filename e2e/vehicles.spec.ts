@@ -60,7 +60,7 @@ test("a photo whose upload failed stays in the form, and is sent on the next try
   backend,
 }) => {
   const user = await backend.register();
-  const buffer = await sharp({
+  const shot = await sharp({
     create: { width: 2000, height: 1500, channels: 3, background: "teal" },
   })
     .png()
@@ -68,10 +68,15 @@ test("a photo whose upload failed stays in the form, and is sent on the next try
   await openVehicles({ page, openApp }, user);
   await page.getByRole("button", { name: "Add vehicle" }).click();
   await page.getByRole("textbox", { name: "Number plate" }).fill("EL123AB");
-  page.once("filechooser", (chooser) =>
-    chooser.setFiles({ name: "car.png", mimeType: "image/png", buffer }),
-  );
-  await page.getByRole("button", { name: "Gallery" }).click();
+  const choose = (source, buffer) => {
+    page.once("filechooser", (chooser) =>
+      chooser.setFiles({ name: "car.png", mimeType: "image/png", buffer }),
+    );
+    return page.getByRole("button", { name: source }).click();
+  };
+  await choose("Gallery", Buffer.from("not a picture"));
+  await expect(page.getByText("We couldn't get that photo.")).toBeVisible();
+  await choose("Camera", shot);
   await expect(page.getByRole("button", { name: "Remove photo" })).toBeVisible();
 
   await page.route("**/photo", (route) => route.abort(), { times: 1 });

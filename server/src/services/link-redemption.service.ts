@@ -63,7 +63,7 @@ export class LinkRedemptionService {
   }
 
   async redeem(redemption: Redemption): Promise<SignIn> {
-    const { token, refreshToken, newPassword, withoutPassword } = redemption;
+    const { token, newPassword, withoutPassword } = redemption;
     await this.#passwords.countTry(redemption);
     const link = await this.#findLink(token);
     if (link.purpose === "resetPassword" && !newPassword) {
@@ -72,7 +72,7 @@ export class LinkRedemptionService {
     const heldAccountId = await this.#accountAlreadyHeld(link, redemption);
     const passwordHash = newPassword && (await this.#passwords.hash(newPassword));
 
-    const signIn = await this.#db.transaction(async (tx) => {
+    return this.#db.transaction(async (tx) => {
       const user = await this.#lockAccount(tx, link);
       if (!(await this.#links.spend(tx, hashOfToken(token))))
         throw new InvalidInput("LINK_EXPIRED");
@@ -88,10 +88,6 @@ export class LinkRedemptionService {
       if (passwordHash) await this.#auth.replacePassword(tx, { user, passwordHash });
       return this.#signIns.begin(tx, user.id);
     });
-
-    // The new sign-in takes the place of the one that the device held.
-    if (refreshToken) await this.#signIns.end({ refreshToken });
-    return signIn;
   }
 
   async #findLink(token: string): Promise<SignInLink> {

@@ -6,6 +6,8 @@ import { tablesHolding } from "../support/database-search";
 import { requestLink } from "../support/links";
 
 const SIGN_INS_PER_HOUR = 80;
+// Too long to be anyone's password, so it is counted without the wait for bcrypt.
+const QUICK_GUESS = "x".repeat(73);
 const backend = await backendForFile({
   environment: { SIGN_INS_PER_HOUR: `${SIGN_INS_PER_HOUR}` },
 });
@@ -76,6 +78,12 @@ describe("guessing", () => {
     expect((await logIn(email, PASSWORD, "192.0.2.2")).status).toBe(200);
   });
 
+  test("counts a whole IPv6 network as one guesser", async () => {
+    const guess = (index) => logIn("v6@example.test", QUICK_GUESS, `2001:db8:0:1::${index}`);
+    expect((await times(11, guess)).filter(({ status }) => status === 429)).toHaveLength(1);
+    expect((await logIn("v6@example.test", PASSWORD, "2001:db8:0:2::1")).status).toBe(401);
+  });
+
   test("from many addresses stops too, and the owner still gets in by link", async () => {
     const { email } = await backend.register();
     const redeem = async (extra) =>
@@ -83,14 +91,14 @@ describe("guessing", () => {
         token: (await requestLink(backend, { email })).token,
         ...extra,
       });
-    await times(60, (index) => logIn(email, "x".repeat(73), `198.51.100.${index}`));
+    await times(60, (index) => logIn(email, QUICK_GUESS, `198.51.100.${index}`));
 
     expect((await logIn(email, PASSWORD, "198.51.100.200")).status).toBe(429);
     expect((await redeem({ password: PASSWORD })).status).toBe(200);
   });
 
   test("across accounts stops at the limit of one client address", async () => {
-    const spray = (index) => logIn(`user${index}@example.test`, "x".repeat(73), "203.0.113.1");
+    const spray = (index) => logIn(`user${index}@example.test`, QUICK_GUESS, "203.0.113.1");
     const answers = await times(SIGN_INS_PER_HOUR + 2, spray);
     expect(answers.filter(({ status }) => status === 429)).toHaveLength(2);
   });

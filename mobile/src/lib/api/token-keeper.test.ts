@@ -30,7 +30,7 @@ async function phoneWith(refresh) {
   });
   const start = () => new TokenKeeper({ secrets, transport, clock: { now: () => new Date(0) } });
   const tokens = start();
-  await tokens.keep(tokensOf("jana", 1));
+  await tokens.signIn(tokensOf("jana", 1));
   const getMe = () => createApi(transport, tokens).callAsUser("GET /me", {});
   return { tokens, stored, start, getMe };
 }
@@ -73,7 +73,7 @@ test("signing out offline holds, even when a refresh answers afterwards", async 
 
 test("one user's refused request isn't repeated as the next user", async () => {
   const { tokens } = await phoneWith(vi.fn());
-  await tokens.keep(tokensOf("petr", 1));
+  await tokens.signIn(tokensOf("petr", 1));
   await expect(tokens.accessToken(tokensOf("jana", 1).accessToken)).rejects.toBeInstanceOf(Refusal);
   expect(useIdentity.getState().userId).toBe("petr");
 });

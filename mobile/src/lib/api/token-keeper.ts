@@ -48,19 +48,15 @@ export class TokenKeeper {
     else await this.#forget({ wasSignedOut: true });
   }
 
-  async keep({ accessToken, refreshToken }: Tokens): Promise<void> {
-    const held = (this.#held = { accessToken, refreshToken });
-    await this.#secrets.set(STORAGE_KEY, JSON.stringify(held));
-    if (this.#held !== held) return;
-    const userId = claimsOf(accessToken).sub;
-    useIdentity.setState({ userId, isGuest: false, wasSignedOut: false });
+  /** Takes the place of any sign-in that the phone held. */
+  signIn(tokens: Tokens): Promise<void> {
+    this.#endOnServer();
+    return this.#keep(tokens);
   }
 
-  /** Works offline too: the server then isn't told, but the only copy of the tokens is gone. */
-  async signOut(): Promise<void> {
-    const body = { refreshToken: this.refreshToken };
-    if (body.refreshToken) this.#transport("POST /auth/logout", { body }).catch(() => undefined);
-    await this.#forget({ wasSignedOut: false });
+  signOut(): Promise<void> {
+    this.#endOnServer();
+    return this.#forget({ wasSignedOut: false });
   }
 
   /** A token fit for use, other than the one just `rejected`. Callers share one renewal. */
@@ -81,7 +77,7 @@ export class TokenKeeper {
       const renewed = (await this.#transport("POST /auth/refresh", { body })) as Tokens;
       // The user signed out while we waited.
       if (this.#held !== old) throw signInRequired();
-      await this.keep(renewed);
+      await this.#keep(renewed);
       return renewed.accessToken;
     } catch (error) {
       // Only the server's own "no" signs out. After a lost answer the old token still works.
@@ -90,6 +86,20 @@ export class TokenKeeper {
       }
       throw error;
     }
+  }
+
+  async #keep({ accessToken, refreshToken }: Tokens): Promise<void> {
+    const held = (this.#held = { accessToken, refreshToken });
+    await this.#secrets.set(STORAGE_KEY, JSON.stringify(held));
+    if (this.#held !== held) return;
+    const userId = claimsOf(accessToken).sub;
+    useIdentity.setState({ userId, isGuest: false, wasSignedOut: false });
+  }
+
+  // Nothing waits for this. Offline the server isn't told, but the only copy of the tokens is gone.
+  #endOnServer(): void {
+    const body = { refreshToken: this.refreshToken };
+    if (body.refreshToken) this.#transport("POST /auth/logout", { body }).catch(() => undefined);
   }
 
   async #forget({ wasSignedOut }: { wasSignedOut: boolean }): Promise<void> {

@@ -17,7 +17,7 @@ export function useAuthCalls() {
   const locale = useAppearance((appearance) => appearance.language);
 
   async function enter(signIn: SignIn): Promise<void> {
-    await tokens.keep(signIn);
+    await tokens.signIn(signIn);
     queryClient.setQueryData(ME, signIn.user);
   }
 

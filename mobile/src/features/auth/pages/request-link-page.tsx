@@ -51,7 +51,7 @@ export function RequestLinkPage({ route }: PageProps<"RequestLink">) {
       <EmailField
         control={form.control}
         name="email"
-        readOnly={signedIn}
+        readOnly={signedIn && route.params.email !== ""}
         autoFocus={route.params.email === ""}
         enterKeyHint="send"
         onSubmitEditing={submit}

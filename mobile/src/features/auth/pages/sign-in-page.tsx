@@ -54,10 +54,12 @@ export function SignInPage({ navigation }: PageProps<"SignIn">) {
         </Inline>
         <Stack gap="xl" style={styles.middle}>
           <Stack gap="sm" style={styles.brand}>
-            <Mark size={72} />
-            <Text variant="display" role="heading">
-              {t("name")}
-            </Text>
+            <Inline gap="md">
+              <Mark size={48} />
+              <Text variant="display" role="heading">
+                {t("name")}
+              </Text>
+            </Inline>
             <Text colour="muted" centred>
               {t("purpose")}
             </Text>

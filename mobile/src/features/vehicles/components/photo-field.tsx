@@ -1,5 +1,4 @@
 import type { Vehicle } from "@orloj/common";
-import { openSettings } from "expo-linking";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +7,7 @@ import { Button, IconButton } from "@/components/button";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
+import { useRuntime } from "@/hooks/use-runtime";
 import { useVehiclePhoto } from "../api/vehicles";
 import { pickPhoto, type PhotoSource } from "../lib/pick-photo";
 import { PhotoFrame } from "./vehicle-picture";
@@ -28,6 +28,7 @@ interface Props {
 
 export function PhotoField({ vehicle, change, onChange }: Props) {
   const { t } = useTranslation(["vehicles", "general"]);
+  const { openSettings } = useRuntime();
   const savedPhoto = useVehiclePhoto(vehicle);
   const [trouble, setTrouble] = useState<"denied" | "unreadable">();
   const hasPhoto = Boolean(change === undefined ? vehicle?.photoUrl : change);
@@ -73,7 +74,7 @@ export function PhotoField({ vehicle, change, onChange }: Props) {
         <Banner
           tone="warning"
           message={t("photo.denied")}
-          action={{ label: t("general:openSettings"), onPress: () => void openSettings() }}
+          action={{ label: t("general:openSettings"), onPress: openSettings }}
         />
       )}
       {trouble === "unreadable" && <Banner tone="warning" message={t("photo.unreadable")} />}
