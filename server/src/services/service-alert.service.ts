@@ -2,7 +2,7 @@ import { HOUR_MS, type Clock, type ServiceAlert } from "@orloj/common";
 import type { FeedSettings } from "../config/feed.settings";
 import { readAlerts } from "../feeds/gtfs-realtime/read-realtime";
 import { concernsStop, isInForce, placeAlert, type PlacedAlert } from "../transit/live/alerts";
-import { perTimetable } from "../transit/per-timetable";
+import { onceEach } from "../search/once-each";
 import type { Timetable } from "../transit/timetable";
 import type { LineIndex, StopGroup } from "../transit/timetable-data";
 import type { LiveFeedService } from "./live-feed.service";
@@ -46,7 +46,7 @@ export class ServiceAlertService {
       source: this.#source,
       take: (bytes, readAtMs) => {
         const { reports } = readAlerts(bytes);
-        const placedIn = perTimetable((timetable) =>
+        const placedIn = onceEach((timetable: Timetable) =>
           reports.map((report) => placeAlert(timetable, report)),
         );
         this.#news = { readAtMs, placedIn };

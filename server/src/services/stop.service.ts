@@ -18,7 +18,7 @@ import {
   type Board,
   type BoardSources,
 } from "../transit/departures";
-import { perTimetable } from "../transit/per-timetable";
+import { onceEach } from "../search/once-each";
 import { StopSearch } from "../transit/stop-search";
 import type { Timetable } from "../transit/timetable";
 import type { StopGroup } from "../transit/timetable-data";
@@ -41,7 +41,7 @@ export class StopService {
   readonly #timetables;
   readonly #tripUpdates;
   readonly #alerts;
-  readonly #searchOf = perTimetable(({ groups }) => new StopSearch(groups));
+  readonly #searchOf = onceEach(({ groups }: Timetable) => new StopSearch(groups));
 
   constructor({ clock, timetableService, tripUpdateService, serviceAlertService }: Dependencies) {
     this.#clock = clock;

@@ -4,7 +4,7 @@ import { readTripUpdates } from "../feeds/gtfs-realtime/read-realtime";
 import { LiveState } from "../transit/live/live-state";
 import { liveTripsOf } from "../transit/live/live-trips";
 import type { TripReport } from "../transit/live/reports";
-import { perTimetable } from "../transit/per-timetable";
+import { onceEach } from "../search/once-each";
 import type { Timetable } from "../transit/timetable";
 import type { LiveFeedService } from "./live-feed.service";
 import type { TimetableService } from "./timetable.service";
@@ -54,8 +54,9 @@ export class TripUpdateService {
   }
 
   #take(reports: TripReport[], readAtMs: number): void {
-    const stateFor = perTimetable(
-      (timetable) => new LiveState(liveTripsOf(timetable, reports, readAtMs), ++this.#version),
+    const stateFor = onceEach(
+      (timetable: Timetable) =>
+        new LiveState(liveTripsOf(timetable, reports, readAtMs), ++this.#version),
     );
     // Joined now, so that no request has to wait for it.
     stateFor(this.#timetables.current);

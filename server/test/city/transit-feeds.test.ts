@@ -1,0 +1,101 @@
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { unzipSync, zipSync } from "fflate";
+import { describe, expect, test } from "vitest";
+import {
+  readAlerts,
+  readPositions,
+  readTripUpdates,
+} from "../../src/feeds/gtfs-realtime/read-realtime";
+import { readGtfs } from "../../src/feeds/gtfs/read-gtfs";
+import { nextDepartures } from "../../src/transit/departures";
+import { placeAlert } from "../../src/transit/live/alerts";
+import { Fleet } from "../../src/transit/live/fleet";
+import { LiveState } from "../../src/transit/live/live-state";
+import { liveTripsOf } from "../../src/transit/live/live-trips";
+import { packTimetable, unpackTimetable } from "../../src/transit/stored-timetable";
+import { Timetable } from "../../src/transit/timetable";
+import { cityFile, feedSample } from "../support/real-data";
+import { tinyCity } from "../support/tiny-city";
+
+const folder = await tinyCity();
+
+async function imported(path) {
+  const stored = await packTimetable(await readGtfs(path, () => undefined));
+  return new Timetable(await unpackTimetable(stored));
+}
+
+function capture(city, word) {
+  const names = readdirSync(feedSample("gtfs-realtime", city));
+  return readFileSync(
+    feedSample(
+      "gtfs-realtime",
+      city,
+      names.find((name) => name.includes(word)),
+    ),
+  );
+}
+
+function vehiclesOf(timetable, positions, liveState = new LiveState()) {
+  const fleet = new Fleet();
+  const moment = { timetable, nowMs: positions.madeAtMs };
+  fleet.take(positions, moment);
+  return fleet.list({}, moment, liveState);
+}
+
+test.each(readdirSync(feedSample("gtfs")))("%s imports and has departures", async (name) => {
+  const timetable = await imported(feedSample("gtfs", name));
+  const [group] = timetable.groups.toSorted((a, b) => b.callCount - a.callCount);
+  const sources = { timetable, group, liveState: new LiveState() };
+  expect(nextDepartures(sources, Date.parse(`${timetable.validFrom}T12:00Z`), 5)).toHaveLength(5);
+});
+
+test("Caltrain's positions and absolute times join its timetable", async () => {
+  // Its publisher appends a web page to the zip, so it is zipped afresh.
+  writeFileSync(join(folder, "gtfs.zip"), zipSync(unzipSync(capture("caltrain", "zip"))));
+  const timetable = await imported(join(folder, "gtfs.zip"));
+  const { reports, madeAtMs } = readTripUpdates(capture("caltrain", "updates"));
+  const trips = liveTripsOf(timetable, reports, madeAtMs);
+  expect(trips).toHaveLength(reports.length);
+
+  trips.forEach(({ date, trip, arrivalDelays }, place) => {
+    const { sequence, arrival } = reports[place].calls.at(-1);
+    const call = timetable.patternOf(trip).sequences.indexOf(sequence);
+    const time = timetable.arrival(trip, call) + arrivalDelays[call];
+    expect(timetable.serviceDay(date).startMs + time * 1000).toBe(arrival.atMs);
+  });
+
+  const positions = readPositions(capture("caltrain", "positions"));
+  const vehicles = vehiclesOf(timetable, positions, new LiveState(trips));
+  const complete = vehicles.filter(({ headsign, delaySec }) => headsign && delaySec !== undefined);
+  expect(complete).toHaveLength(positions.reports.length);
+});
+
+describe("Prague's captures, though newer than the timetable", async () => {
+  const timetable = await imported(cityFile("gtfs.zip"));
+
+  test("show each vehicle whose line is known", () => {
+    const positions = readPositions(capture("prague", "positions"));
+    const known = positions.reports.filter(({ trip }) => timetable.findLine(trip.lineId) >= 0);
+    expect(known.length).toBeGreaterThan(30);
+    const shown = vehiclesOf(timetable, positions).map(({ tripId }) => tripId);
+    expect(shown).toEqual(known.map(({ trip }) => trip.tripId));
+  });
+
+  test("carry delays without times, which land on no trip of another year", () => {
+    const { reports, madeAtMs } = readTripUpdates(capture("prague", "updates"));
+    const forecasts = reports.flatMap(({ calls }) =>
+      calls.flatMap(({ departure }) => departure ?? []),
+    );
+    expect(forecasts.length).toBeGreaterThan(1000);
+    expect(forecasts.every(({ delaySec, atMs }) => delaySec !== undefined && !atMs)).toBe(true);
+    expect(liveTripsOf(timetable, reports, madeAtMs)).toEqual([]);
+  });
+
+  test("give alerts with a title and their lines", () => {
+    const { reports } = readAlerts(capture("prague", "alerts"));
+    const alerts = reports.map((report) => placeAlert(timetable, report).alert);
+    expect(alerts.every(({ title }) => title.cs && title.en)).toBe(true);
+    expect(alerts.flatMap(({ lineCodes }) => lineCodes)).toContain("117");
+  });
+});
