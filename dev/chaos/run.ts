@@ -6,7 +6,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 import { MINUTE_MS } from "@orloj/common";
 import pg from "pg";
+import { buildServer } from "../../server/build/build-server";
 import { Sql } from "../../server/src/db/database";
+import { CACHE_FOLDER } from "../cache";
 import { CITY_FILES } from "../city";
 import { createThrowawayDatabase } from "../database";
 import { sampleCityFolder } from "../sample-city";
@@ -19,7 +21,6 @@ import { Dice } from "./dice";
 import { Driver, type Street } from "./driver";
 import { ServerProcess } from "./server-process";
 
-const ROOT = join(import.meta.dirname, "../..");
 const DRIVERS = 24;
 const BEAT_MS = 100;
 const SETTLING_LIMIT_MS = MINUTE_MS;
@@ -60,9 +61,9 @@ export async function runChaos(plan: ChaosPlan, report: Stage["report"]): Promis
   const cleanUps: (() => Promise<unknown>)[] = [];
 
   try {
-    const build = join(ROOT, ".cache", `chaos-${randomUUID()}`);
+    const build = join(CACHE_FOLDER, `chaos-${randomUUID()}`);
     cleanUps.push(() => rm(build, { recursive: true, force: true }));
-    await execute("npm", ["run", "build", "--", build], { cwd: ROOT });
+    await buildServer(build);
 
     const { url: databaseUrl, drop } = await createThrowawayDatabase();
     const pool = new pg.Pool({ connectionString: databaseUrl, max: 2 });
