@@ -27,7 +27,11 @@ function readPlan(): ChaosPlan {
 try {
   const plan = readPlan();
   console.log(`Chaos: ${plan.sessions} sessions, ${plan.kills} kills, seed ${plan.seed}`);
-  const { tally, mismatches } = await runChaos(plan, console.log);
+  // Ctrl-C still has the servers stopped and the database dropped.
+  const ctrlC = new AbortController();
+  process.on("SIGINT", () => ctrlC.abort(new OperatorError("Interrupted.")));
+  const onlooker = { report: console.log, interrupted: ctrlC.signal };
+  const { tally, mismatches } = await runChaos(plan, onlooker);
   for (const [name, count] of Object.entries(tally))
     console.log(`${String(count).padStart(8)}  ${name}`);
 

@@ -41,23 +41,31 @@ interface ChaosResult {
   mismatches: string[];
 }
 
-interface Stage {
+interface Onlooker {
+  report: (line: string) => void;
+  interrupted: AbortSignal;
+}
+
+interface Stage extends Onlooker {
   sql: Sql;
   dice: Dice;
   servers: ServerProcess[];
   switches: Switches;
   count: (event: string) => void;
-  report: (line: string) => void;
 }
 
 const execute = promisify(execFile);
 
 /** Runs two built servers on a throwaway database through every fault, then audits the books. */
-export async function runChaos(plan: ChaosPlan, report: Stage["report"]): Promise<ChaosResult> {
+export async function runChaos(
+  plan: ChaosPlan,
+  { report, interrupted }: Onlooker,
+): Promise<ChaosResult> {
   const dice = new Dice(plan.seed);
   const faults: Record<string, number> = {};
   const count = (event: string) => void (faults[event] = (faults[event] ?? 0) + 1);
   const closing = new AbortController();
+  interrupted.addEventListener("abort", () => closing.abort(interrupted.reason));
   const cleanUps: (() => Promise<unknown>)[] = [];
 
   try {
@@ -97,7 +105,7 @@ export async function runChaos(plan: ChaosPlan, report: Stage["report"]): Promis
       () => new Driver(street, new Dice(dice.between(0, 1e9))),
     );
     for (const driver of drivers) await driver.signUp();
-    const stage = { sql, dice, servers, switches: standIns.switches, count, report };
+    const stage = { sql, dice, servers, switches: standIns.switches, count, report, interrupted };
     await Promise.all([
       wreakHavoc(plan, stage).finally(() => closing.abort()),
       ...drivers.map((driver) => driver.drive()),
@@ -124,10 +132,11 @@ export async function runChaos(plan: ChaosPlan, report: Stage["report"]): Promis
 
 /** Spreads the kills evenly over the sessions, and returns once there have been enough of both. */
 async function wreakHavoc(plan: ChaosPlan, stage: Stage): Promise<void> {
-  const { sql, dice, servers, switches, count, report } = stage;
+  const { sql, dice, servers, switches, count, report, interrupted } = stage;
   let kills = 0;
   let sessions = 0;
   while (sessions < plan.sessions || kills < plan.kills) {
+    interrupted.throwIfAborted();
     switches.registryRefuses = dice.percent(8);
     await sleep(BEAT_MS);
     switches.registryRefuses = false;

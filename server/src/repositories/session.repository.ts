@@ -79,6 +79,7 @@ const pageWhere = (condition: string) => `select ${SESSION}
   order by s.start_at desc, s.id desc`;
 
 const PAGES = {
+  // PostgreSQL wants every parameter mentioned.
   all: pageWhere("$2::timestamptz is not null"),
   live: pageWhere(LIVE),
   past: pageWhere(`not ${LIVE}`),

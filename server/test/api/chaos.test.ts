@@ -1,10 +1,12 @@
 import { expect, test } from "vitest";
 import { runChaos } from "../../../dev/chaos/run";
 
-test("kills, lost replies and repeated requests leave every book in agreement", async () => {
+test("kills, lost replies and repeated requests leave every book in agreement", async ({
+  signal,
+}) => {
   const { tally, mismatches } = await runChaos(
     { sessions: 200, kills: 3, seed: 1410 },
-    () => undefined,
+    { report: () => undefined, interrupted: signal },
   );
 
   expect(mismatches).toEqual([]);

@@ -181,6 +181,15 @@ describe("a gateway that doesn't answer", () => {
   });
 });
 
+test("a charge whose recording breaks off is recorded at the next try, with one invoice", async () => {
+  const driver = await registerDriver(backend);
+  spyOn("documentService", "issueFor").mockRejectedValueOnce(new Error("Connection terminated"));
+  await sweptTo(await driver.park(), { state: "active" });
+
+  expect(await moved(driver)).toEqual([4000]);
+  expect((await driver.get("/invoices")).body).toHaveLength(1);
+});
+
 describe("the registry", () => {
   test("refusing a start has it refunded in full, and the driver told in their language", async () => {
     const driver = await registerDriver(backend, { locale: "cs" });
