@@ -20,9 +20,8 @@ const FEATURES = { calt: false };
  * Parsing a font and shaping words are nearly all that a page costs, and pdfkit does both afresh
  * for each document. This font is parsed once, and remembers the words that it has shaped.
  */
-function openInter(weight: string): Font {
-  const file = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
-  const font = create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font;
+function openFont(path: string): Font {
+  const font = create(readFileSync(path)) as Font;
   const shape = font.layout.bind(font);
   const shaped = new Map<string, GlyphRun>();
 
@@ -37,5 +36,11 @@ function openInter(weight: string): Font {
   return font;
 }
 
-export const REGULAR = openInter("400Regular");
-export const SEMIBOLD = openInter("600SemiBold");
+const require = createRequire(import.meta.url);
+
+export const REGULAR = openFont(
+  require.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),
+);
+export const SEMIBOLD = openFont(
+  require.resolve("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf"),
+);

@@ -12,7 +12,7 @@ export interface Party {
 export type Subject = "parking" | "extension" | "endedEarly" | "notGranted";
 
 /** The text of a document, copied when it is issued so that no later edit can reach it. */
-export interface Particulars {
+interface Particulars {
   locale: Locale;
   seller: Party;
   buyer: Party | null;
