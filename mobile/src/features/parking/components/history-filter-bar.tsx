@@ -11,6 +11,8 @@ import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { HistoryFilter } from "../api/sessions";
 
+const MAX_TYPED_LENGTH = 16;
+
 interface Props {
   filter: HistoryFilter;
   onChange: (filter: HistoryFilter) => void;
@@ -30,6 +32,7 @@ export function HistoryFilterBar({ filter: { plate, date }, onChange }: Props) {
         label={t("history.plate")}
         value={plate ?? ""}
         autoCapitalize="characters"
+        maxLength={MAX_TYPED_LENGTH}
         onChangeText={(typed) => onChange({ date, plate: tidyPlate(typed) || undefined })}
       />
       <ChipRow>
