@@ -107,7 +107,7 @@ test("a moved car's old parking is ended, and a driver far away is told when to 
   const driver = await registerDriver(backend);
   await driver.park({ zoneCode: twoHourLimit.code });
   const moved = watchLedger(backend);
-  const car = { lat: roundTheClock.lat + 0.0000123, lon: roundTheClock.lon };
+  const car = { lat: Number((roundTheClock.lat + 0.00003).toFixed(5)), lon: roundTheClock.lon };
   await page.clock.install();
   await openApp({ as: driver, at: car });
   const sheet = await parkHere(page, roundTheClock);
@@ -131,11 +131,11 @@ test("a moved car's old parking is ended, and a driver far away is told when to 
   expect((await drawnOn(page, "parked-car"))[0].lat).toBeCloseTo(car.lat, 3);
   await expectAccessible(page);
   expect(sent.join()).toContain("/journeys");
-  expect(sent.join()).not.toContain(car.lat.toFixed(7).slice(0, -2));
+  expect(sent.join()).not.toContain(String(car.lat));
 
   const alerts = page.getByRole("log", { name: "System notifications" });
   await passMinutes(page, backend, 100);
-  await expect(alerts).toContainText(/leave/i);
+  await expect(alerts).toContainText("Leave now to reach your car");
   await expect(button(alerts, "Extend")).toHaveCount(1);
   await passMinutes(page, backend, 10);
   await expect(button(alerts, "Extend")).toHaveCount(2);
