@@ -35,6 +35,8 @@ export const MAIL_PACK: JobKind<Delivery> = {
   name: "mail-pack",
   ...MAIL_RETRIES,
   timeLimitSec: 600,
+  // Each may hold tens of megabytes while it is sent.
+  batchSize: 2,
 };
 
 const MAILINGS: AttemptLimit = { name: "mail-pack", attempts: 30, windowSec: 24 * 3600 };

@@ -27,6 +27,7 @@ export interface OwnedChoice extends PackChoice {
 }
 
 const DOWNLOADS: AttemptLimit = { name: "download-pack", attempts: 60, windowSec: 60 };
+const LARGE_PACK_DOCUMENTS = 500;
 
 /** The accountant's pack: a month's documents with a table of them. */
 export class PackService {
@@ -35,6 +36,7 @@ export class PackService {
   readonly #pdfs;
   readonly #press;
   readonly #attempts;
+  #lastTurn = Promise.resolve();
 
   constructor(dependencies: Dependencies) {
     this.#db = dependencies.db;
@@ -76,10 +78,16 @@ export class PackService {
       const content = await this.#press.make("packCsv", entries);
       return { filename: csvName, contentType: "text/csv; charset=utf-8", content };
     }
-    const content = await this.#press.make("packZip", {
-      csvName,
-      entries: await this.#pdfs.withPdfs(entries),
-    });
+    const zip = async () =>
+      this.#press.make("packZip", { csvName, entries: await this.#pdfs.withPdfs(entries) });
+    const content = await (entries.length > LARGE_PACK_DOCUMENTS ? this.#inTurn(zip) : zip());
     return { filename: `${name}.zip`, contentType: "application/zip", content };
+  }
+
+  /** A ZIP is built in memory, at several times its size, so large ones go one by one. */
+  #inTurn(zip: () => Promise<Buffer>): Promise<Buffer> {
+    const built = this.#lastTurn.then(zip);
+    this.#lastTurn = Promise.allSettled([built]).then(() => undefined);
+    return built;
   }
 }
