@@ -6,7 +6,7 @@ export const parking = {
   moreRunning_one: "a {{count}} další",
   moreRunning_few: "a {{count}} další",
   moreRunning_other: "a {{count}} dalších",
-  until: "konec {{time}}",
+  until: "konec\u00a0{{time}}",
   parkAgain: "Parkovat znovu",
   guest: {
     title: "Pro placení parkování se přihlaste",
@@ -53,7 +53,7 @@ export const parking = {
   payment: {
     offline: "Bez připojení – platba není dostupná",
     sending: "Probíhá platba…",
-    starting: "Platí se… zatím nekryto",
+    starting: "Platí se… parkování ještě neběží",
     checking: "Ověřujeme platbu…",
     chargedOnce: "Dvakrát platit nebudete.",
     awaitingApproval: "Potvrďte platbu ve své bance",

@@ -5,7 +5,7 @@ export const parking = {
   running: "Running",
   moreRunning_one: "and {{count}} more",
   moreRunning_other: "and {{count}} more",
-  until: "until {{time}}",
+  until: "until\u00a0{{time}}",
   parkAgain: "Park again",
   guest: {
     title: "Sign in to pay for parking",
