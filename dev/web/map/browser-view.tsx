@@ -1,13 +1,15 @@
 import type { LatLon } from "@orloj/common";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
 import { Text } from "@/components/text";
-import { space } from "@/constants/metrics";
+import { corner, space } from "@/constants/metrics";
+import { withOpacity } from "@/constants/palette";
+import { themed } from "@/hooks/use-theme";
 import type { EngineViewProps, Viewport } from "@/lib/map/map-engine";
 import { BASEMAP_CREDIT } from "./basemap-style";
 import { MapSurface, SurfaceContext } from "./map-surface";
 
 const FILL = { position: "absolute", inset: 0 } as const;
-const CORNER = { position: "absolute", left: space.lg, bottom: space.xs, fontSize: 11 } as const;
 
 export function BrowserView({
   ref,
@@ -19,6 +21,7 @@ export function BrowserView({
   ...options
 }: EngineViewProps & { basemapUrl: string }) {
   const { scheme, label } = options;
+  const styles = useStyles();
   const element = useRef<HTMLDivElement>(null);
   const camera = useRef(initialCamera);
   const surface = useRef<MapSurface>(undefined);
@@ -62,10 +65,24 @@ export function BrowserView({
   return (
     <>
       <div ref={element} data-testid={inFront ? "map" : undefined} style={FILL} />
-      <Text variant="caption" colour="muted" style={CORNER}>
+      <Text variant="caption" colour="muted" style={styles.credit}>
         {BASEMAP_CREDIT}
       </Text>
       <SurfaceContext value={readySurface}>{children}</SurfaceContext>
     </>
   );
 }
+
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    credit: {
+      position: "absolute",
+      left: space.lg,
+      bottom: 6,
+      paddingHorizontal: 6,
+      borderRadius: corner.sm,
+      fontSize: 11,
+      backgroundColor: withOpacity(palette.card, 0.85),
+    },
+  }),
+);

@@ -25,7 +25,7 @@ export const map = {
     zones_other: "{{count}} zón poblíž",
     checkSign: "Vyberte podle značky",
   },
-  choice: { title: "Která zóna?", hint: "Řiďte se kódem na značce.", here: "Tady" },
+  choice: { title: "Která zóna?", hint: "Řiďte se kódem na značce." },
   legend: {
     title: "Legenda",
     zones: "Zóny v ulicích",
@@ -48,15 +48,15 @@ export const map = {
     sources: "Zdroje",
     licences: "Licence",
     baseMap: "Podkladová mapa",
-    zones: { what: "Parkovací zóny a tarify", who: "TSK Praha a IPR Praha, CC BY-SA 4.0" },
+    zones: { what: "Parkovací zóny a tarify", who: "TSK Praha a IPR Praha, CC BY-SA\u00a04.0" },
     carParks: {
       what: "Parkoviště",
-      who: "TSK Praha, Golemio a IPR Praha; © přispěvatelé OpenStreetMap, ODbL",
+      who: "TSK Praha, Golemio a IPR Praha; ©\u00a0přispěvatelé OpenStreetMap, ODbL",
     },
-    transit: { what: "Jízdní řády a polohy spojů", who: "ROPID (PID), CC BY 4.0; Golemio" },
+    transit: { what: "Jízdní řády a polohy spojů", who: "ROPID (PID), CC BY\u00a04.0; Golemio" },
     places: {
       what: "Adresy a místa",
-      who: "ČÚZK (RÚIAN), CC BY 4.0; © přispěvatelé OpenStreetMap, ODbL",
+      who: "ČÚZK (RÚIAN), CC BY\u00a04.0; ©\u00a0přispěvatelé OpenStreetMap, ODbL",
     },
     mobility: { what: "Kola, auta a nabíječky", who: "Provozovatel uvedený v detailu místa" },
   },

@@ -24,7 +24,7 @@ export const map = {
     zones_other: "{{count}} zones nearby",
     checkSign: "Choose by the sign",
   },
-  choice: { title: "Which zone?", hint: "Match the code on the street sign.", here: "Here" },
+  choice: { title: "Which zone?", hint: "Match the code on the street sign." },
   legend: {
     title: "Legend",
     zones: "Street zones",
@@ -47,15 +47,15 @@ export const map = {
     sources: "Sources",
     licences: "Licences",
     baseMap: "Base map",
-    zones: { what: "Street zones and tariffs", who: "TSK Praha and IPR Praha, CC BY-SA 4.0" },
+    zones: { what: "Street zones and tariffs", who: "TSK Praha and IPR Praha, CC BY-SA\u00a04.0" },
     carParks: {
       what: "Car parks",
-      who: "TSK Praha, Golemio and IPR Praha; © OpenStreetMap contributors, ODbL",
+      who: "TSK Praha, Golemio and IPR Praha; ©\u00a0OpenStreetMap contributors, ODbL",
     },
-    transit: { what: "Timetables and live vehicles", who: "ROPID (PID), CC BY 4.0; Golemio" },
+    transit: { what: "Timetables and live vehicles", who: "ROPID (PID), CC BY\u00a04.0; Golemio" },
     places: {
       what: "Addresses and places",
-      who: "ČÚZK (RÚIAN), CC BY 4.0; © OpenStreetMap contributors, ODbL",
+      who: "ČÚZK (RÚIAN), CC BY\u00a04.0; ©\u00a0OpenStreetMap contributors, ODbL",
     },
     mobility: { what: "Bikes, cars and chargers", who: "The operator named on each pin's sheet" },
   },

@@ -1,6 +1,7 @@
 import { bboxAround, SECOND_MS } from "@orloj/common";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "@/components/button";
 import { ChipRow } from "@/components/chip";
 import { IconTile } from "@/components/icon";
@@ -20,6 +21,7 @@ import { chooseByFix, FIX_REACH_M, type Candidate } from "../lib/zone-choice";
 import { FloatingCard } from "./floating-card";
 
 const MAX_NEIGHBOURS = 4;
+const NARROWEST_WITH_TILE = 360;
 
 interface Props {
   /** Asks the driver to choose, where the fix can't tell. */
@@ -43,17 +45,15 @@ function Offer({ fix, onDoubt }: Props & { fix: Fix }) {
   const neighbours = candidates.filter((zone) => zone !== certain).slice(0, MAX_NEIGHBOURS);
   return (
     <FloatingCard role="region" aria-label={t("parkHere.label")}>
-      <Inline gap="md">
+      <Inline gap="md" wrap>
         {certain ? (
           <ZoneUnderfoot zone={certain} />
         ) : (
-          <>
-            <IconTile name="car" />
-            <Heading
-              title={t("parkHere.zones", { count: candidates.length })}
-              note={t("parkHere.checkSign")}
-            />
-          </>
+          <Heading
+            tile={<IconTile name="car" />}
+            title={t("parkHere.zones", { count: candidates.length })}
+            note={t("parkHere.checkSign")}
+          />
         )}
         <Button
           label={t("parkHere.action")}
@@ -73,25 +73,32 @@ function ZoneUnderfoot({ zone }: { zone: Candidate }) {
   // Besides giving the rate, this lets the Zone sheet open already filled in.
   const { data } = useZone(zone.code);
   const title = wording.title(zone);
-  const facts = [zone.name !== title && zone.name, data && wording.rate(data.tariff)];
+  const unbrokenRate = data && wording.rate(data.tariff).replaceAll(" ", "\u00a0");
+  const facts = [zone.name !== title && zone.name, unbrokenRate];
   return (
-    <>
-      <ZoneTile type={zone.type} size={40} />
-      <Heading title={title} note={facts.filter(Boolean).join(" · ")} />
-    </>
+    <Heading
+      tile={<ZoneTile type={zone.type} size={40} />}
+      title={title}
+      note={facts.filter(Boolean).join(" · ")}
+    />
   );
 }
 
-function Heading({ title, note }: { title: string; note: string }) {
+function Heading({ tile, title, note }: { tile: ReactNode; title: string; note: string }) {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
-    <Stack gap="none" grow>
-      <Text variant="strong" numberOfLines={2}>
-        {title}
-      </Text>
-      <Text variant="caption" colour="muted" numberOfLines={2}>
-        {note}
-      </Text>
-    </Stack>
+    <Inline gap="md" style={styles.heading}>
+      {width >= NARROWEST_WITH_TILE && tile}
+      <Stack gap="none" grow>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" colour="muted" numberOfLines={2}>
+          {note}
+        </Text>
+      </Stack>
+    </Inline>
   );
 }
 
@@ -123,7 +130,9 @@ function Neighbours({ zones }: { zones: Candidate[] }) {
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
-    action: { maxWidth: "45%" },
+    // With large text the button wraps to a line of its own, and only then grows.
+    heading: { flexGrow: 1000, flexBasis: "45%" },
+    action: { flexGrow: 1 },
     neighbours: {
       marginTop: space.md,
       marginBottom: -space.md,

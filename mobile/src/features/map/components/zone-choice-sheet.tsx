@@ -36,7 +36,7 @@ export function ZoneChoiceSheet({ candidates, onClose }: Props) {
               subtitle={[street, wording.typeName(zone.type)].filter(Boolean).join(" · ")}
               trailing={
                 <Text variant="caption" colour="muted" tabular>
-                  {zone.distanceM < 1 ? t("choice.here") : format.distance(zone.distanceM)}
+                  {zone.distanceM >= 1 && format.distance(zone.distanceM)}
                 </Text>
               }
               onPress={() => choose(zone.code)}
