@@ -88,6 +88,8 @@ test("far out the map shows car parks, and leads back to the zones", async ({ pa
 
   await moveMap(page, CITY_CENTRE, 13.9);
   await button(page, "Zoom in to see zones").click();
+  await waitForMap(page, "zone-fills");
+  await page.emulateMedia({ colorScheme: "dark" });
   await waitForMap(page, "zone-fills", "zone-codes");
 
   await button(page, "Legend").click();

@@ -1,5 +1,4 @@
 import { MINUTE_MS, type Charger } from "@orloj/common";
-import type { FeedSource } from "../../config/feed.settings";
 import { OperatorError } from "../../error/operator.error";
 import { linkedSource } from "../linked-source";
 import {
@@ -49,7 +48,7 @@ export class OcpiFeed implements MobilityFeed<Charger> {
 
   async *#pages(): AsyncGenerator<Uint8Array> {
     const visited = new Set<string>();
-    let page: FeedSource = this.source;
+    let page = this.source;
     while (!visited.has(page.url)) {
       if (visited.add(page.url).size > MAX_PAGES)
         throw new OperatorError(`The list of locations is over the limit of ${MAX_PAGES} pages`);
