@@ -137,7 +137,21 @@ test("a second payment for the same car offers Extend, and ending with 40 minute
   await button(sheet, "Pay 40 Kč · 1AB2345").click();
   await expect(sheet).toContainText("1AB2345 is already parked here until 11:0");
   await button(sheet, "Extend").click();
-  await button(page.getByRole("dialog", { name: "Extend parking" }), "Close").click();
+  const extension = page.getByRole("dialog", { name: "Extend parking" });
+  await button(extension, "Close").click();
+
+  await test.step("a double tap on Extend doesn't reach the Pay button that opens under it", async () => {
+    await button(page, "Extend").hover();
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+    for (let tap = 0; tap < 2; tap++) {
+      await page.mouse.down();
+      await page.mouse.up();
+      await expect(extension).toBeAttached();
+      await page.clock.runFor(400);
+    }
+    await page.clock.resume();
+    await button(extension, "Close").click();
+  });
 
   await test.step("a refund that shrank while the question was open is stated again", async () => {
     const question = page.getByRole("alertdialog");

@@ -1,4 +1,4 @@
-import { pragueDate, type ParkingSession } from "@orloj/common";
+import { inPrague, pragueDate, type ParkingSession } from "@orloj/common";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -26,7 +26,10 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
   const neverCovered = state === "failed" || state === "pending";
   const awaitsRefund = awaitedRefundMinor(session) > 0;
   const endAt = session.endedEarlyAt ?? session.endAt;
-  const endDay = pragueDate(endAt) === pragueDate(startAt) ? "–" : ` – ${format.date(endAt)} · `;
+  const endDay =
+    pragueDate(endAt) === pragueDate(startAt)
+      ? "–"
+      : ` – ${format.weekday(inPrague(endAt).isoWeekday())} `;
   const end = neverCovered ? "" : endDay + format.clockTime(endAt);
 
   return (

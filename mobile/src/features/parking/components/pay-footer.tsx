@@ -1,8 +1,12 @@
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import { useOnline } from "@/hooks/use-online";
 import { isUndecided, type Attempt } from "../lib/attempts";
 import { ApprovalButtons, OfflineNotice, PaymentNotice } from "./payment-notice";
+
+const DOUBLE_TAP_MS = 450;
 
 /** Paying, or the step that has to come first. With nothing to do yet, it is disabled. */
 export interface NextStep {
@@ -32,17 +36,31 @@ export function PayFooter({ attempt, next }: Props) {
           pendingSessionId={attempt.kind === "start" ? attempt.sessionId : undefined}
         />
       ) : (
-        <Button
-          label={
-            isBusy
-              ? t(attempt?.kind === "start" ? "payment.starting" : "payment.sending")
-              : next.label
-          }
-          busy={isBusy}
-          disabled={!isOnline || !next.onPress}
-          onPress={next.onPress}
-        />
+        <PastDoubleTap key={isBusy ? undefined : attempt?.key}>
+          <Button
+            label={
+              isBusy
+                ? t(attempt?.kind === "start" ? "payment.starting" : "payment.sending")
+                : next.label
+            }
+            busy={isBusy}
+            disabled={!isOnline || !next.onPress}
+            onPress={next.onPress}
+          />
+        </PastDoubleTap>
       )}
     </>
   );
 }
+
+/** Takes no touch at first, so the second half of a double tap can't pay a price that nobody read. */
+function PastDoubleTap({ children }: { children: ReactNode }) {
+  const [isFresh, setFresh] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <View style={isFresh && styles.untouchable}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });
