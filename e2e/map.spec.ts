@@ -56,17 +56,29 @@ test("the map follows the driver, and a vague fix asks which zone", async ({
   await expect(sheet(page, blue.code)).toBeVisible();
 });
 
-test("without location the map opens on the centre, and taps tell strips 8 m apart", async ({
+test("a guest who denies location gets the centre and a banner, and taps tell strips 8 m apart", async ({
   page,
   openApp,
 }) => {
-  await openApp({ as: "guest" });
+  await page.addInitScript(() => {
+    navigator.geolocation.getCurrentPosition = (_allow, refuse) => {
+      window.prompts = (window.prompts ?? 0) + 1;
+      refuse({ code: 1, PERMISSION_DENIED: 1 });
+    };
+  });
+  const prompts = () => page.evaluate(() => window.prompts ?? 0);
+  await openApp();
+  await expect(button(page, "Continue as guest")).toBeVisible();
+  expect(await prompts()).toBe(0);
+  await button(page, "Continue as guest").click();
+
   const banner = page.getByRole("region", { name: "Location isn't allowed" });
   await expect(banner).toContainText("finds the zone you are standing in");
   await waitForMap(page, "zone-fills");
   await expectCentredOn(page, CITY_CENTRE);
   await button(banner, "Hide this notice").click();
   await expect(banner).toBeHidden();
+  expect(await prompts()).toBe(1);
 
   await expect.poll(() => codesOn(page, "zone-fills")).toContain(purple.code);
   for (const zone of [purple, blue]) {

@@ -72,7 +72,8 @@ const names = (colours: MapColours): LayerSpecification[] => [
     minzoom: 14.5,
     layout: {
       "symbol-placement": "line",
-      "symbol-spacing": 320,
+      // Zone codes win any clash, so a name needs several places to try.
+      "symbol-spacing": 150,
       "text-field": ["get", "name"],
       "text-font": FONT,
       "text-size": byZoom(14, 10, 16, 11, 19, 14),

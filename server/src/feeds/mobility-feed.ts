@@ -18,7 +18,7 @@ export interface MobilityFeed<Place> {
   /** What was last read. A refresh that fails leaves it in place. */
   readonly places: readonly Place[];
   isDue(): boolean;
-  refresh(): Promise<void>;
+  refresh(stopping?: AbortSignal): Promise<void>;
 }
 
 /** A time for which a provider is left alone. */

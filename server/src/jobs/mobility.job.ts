@@ -16,7 +16,7 @@ export async function mobilityJob({ ticker, mobilityService }: Dependencies): Pr
   const firstReads = mobilityService.providers().map(
     ({ name, refreshIfDue }) =>
       new Promise<void>((done) => {
-        ticker.every(CHECK_EVERY_MS, name, () => refreshIfDue().finally(done));
+        ticker.every(CHECK_EVERY_MS, name, (stopping) => refreshIfDue(stopping).finally(done));
       }),
   );
   // A moment's wait spares the first users after a restart an empty map.

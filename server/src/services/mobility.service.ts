@@ -28,7 +28,7 @@ interface Dependencies {
 
 interface Provider {
   name: string;
-  refreshIfDue: () => Promise<void>;
+  refreshIfDue: (stopping: AbortSignal) => Promise<void>;
 }
 
 const within = <Place extends LatLon>(feeds: MobilityFeed<Place>[], bbox?: Bbox): Place[] =>
@@ -72,11 +72,11 @@ export class MobilityService {
     let afterFailure: Pause | undefined;
     return {
       name,
-      refreshIfDue: async () => {
+      refreshIfDue: async (stopping) => {
         if (!feed.isDue() || !isOver(afterFailure, this.#clock)) return;
         const sinceMs = this.#clock.now().getTime();
         afterFailure = { sinceMs, lengthMs: RETRY_AFTER_MS };
-        await this.#health.track(name, () => feed.refresh());
+        await this.#health.track(name, () => feed.refresh(stopping));
         afterFailure = undefined;
       },
     };

@@ -34,13 +34,15 @@ export class OcpiFeed implements MobilityFeed<Charger> {
     return isOver(this.#pause, this.#clock);
   }
 
-  async refresh(): Promise<void> {
+  async refresh(stopping?: AbortSignal): Promise<void> {
     const now = this.#clock.now();
     // A list that changes while it is read can repeat a location on the next page.
     const chargers = new Map<string, Charger>();
-    for await (const page of this.#pages())
+    for await (const page of this.#pages()) {
+      if (stopping?.aborted) return;
       for (const charger of await readLocations(page, now))
         chargers.set(charger.id, { ...charger, id: `${this.#idPrefix}:${charger.id}` });
+    }
 
     this.places = [...chargers.values()];
     this.#pause = { sinceMs: now.getTime(), lengthMs: PAUSE_MS };
