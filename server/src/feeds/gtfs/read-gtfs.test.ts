@@ -105,6 +105,17 @@ describe("refuses, naming the file and line", () => {
     );
   });
 
+  test("a file that a failed export left empty, though the feed could do without it", async () => {
+    expect(await refusal(read({ "calendar_dates.txt": "" }))).toBe(
+      "calendar_dates.txt, line 1: the file is empty",
+    );
+  });
+
+  test("lines that end with CR alone", async () => {
+    const message = await refusal(read({ "stops.txt": STOPS.replaceAll("\n", "\r") }));
+    expect(message).toContain("stops.txt, line 1: lines must end with LF or CRLF");
+  });
+
   test("a header without a needed column", async () => {
     expect(await refusal(read({ "stops.txt": STOPS.replace("stop_lat", "lat") }))).toBe(
       "stops.txt, line 1: the header lacks stop_lat",
@@ -147,7 +158,9 @@ describe("refuses a zip", () => {
   test("that lacks a file or its rows", async () => {
     const { "trips.txt": _trips, ...rest } = CLEAN;
     expect(await refusal(readZip(zipOf(rest)))).toBe("The zip has no trips.txt");
-    expect(await refusal(read({ "stop_times.txt": "" }))).toBe("stop_times.txt has no rows");
+    expect(await refusal(read({ "stop_times.txt": CALLS.split("\n")[0] }))).toBe(
+      "stop_times.txt has no rows",
+    );
   });
 
   test("that would unzip to gigabytes, or understates its size", async () => {

@@ -42,15 +42,18 @@ class LineReader {
 
   finish({ endsWithNewline }: { endsWithNewline: boolean }): void {
     const row = this.#row;
-    if (!row && this.#missingColumns) throw this.#headerFault();
+    if (!row) throw this.#headerFault();
     // Some feeds leave out empty fields at a line's end, so a short line alone proves nothing.
-    if (row && !endsWithNewline && row.fields.length < this.#previousWidth) {
+    if (!endsWithNewline && row.fields.length < this.#previousWidth) {
       throw row.fault("the file ends in the middle of this line");
     }
   }
 
   #tryAsHeader(fields: string[]): void {
     const { file, columns } = this.#table;
+    if (fields.some((field) => field.trim().includes("\r"))) {
+      throw faultAt(file, this.line, "lines must end with LF or CRLF, not with CR alone");
+    }
     const header = fields.map((name) => name.trim().toLowerCase().replaceAll(" ", "_"));
     const missing = columns.filter((column) => !header.includes(column));
     if (missing.length > 0) {
@@ -65,7 +68,12 @@ class LineReader {
   }
 
   #headerFault(): Error {
-    return faultAt(this.#table.file, 1, `the header lacks ${this.#missingColumns!.join(", ")}`);
+    const missing = this.#missingColumns?.join(", ");
+    return faultAt(
+      this.#table.file,
+      1,
+      missing ? `the header lacks ${missing}` : "the file is empty",
+    );
   }
 }
 
@@ -85,6 +93,7 @@ export async function readTable(table: Table, bytes: Readable): Promise<number> 
       newline: "\n",
       // Despite its name, that mode is the slower one on V8.
       fastMode: false,
+      // Whatever follows the first column name, which in GTFS has an underscore.
       delimiter: (text) => /_[a-z]+"? *([,;\t|])/i.exec(text)?.[1] ?? ",",
       beforeFirstChunk: (text) => text.replace(/^\uFEFF/, ""),
       chunk({ data, errors }) {

@@ -58,8 +58,12 @@ export class Row {
   /** Text that passengers will read. */
   label(column: string): string {
     const text = this.text(column);
+    if (text === "") return text;
     if (text.includes("\uFFFD")) throw this.invalid(column, "is garbled: save the file as UTF-8");
-    return text && text.normalize();
+    return text
+      .normalize()
+      .replace(/\p{Cc}+/gu, " ")
+      .trim();
   }
 
   /** An id that no earlier line has used. */
