@@ -1,4 +1,4 @@
-import { encode } from "@googlemaps/polyline-codec";
+import polyline from "@googlemaps/polyline-codec";
 import {
   clockMinutesBetween,
   distanceM,
@@ -154,7 +154,8 @@ export class JourneyWriter {
     const { shape, firstTrip } = this.#traffic.timetable.patternOf(trip);
     const key = `${firstTrip} ${from} ${to}`;
     const path =
-      this.#paths.get(key) ?? encode(pathBetween(shape, from, to).map(([lon, lat]) => [lat, lon]));
+      this.#paths.get(key) ??
+      polyline.encode(pathBetween(shape, from, to).map(([lon, lat]) => [lat, lon]));
     this.#paths.set(key, path);
     return path;
   }
