@@ -1,4 +1,4 @@
-import sharp from "sharp";
+import { picture } from "../server/test/support/picture";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { swipeLeft } from "./support/swipe";
@@ -60,11 +60,7 @@ test("a photo whose upload failed stays in the form, and is sent on the next try
   backend,
 }) => {
   const user = await backend.register();
-  const shot = await sharp({
-    create: { width: 2000, height: 1500, channels: 3, background: "teal" },
-  })
-    .png()
-    .toBuffer();
+  const shot = await picture(2000, 1500).png().toBuffer();
   await openVehicles({ page, openApp }, user);
   await page.getByRole("button", { name: "Add vehicle" }).click();
   await page.getByRole("textbox", { name: "Number plate" }).fill("EL123AB");

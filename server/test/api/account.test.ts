@@ -1,11 +1,11 @@
 import { MINUTE_MS } from "@orloj/common";
 import { strFromU8, unzipSync } from "fflate";
-import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { backendForFile } from "../support/backend-for-file";
 import { tablesHolding } from "../support/database-search";
 import { registerDriver } from "../support/driver";
 import { requestLink } from "../support/links";
+import { smallPhotoUpload } from "../support/picture";
 
 const backend = await backendForFile();
 
@@ -25,10 +25,7 @@ test("the export holds all of the user's records and photos, and nobody else's",
   await (await registerDriver(backend)).park();
   const driver = await registerDriver(backend);
   const session = await driver.park();
-  const photo = await sharp({ create: { width: 8, height: 6, channels: 3, background: "teal" } })
-    .png()
-    .toBuffer();
-  await driver.put(`/vehicles/${driver.vehicle.id}/photo`, { base64: photo.toString("base64") });
+  await driver.put(`/vehicles/${driver.vehicle.id}/photo`, await smallPhotoUpload());
 
   const files = unzipSync((await driver.get("/me/export")).body);
   expect(Object.keys(files)).toEqual(["orloj.json", "photos/1AB2345.jpg"]);

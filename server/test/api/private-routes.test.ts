@@ -1,19 +1,18 @@
 import { randomUUID } from "node:crypto";
 import { splitRouteKey } from "@orloj/common";
 import { strFromU8, unzipSync } from "fflate";
-import sharp from "sharp";
 import { expect, test } from "vitest";
 import { PASSWORD } from "../support/backend";
 import { backendForFile } from "../support/backend-for-file";
 import { newFleetNumber, registerDriver } from "../support/driver";
+import { smallPhotoUpload } from "../support/picture";
 
 const backend = await backendForFile();
 const privateRoutes = backend.server.routes
   .filter(({ signedIn }) => signedIn)
   .map(({ key }) => key);
 
-const picture = sharp({ create: { width: 8, height: 6, channels: 3, background: "teal" } });
-const photo = { base64: (await picture.png().toBuffer()).toString("base64") };
+const photo = await smallPhotoUpload();
 const cardDetails = { label: "Card", purpose: "private" };
 const month = "2027-01";
 

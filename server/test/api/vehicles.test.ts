@@ -2,6 +2,7 @@ import { API_BASE_PATH, MAX_VEHICLES } from "@orloj/common";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { backendForFile } from "../support/backend-for-file";
+import { picture } from "../support/picture";
 
 const backend = await backendForFile();
 
@@ -70,8 +71,6 @@ test("the limit on vehicles holds for requests that come together", async () => 
 });
 
 describe("a photo", () => {
-  const picture = (width, height) =>
-    sharp({ create: { width, height, channels: 3, background: "teal" } });
   const upload = (driver, path, bytes) =>
     driver.put(`${path}/photo`, { base64: bytes.toString("base64") });
 
