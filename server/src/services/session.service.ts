@@ -80,15 +80,18 @@ export class SessionService {
     return this.read(owned);
   }
 
-  async end(owned: OwnedSession): Promise<ParkingSession> {
+  /** A start that is being cancelled may have just been declined. */
+  async end(owned: OwnedSession): Promise<ParkingSession | DeclinedPayment> {
     const ended = await this.#changes.commit(owned, endEarly);
     if (ended) await this.#progress.advance(ended, { patienceMs: END_PATIENCE_MS });
-    return this.#get(owned);
+    return this.read(owned);
   }
 
   async setNote({ note, ...owned }: OwnedSession & SessionNote): Promise<ParkingSession> {
     await this.#sessions.setNote(this.#db, owned, note);
-    return this.#get(owned);
+    const session = await this.#sessions.find(this.#db, owned);
+    if (!session) throw new Missing();
+    return sessionView(session, this.#clock.now());
   }
 
   /** Call it in the transaction that changed the user's preferences, after the change. */
@@ -112,12 +115,6 @@ export class SessionService {
     for (const owned of await this.#sessions.listUnfinished(tx, userId)) {
       await this.#changes.lockAndApply(tx, owned, transition);
     }
-  }
-
-  async #get(owned: OwnedSession): Promise<ParkingSession> {
-    const session = await this.#sessions.find(this.#db, owned);
-    if (!session) throw new Missing();
-    return sessionView(session, this.#clock.now());
   }
 
   async #decline({ userId, sessionId }: OwnedSession): Promise<DeclinedPayment> {

@@ -53,7 +53,7 @@ describe("starting", () => {
       expect(registration(await driver.park()).plate).toBe("1AB2345");
   });
 
-  test("with a declined card gives the reason, also to a poll or a repeat, and leaves no session", async () => {
+  test("with a declined card gives the reason, also when asked later, and leaves no session", async () => {
     const driver = await registerDriver(backend, {
       locale: "cs",
       card: { number: TEST_CARDS.declines },
@@ -62,6 +62,7 @@ describe("starting", () => {
     const answers = [
       await driver.start({}, key),
       await driver.get(`/sessions/${key}`),
+      await driver.end({ id: key }),
       await driver.start({}, key),
     ];
 

@@ -55,8 +55,8 @@ export class SessionController {
   get: Handler<"GET /sessions/:id"> = async ({ userId, params }, { response }) =>
     answer(response, await this.#sessions.poll({ userId, sessionId: params.id }));
 
-  end: Handler<"POST /sessions/:id/end"> = ({ userId, params }) =>
-    this.#sessions.end({ userId, sessionId: params.id });
+  end: Handler<"POST /sessions/:id/end"> = async ({ userId, params }, { response }) =>
+    answer(response, await this.#sessions.end({ userId, sessionId: params.id }));
 
   setNote: Handler<"PATCH /sessions/:id"> = ({ userId, params, body }) =>
     this.#sessions.setNote({ userId, sessionId: params.id, note: body.note });

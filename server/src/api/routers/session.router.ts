@@ -56,7 +56,7 @@ export const sessionRouter = ({
     summary: "End a session and refund its unused time",
     signedIn: true,
     params: byId,
-    otherStatuses: { 409: "A payment for it is undecided" },
+    otherStatuses: { 402: DECLINED, 409: "A payment for it is undecided" },
     handle: sessionController.end,
   }),
   route("PATCH /sessions/:id", {
