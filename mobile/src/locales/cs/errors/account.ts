@@ -8,5 +8,5 @@ export const accountErrors = {
   TOO_MANY_GUESSES: "Příliš mnoho chybných hesel. Chvíli počkejte, nebo použijte odkaz v e-mailu.",
   LINK_EXPIRED: "Odkaz vypršel nebo už byl použit. Nechte si poslat nový.",
   PASSWORD_NEEDED: "Zadejte heslo k tomuto účtu, nebo pokračujte bez něj.",
-  ACCOUNT_IN_USE: "Účet půjde smazat, až skončí vaše parkování a vrátíme vám všechny peníze.",
+  ACCOUNT_IN_USE: "Účet půjde smazat, až skončí vaše parkování a vyřídíme případné vratky.",
 };
