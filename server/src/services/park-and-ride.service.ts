@@ -32,7 +32,7 @@ const MOST_DETOUR = 1.5;
 const SAME_STATION_M = 500;
 
 // These only rank the options. Driving weighs more than riding, as leaving the car is the point.
-const MINUTES_PER_DRIVEN_KM = 3;
+const MINUTES_PER_DRIVEN_KM = 5;
 const MINUTES_PER_TRANSFER = 5;
 
 export class ParkAndRideService {

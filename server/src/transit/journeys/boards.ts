@@ -1,59 +1,91 @@
 import type { Timetable } from "../timetable";
-import { PICKS_UP, SETS_DOWN, type StopIndex } from "../timetable-data";
-import { FORWARD, type Direction } from "./search-time";
+import {
+  PICKS_UP,
+  SETS_DOWN,
+  type CallIndex,
+  type StopIndex,
+  type TripIndex,
+} from "../timetable-data";
+import { FORWARD, NEVER, type Direction } from "./search-time";
 
 /** More than any stop has departures, so that a time and a position make one sortable number. */
 const POSITIONS = 2 ** 24;
+/** The time of an entry that closes each board, at which any scan stops. */
+const END_OF_BOARD = 2 * NEVER;
+const NEARBY = 8;
+
+// The search mostly waits for memory, so the fields of an entry and of a head lie side by side.
+const ENTRY_SIZE = 3;
+const START = 0;
+const LAST = 1;
+const BOOKMARK = 2;
+const EARLIEST = 3;
+const LATEST = 4;
+const HEAD_SIZE = 5;
 
 /**
  * Each stop's departures in order of time, whatever days they run on. So one table serves every
  * date, and trips may overtake each other freely. Backward, it holds arrivals with negated times.
  */
 export class Boards {
-  /** This and the next two have an entry for each departure. */
-  readonly times;
-  readonly trips;
-  readonly calls;
-
+  readonly #entries;
   readonly #timetable;
   readonly #direction;
-  readonly #starts;
-  readonly #ends;
+  readonly #heads;
   #used = 0;
 
   constructor(timetable: Timetable, direction: Direction) {
     this.#timetable = timetable;
     this.#direction = direction;
-    const size = timetable.patterns.reduce((sum, { departures }) => sum + departures.length, 0);
-    this.times = new Int32Array(size);
-    this.trips = new Int32Array(size);
-    this.calls = new Uint16Array(size);
-    this.#starts = new Int32Array(timetable.stops.length).fill(-1);
-    this.#ends = new Int32Array(timetable.stops.length);
+    const { patterns, stops } = timetable;
+    const size = patterns.reduce((sum, { departures }) => sum + departures.length, stops.length);
+    this.#entries = new Int32Array(size * ENTRY_SIZE);
+    this.#heads = new Int32Array(stops.length * HEAD_SIZE).fill(-1);
   }
 
-  /** The first entry of the stop's board at or after `time`. */
-  firstFrom(stop: StopIndex, time: number): number {
+  time(entry: number): number {
+    return this.#entries[entry * ENTRY_SIZE]!;
+  }
+
+  trip(entry: number): TripIndex {
+    return this.#entries[entry * ENTRY_SIZE + 1]!;
+  }
+
+  call(entry: number): CallIndex {
+    return this.#entries[entry * ENTRY_SIZE + 2]!;
+  }
+
+  /** False when all of the stop's departures lie before `from`, or all from `until` on. */
+  spans(stop: StopIndex, from: number, until: number): boolean {
     this.prepare(stop);
-    const { times } = this;
-    let low = this.#starts[stop]!;
-    let high = this.#ends[stop]!;
+    const head = stop * HEAD_SIZE;
+    return from <= this.#heads[head + LATEST]! && until > this.#heads[head + EARLIEST]!;
+  }
+
+  /**
+   * The first entry at or after `time` on a board that `spans` it. A search asks for nearly the
+   * same time again and again, so this looks around the last answer before it halves the board.
+   */
+  firstFrom(stop: StopIndex, time: number): number {
+    const heads = this.#heads;
+    const head = stop * HEAD_SIZE;
+    const start = heads[head + START]!;
+    const last = heads[head + LAST]!;
+    let low = Math.max(start, heads[head + BOOKMARK]! - NEARBY);
+    let high = Math.min(last, low + 2 * NEARBY);
+    if (this.time(low) >= time) low = start;
+    else if (this.time(high) < time) high = last;
     while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (times[middle]! < time) low = middle + 1;
+      const middle = (low + high) >> 1;
+      if (this.time(middle) < time) low = middle + 1;
       else high = middle;
     }
-    return low;
-  }
-
-  /** Where a board that `firstFrom` has looked at ends. */
-  end(stop: StopIndex): number {
-    return this.#ends[stop]!;
+    return (heads[head + BOOKMARK] = low);
   }
 
   /** A board is sorted when it is first needed, so that no request waits for all of them. */
   prepare(stop: StopIndex): void {
-    if (this.#starts[stop]! < 0) this.#write(stop);
+    if (this.#heads[stop * HEAD_SIZE + START]! < 0) this.#write(stop);
   }
 
   #write(stop: StopIndex): void {
@@ -75,14 +107,24 @@ export class Boards {
       }
     }
 
-    this.#starts[stop] = this.#used;
+    const start = this.#used;
     for (const key of new Float64Array(keys).sort()) {
       const time = Math.floor(key / POSITIONS);
       const position = key - time * POSITIONS;
-      this.times[this.#used] = time;
-      this.trips[this.#used] = trips[position]!;
-      this.calls[this.#used++] = calls[position]!;
+      this.#append(time, trips[position]!, calls[position]!);
     }
-    this.#ends[stop] = this.#used;
+    const last = this.#used - 1;
+    this.#append(END_OF_BOARD, 0, 0);
+    this.#heads.set(
+      [start, last, start, this.time(start), this.time(Math.max(start, last))],
+      stop * HEAD_SIZE,
+    );
+  }
+
+  #append(time: number, trip: TripIndex, call: CallIndex): void {
+    const at = this.#used++ * ENTRY_SIZE;
+    this.#entries[at] = time;
+    this.#entries[at + 1] = trip;
+    this.#entries[at + 2] = call;
   }
 }

@@ -4,7 +4,7 @@ import { ROUNDS } from "./round-labels";
 import type { SearchTime } from "./search-time";
 
 /** Nobody arrives this much later just to change less often. */
-export const PATIENCE_SEC: Seconds = 20 * 60;
+export const PATIENCE_SEC: Seconds = 15 * 60;
 
 export interface Finish {
   end: SearchTime;

@@ -1,16 +1,15 @@
 import type { Seconds } from "../timetable-data";
-import { PATIENCE_SEC } from "./finish-line";
 import type { Itinerary } from "./itinerary";
+import { durationOf, findPointless } from "./pointless";
 import { searchRange } from "./range-search";
 import type { SearchSpace } from "./search-space";
 import { HORIZON, NEVER } from "./search-time";
 import type { Traffic } from "./traffic";
 
-/** What each further change must save, in leaving later and arriving sooner together. */
-const CHANGE_WORTH_SEC: Seconds = 2 * 60;
 const LONGEST_WALK_SEC: Seconds = 50 * 60;
 /** Nobody who can be there this soon on foot wants to hear of a ride hours away. */
 const SHORT_WALK_SEC: Seconds = 20 * 60;
+const LONG_WAIT_SEC: Seconds = 40 * 60;
 
 export interface Breadth {
   /** All that is worth taking and starts within this time is listed. */
@@ -18,8 +17,6 @@ export interface Breadth {
   /** The search looks further until it has this many. */
   atLeast: number;
 }
-
-const durationOf = ({ start, end }: Itinerary): Seconds => end - start;
 
 /** The itineraries to offer, by their start. The one that ends soonest is always among them. */
 export function shortlist(
@@ -38,9 +35,8 @@ export function shortlist(
     const soonestEnd = Math.min(onFootSec, laterEnd, ...found.map(({ end }) => end));
     const candidates = soonestEnd === onFootSec ? [walk, ...found] : found;
     const soonest = candidates.find(({ end }) => end === soonestEnd);
-    const sensible = candidates.filter(
-      (one) => one === soonest || !found.some((other) => isPointlessBeside(one, other)),
-    );
+    const pointless = findPointless(found, space.traffic);
+    const sensible = candidates.filter((one) => one === soonest || !pointless.has(one));
 
     const lastStart = Math.max(
       windowSec,
@@ -48,26 +44,13 @@ export function shortlist(
       sensible[atLeast - 1]?.start ?? NEVER,
     );
     const offered = sensible.filter(({ start }) => start <= lastStart);
-    // A long wait on the way hints that setting out that much later does just as well.
-    const isSettled = (one: Itinerary) => {
-      const waitSec = longestWait(space.traffic, one);
-      return waitSec <= 2 * PATIENCE_SEC || one.start + waitSec <= until;
-    };
+    // A long wait on the way hints that setting out much later does nearly as well.
+    const isSettled = (one: Itinerary) =>
+      one.end <= until || longestWait(space.traffic, one) <= LONG_WAIT_SEC;
     const isEnough = lastStart <= until && offered.every(isSettled);
     const isShortWalk = soonest === walk && walkSec <= SHORT_WALK_SEC;
     if (isEnough || isShortWalk || laterEnd === NEVER) return offered;
   }
-}
-
-/** Best by some measure, yet nobody who saw the other would take it. */
-function isPointlessBeside(one: Itinerary, other: Itinerary): boolean {
-  const soonerSec = Math.max(0, other.end - one.end);
-  const laterSec = Math.max(0, one.start - other.start);
-  const changesForLittle =
-    soonerSec + laterSec < (one.transfers - other.transfers) * CHANGE_WORTH_SEC;
-  const dragsOn =
-    laterSec === 0 && durationOf(one) - durationOf(other) > 2 * (PATIENCE_SEC + soonerSec);
-  return changesForLittle || dragsOn;
 }
 
 function longestWait(traffic: Traffic, { rides }: Itinerary): Seconds {

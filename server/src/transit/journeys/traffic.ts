@@ -57,7 +57,7 @@ export class Traffic {
   readonly days: TrafficDay[];
 
   readonly #boards;
-  readonly #barredFlags;
+  readonly #stepFree;
   readonly #delays;
   readonly #mostBehind;
   readonly #mostAhead;
@@ -68,7 +68,7 @@ export class Traffic {
     this.direction = direction;
     this.atMs = atMs;
     this.#boards = boards;
-    this.#barredFlags = stepFree ? TAKES_NO_WHEELCHAIRS : 0;
+    this.#stepFree = stepFree;
     const isForward = direction === FORWARD;
     this.#delays = isForward ? live.departureDelays : live.arrivalDelays;
     this.#mostBehind = isForward ? live.mostLate : live.mostEarly;
@@ -89,7 +89,7 @@ export class Traffic {
   isUsable(day: TrafficDay, trip: TripIndex): boolean {
     return (
       this.timetable.runs(trip, day.serviceDay) &&
-      (this.timetable.trips.flags[trip]! & this.#barredFlags) === 0 &&
+      !(this.#stepFree && this.timetable.trips.flags[trip]! & TAKES_NO_WHEELCHAIRS) &&
       liveRowOf(day, trip) !== CANCELLED
     );
   }
@@ -124,19 +124,18 @@ export class Traffic {
   /** Visits what can be boarded at the stop from `from` until just before `until`. */
   forEachDeparture(stop: StopIndex, from: SearchTime, until: SearchTime, visit: VisitDeparture) {
     const boards = this.#boards;
-    const { times, trips, calls } = boards;
     for (const day of this.days) {
       const shift = signed(this.direction, day.shiftSec);
       // A board is in scheduled order, so look as far to each side as anything is off schedule.
       const first = from - shift - (day.liveRows ? this.#mostBehind[stop]! : 0);
       const last = until - shift + (day.liveRows ? this.#mostAhead[stop]! : 0);
-      let entry = boards.firstFrom(stop, first);
-      for (const end = boards.end(stop); entry < end && times[entry]! < last; entry++) {
-        const trip = trips[entry]!;
+      if (!boards.spans(stop, first, last)) continue;
+      for (let entry = boards.firstFrom(stop, first); boards.time(entry) < last; entry++) {
+        const trip = boards.trip(entry);
         if (!this.isUsable(day, trip)) continue;
-        const call = calls[entry]!;
+        const call = boards.call(entry);
         const news = liveRowOf(day, trip) + call;
-        const time = times[entry]! + shift + signed(this.direction, this.#delays[news]!);
+        const time = boards.time(entry) + shift + signed(this.direction, this.#delays[news]!);
         if (time >= from && time < until && !this.live.skipped[news]) visit(day, trip, call, time);
       }
     }
