@@ -19,6 +19,9 @@ interface Scored {
 
 const bestFirst = (a: Scored, b: Scored): number => b.score - a.score;
 
+/** The first kilometres tell two branches apart; beyond the city, villages must keep falling. */
+const remotenessAt = (km: number): number => 0.8 * Math.log1p(km / 2) + 0.04 * km;
+
 /** Keeps the best few of the places offered to it, and of two that are one place, the better. */
 export class Ranking {
   readonly #wanted;
@@ -39,7 +42,7 @@ export class Ranking {
 
   offer(place: Place, points: number): void {
     if (!this.couldTake(points, place.district)) return;
-    const remoteness = 0.9 * Math.log1p(distanceM(this.#wanted.near, place) / 2000);
+    const remoteness = remotenessAt(distanceM(this.#wanted.near, place) / 1000);
     const score = points + this.#districtPoints(place.district) - remoteness;
     if (score <= this.#scoreToBeat) return;
 

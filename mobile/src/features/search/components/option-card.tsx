@@ -31,6 +31,10 @@ export function OptionCard({ option, number, now, onOpenZone }: Props) {
   const { tariff } = zone;
   const length = format.duration(zone.maxStayMin);
   const rate = wording.rate(tariff);
+  const freeTime =
+    tariff?.kind === "carPark"
+      ? tariff.freeMin > 0 && wording.freeAtFirst(tariff.freeMin)
+      : freeNow && wording.status(tariff, now);
 
   return (
     <Card role="listitem" style={styles.card}>
@@ -41,31 +45,32 @@ export function OptionCard({ option, number, now, onOpenZone }: Props) {
             <Stack gap="none">
               <Text variant="strong">{zone.name}</Text>
               <Text variant="caption" colour="muted">
+                {!isCarPark(zone.type) && `${zone.code} · `}
                 {wording.typeName(zone.type)}
-                {!isCarPark(zone.type) && ` · ${zone.code}`}
               </Text>
               <Text variant="caption" colour="muted">
                 {walkText(zone.distanceM)}
               </Text>
             </Stack>
-            <Text variant="strong" colour={tooShort || !tariff ? "muted" : "text"} tabular>
-              {totalMinor === undefined ? rate : format.money(totalMinor)}
+            <Inline wrap style={styles.terms}>
+              <Text variant="strong" colour={tooShort || !tariff ? "muted" : "text"} tabular>
+                {totalMinor === undefined ? rate : format.money(totalMinor)}
+              </Text>
               {totalMinor !== undefined && (
-                <Text variant="caption" colour="muted" style={styles.rate}>{` · ${rate}`}</Text>
+                <Text variant="caption" colour="muted">
+                  {rate}
+                </Text>
               )}
-            </Text>
-            {tariff && (
-              <Inline gap="xs" wrap>
-                {freeNow && <Badge tone="success" label={wording.status(tariff, now)} />}
-                {tariff.kind === "carPark" && tariff.freeMin > 0 && (
-                  <Badge tone="success" label={wording.freeAtFirst(tariff.freeMin)} />
-                )}
-                {tooShort ? (
-                  <Badge tone="warning" icon="alert-circle" label={t("car.tooShort", { length })} />
-                ) : (
-                  <Badge label={t("car.maxStay", { length })} />
-                )}
-              </Inline>
+              {tooShort ? (
+                <Badge tone="warning" icon="alert-circle" label={t("car.tooShort", { length })} />
+              ) : (
+                tariff && <Badge label={t("car.maxStay", { length })} />
+              )}
+            </Inline>
+            {freeTime && (
+              <Text variant="label" colour="success">
+                {freeTime}
+              </Text>
             )}
           </Stack>
         </Touchable>
@@ -82,6 +87,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   top: { alignItems: "flex-start" },
   main: { flex: 1, flexDirection: "row", gap: space.md, padding: space.md, paddingRight: space.xs },
-  rate: { fontWeight: "400" },
+  terms: { rowGap: space.xs },
   drive: { paddingTop: space.md, paddingRight: space.md },
 });

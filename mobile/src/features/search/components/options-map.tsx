@@ -50,7 +50,7 @@ export function OptionsMap({ destination, options, onOpenZone }: Props) {
         layers={usePinLayers()}
         onPress={({ code }) => onOpenZone(code)}
       />
-      <MapSource id="destination" level="landmarks" data={flag} layers={useFlagLayers()} />
+      <MapSource id="destination" level="stops" data={flag} layers={useFlagLayers()} />
     </MapView>
   );
 }
@@ -88,6 +88,12 @@ const usePinLayers = themedLayers((colours, palette) => {
 });
 
 const useFlagLayers = themedLayers((colours, palette) => [
+  // Wider than a pin, so that it still shows under an option at the door.
+  {
+    id: "destination-glow",
+    type: "circle",
+    paint: { "circle-color": palette.dangerFill, "circle-radius": 24, "circle-opacity": 0.25 },
+  },
   {
     id: "destination-pin",
     type: "circle",
