@@ -34,6 +34,7 @@ const SAME_STATION_M = 500;
 // These only rank the options. Driving weighs more than riding, as leaving the car is the point.
 const MINUTES_PER_DRIVEN_KM = 5;
 const MINUTES_PER_TRANSFER = 5;
+const FAR_WORSE_MIN = 30;
 
 export class ParkAndRideService {
   readonly #clock;
@@ -58,7 +59,7 @@ export class ParkAndRideService {
     const effortOf = (option: ParkAndRideOption) =>
       effortOfRiding(option.journey) + (option.distanceM / 1000) * MINUTES_PER_DRIVEN_KM;
 
-    return this.#onTheWay(driver, destination, minutes)
+    const options = this.#onTheWay(driver, destination, minutes)
       .flatMap(({ code, name, lat, lon, tariff }) => {
         const [journey] = this.#journeys
           .plan({ origin: { name, lat, lon }, destination, atMs }, NEXT_FEW)
@@ -77,6 +78,8 @@ export class ParkAndRideService {
       })
       .sort((a, b) => effortOf(a) - effortOf(b))
       .slice(0, OFFERED);
+    const leastEffort = Math.min(...options.map(effortOf));
+    return options.filter((option) => effortOf(option) <= leastEffort + FAR_WORSE_MIN);
   }
 
   /** The nearest car parks that can be paid for the stay and come before the destination. */

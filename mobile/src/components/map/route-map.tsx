@@ -9,6 +9,8 @@ import { MapView } from "./map-view";
 import { themedLayers } from "./themed-layers";
 
 const SHARE_OF_SCREEN = 0.3;
+// The map's credits lie along its foot.
+const PADDING = { top: 24, right: 24, bottom: 44, left: 24 };
 
 interface RouteStop {
   stopId: string;
@@ -32,7 +34,7 @@ export function RouteMap({ label, bounds, routes, stops, onPressStop, children }
   return (
     <MapView
       label={label}
-      camera={{ bounds, padding: 24 }}
+      camera={{ bounds, padding: PADDING }}
       style={[styles.map, { height: height * SHARE_OF_SCREEN }]}
     >
       <MapSource id="line-route" level="routes" data={routes} layers={useRouteLayers()} />

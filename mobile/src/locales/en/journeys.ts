@@ -19,6 +19,7 @@ export const journeys = {
   earlier: "Earlier options",
   leavesNow: "Leaves now",
   leavesIn: "Leaves in {{minutes}} min",
+  left: "Left {{age}}",
   firstRide: "{{time}} from {{stop}}",
   direct: "No transfers",
   transfers_one: "{{count}} transfer",

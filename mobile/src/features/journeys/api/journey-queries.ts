@@ -7,6 +7,7 @@ import {
   useInfiniteQuery,
   useQueries,
   useQuery,
+  useQueryClient,
 } from "@tanstack/react-query";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { Api } from "@/lib/api/api";
@@ -15,6 +16,7 @@ import { joinPages, timeBeyond, type JourneyTime } from "../lib/journey-pages";
 import { useJourneyPreferences } from "../lib/journey-preferences";
 import { withStatuses, type LiveJourney } from "../lib/live-journey";
 
+const PLANS = "journeys";
 const REFRESH_MS = 30 * SECOND_MS;
 
 const placesOf = ({ origin, destination }: JourneyEnds) => ({
@@ -30,7 +32,7 @@ export function journeysQuery(
 ) {
   const query = { ...placesOf(ends), ...useJourneyPreferences.getState(), departAt, arriveBy };
   return queryOptions({
-    queryKey: ["journeys", query],
+    queryKey: [PLANS, query],
     queryFn: ({ signal }) => api.call("GET /journeys", { query, signal }),
   });
 }
@@ -40,7 +42,7 @@ export function useJourneyOptions(ends: JourneyEnds, time: JourneyTime) {
   const { from, ...wishes } = { ...placesOf(ends), ...useJourneyPreferences() };
   const errand = hashKey([ends.origin.name, wishes, time]);
   return useInfiniteQuery({
-    queryKey: ["journey options", errand, from],
+    queryKey: [PLANS, errand, from],
     queryFn: ({ pageParam, signal }) =>
       api.call("GET /journeys", { query: { from, ...wishes, ...pageParam }, signal }),
     initialPageParam: time,
@@ -51,6 +53,12 @@ export function useJourneyOptions(ends: JourneyEnds, time: JourneyTime) {
     enabled: useIsFocused(),
     refetchInterval: REFRESH_MS,
   });
+}
+
+/** For when news has overtaken the journeys that were listed. */
+export function useDiscardPlans(): () => void {
+  const queryClient = useQueryClient();
+  return () => void queryClient.resetQueries({ queryKey: [PLANS] });
 }
 
 export function useParkAndRide(ends: JourneyEnds, minutes: number) {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip } from "@/components/chip";
 import { Inline } from "@/components/stack";
+import { space } from "@/constants/metrics";
 import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { JourneyTime } from "../lib/journey-pages";
@@ -35,7 +36,7 @@ export function JourneyFilters({ time, onChange }: Props) {
   };
 
   return (
-    <Inline wrap style={styles.chips}>
+    <Inline wrap gap="none" style={styles.chips}>
       <Chip role="radio" label={t("time.now")} chosen={!at} onPress={() => onChange({})} />
       {(["departAt", "arriveBy"] as const).map((field) => (
         <Chip
@@ -84,5 +85,5 @@ export function JourneyFilters({ time, onChange }: Props) {
   );
 }
 
-// A chip's target is already taller than the chip.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+// Rows need no gap, as a chip's target is already taller than the chip.
+const styles = StyleSheet.create({ chips: { columnGap: space.sm } });

@@ -6,7 +6,7 @@ import { useNow } from "@/hooks/use-now";
 
 const COUNTED_FROM_MIN = 60;
 
-/** Counts down to a journey that is near, and names the day of one that isn't today. */
+/** Counts down to a journey that is near, names another day's, and owns up to one that has gone. */
 export function LeavesIn({ departAt }: { departAt: Instant }) {
   const { t } = useTranslation("journeys");
   const format = useFormat();
@@ -14,7 +14,14 @@ export function LeavesIn({ departAt }: { departAt: Instant }) {
   const minutes = Math.trunc((Date.parse(departAt) - now) / MINUTE_MS);
   const day = pragueDate(departAt);
 
-  const isNear = minutes >= 0 && minutes < COUNTED_FROM_MIN;
+  if (minutes < 0) {
+    return (
+      <Text variant="label" colour="warning">
+        {t("left", { age: format.age(-minutes * MINUTE_MS) })}
+      </Text>
+    );
+  }
+  const isNear = minutes < COUNTED_FROM_MIN;
   if (!isNear && day === pragueDate(now)) return null;
   const countdown = minutes === 0 ? t("leavesNow") : t("leavesIn", { minutes });
   return (

@@ -77,7 +77,7 @@ function StopStep({
   return (
     <Touchable onPress={() => navigation.navigate("Stop", { stopId, name, lineId })}>
       <TimelineRow mark="stop" {...row}>
-        <Inline spread wrap style={styles.stop}>
+        <Inline spread wrap gap="none" style={styles.stop}>
           <Text variant="strong">{name}</Text>
           {platform !== undefined && (
             <Text variant="caption" colour="muted">
@@ -139,6 +139,6 @@ function PassedStops({ ride }: { ride: LiveRide }) {
 }
 
 const styles = StyleSheet.create({
-  stop: { rowGap: 0 },
+  stop: { columnGap: space.sm },
   summary: { minHeight: TOUCH_SIZE - 2 * space.xs },
 });

@@ -66,7 +66,7 @@ interface InterludeProps {
 function Interlude({ journey, walk, next }: InterludeProps) {
   const { t } = useTranslation("journeys");
   const format = useFormat();
-  const spareMin = next && Math.floor((spareMsBefore(journey, next) ?? 0) / MINUTE_MS);
+  const spareMin = next && Math.round((spareMsBefore(journey, next) ?? 0) / MINUTE_MS);
   const rail = railTo(next);
 
   return (

@@ -8,7 +8,7 @@ import { space } from "@/constants/metrics";
 import { useLineName } from "@/features/transport";
 import { useOnline } from "@/hooks/use-online";
 import type { PageProps } from "@/lib/navigation";
-import { useLiveJourney } from "../api/journey-queries";
+import { useDiscardPlans, useLiveJourney } from "../api/journey-queries";
 import { JourneyMap } from "../components/journey-map";
 import { LeavesIn } from "../components/leaves-in";
 import { Timeline } from "../components/timeline";
@@ -22,6 +22,11 @@ export function JourneyPage({ route: { params }, navigation }: PageProps<"Journe
   const journey = useLiveJourney(params.journey);
   const { times, duration, effort } = useJourneyWording(journey);
   const trouble = findTrouble(journey);
+  const discardPlans = useDiscardPlans();
+  const findAnother = () => {
+    discardPlans();
+    navigation.goBack();
+  };
 
   return (
     <Page
@@ -48,7 +53,7 @@ export function JourneyPage({ route: { params }, navigation }: PageProps<"Journe
               line: lineName(trouble.ride),
               stop: trouble.ride.from.name,
             })}
-            action={{ label: t("trouble.findAnother"), onPress: () => navigation.goBack() }}
+            action={{ label: t("trouble.findAnother"), onPress: findAnother }}
           />
         )}
         <Timeline {...params} journey={journey} />
