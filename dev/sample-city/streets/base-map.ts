@@ -22,8 +22,8 @@ const feature = (properties: object, type: string, coordinates: unknown) => ({
 const line = (properties: object, points: Point[]) =>
   feature(properties, "LineString", toCoordinates(points));
 
-export const area = (properties: object, ring: Point[]) =>
-  feature(properties, "Polygon", [toCoordinates(closed(ring))]);
+export const area = (properties: object, ...rings: Point[][]) =>
+  feature(properties, "Polygon", rings.map(closed).map(toCoordinates));
 
 export const geoJson = (features: object[]): string =>
   JSON.stringify({ type: "FeatureCollection", name: "A sample, not the real Prague", features });
@@ -31,7 +31,7 @@ export const geoJson = (features: object[]): string =>
 export function baseMap(): string {
   const ways = [...MAIN_ROADS, ...AVENUES, ...STREETS, ...BRIDGES];
   const parks = PARKS.map(({ points }) => points);
-  const { sideStreets, houses } = layOutBlocks(
+  const { sideStreets, blocks } = layOutBlocks(
     [...ways.map(({ points }) => points), closed(INNER_CITY)],
     [VLTAVA, OLD_TOWN_SQUARE, ...parks],
   );
@@ -39,7 +39,14 @@ export function baseMap(): string {
   return geoJson([
     ...parks.map((ring) => area({ layer: "green", kind: "park" }, ring)),
     area({ layer: "water", kind: "water" }, VLTAVA),
-    ...houses.map((ring) => area({ layer: "building" }, ring)),
+    ...blocks.flatMap(({ outline, courtyard }) =>
+      courtyard
+        ? [
+            area({ layer: "green", kind: "park" }, courtyard),
+            area({ layer: "building" }, outline, courtyard.toReversed()),
+          ]
+        : area({ layer: "building" }, outline),
+    ),
     ...RAILWAYS.map((points) => line({ layer: "rail", kind: "rail" }, smoothed(smoothed(points)))),
     ...sideStreets.map((points) => line({ layer: "street" }, points)),
     line({ layer: "street", name: "Staroměstské náměstí" }, closed(OLD_TOWN_SQUARE)),

@@ -13,6 +13,7 @@ import {
 
 /** From the middle of a street to the houses. */
 export const HALF_STREET_M = 9;
+const HOUSE_DEPTH_M = 20;
 const LONGEST_LANE_M = 1000;
 
 interface Junction {
@@ -38,13 +39,14 @@ export function layOutBlocks(lines: Point[][], openSpaces: Point[][]) {
       openSpaces.some((space) => encloses(space, beside(edge, 0.5, 0.1))),
     );
 
-  const houses = plotsBetween([...edges, ...sideStreets])
-    .filter((plot) => isWide(plot) && !isOpen(plot))
+  const blocks = plotsBetween([...edges, ...sideStreets])
+    .filter((plot) => isWide(plot, HALF_STREET_M) && !isOpen(plot))
     .flatMap(divide)
-    .filter(isWide)
-    .map(setBack)
-    .filter((block) => areaOf(block) > 0);
-  return { sideStreets, houses };
+    .flatMap((plot) => {
+      const outline = setBack(plot, HALF_STREET_M);
+      return outline ? { outline, courtyard: setBack(plot, HALF_STREET_M + HOUSE_DEPTH_M) } : [];
+    });
+  return { sideStreets, blocks };
 }
 
 /** Ties a park to the streets west and east of it. As an island in a plot, it would be built over. */
@@ -63,15 +65,18 @@ function lanesFrom(space: Point[], edges: Edge[]): Edge[] {
 const largestBlockAt = ([corner = [0, 0]]: Point[]): number =>
   Math.min(26_000, 13_000 + 6 * Math.hypot(...corner));
 
-const isWide = (plot: Point[]): boolean =>
+const isWide = (plot: Point[], marginM: number): boolean =>
   areaOf(plot) >
-  1.2 * HALF_STREET_M * edgesOf(closed(plot)).reduce((sum, edge) => sum + lengthOf(edge), 0);
+  (6 + marginM / 2) * edgesOf(closed(plot)).reduce((sum, edge) => sum + lengthOf(edge), 0);
 
-function setBack(plot: Point[]): Point[] {
+/** The outline that far inside a plot, if there is room for one. */
+function setBack(plot: Point[], marginM: number): Point[] | undefined {
+  if (!isWide(plot, marginM)) return undefined;
   const corners = edgesOf(closed(plot))
-    .filter((edge) => lengthOf(edge) > 1.5 * HALF_STREET_M)
+    .filter((edge) => lengthOf(edge) > 1.5 * marginM)
     .map(([from]) => from);
-  return shifted([...corners.slice(-1), ...closed(corners)], HALF_STREET_M).slice(1, -1);
+  const inner = shifted([...corners.slice(-1), ...closed(corners)], marginM).slice(1, -1);
+  return areaOf(inner) > 0 && inner.every((corner) => encloses(plot, corner)) ? inner : undefined;
 }
 
 /** Of the streets that could leave a side at a right angle, the shortest that halves the plot well. */

@@ -4,7 +4,7 @@ import type { House, StreetAddresses } from "./place-list";
 import type { PlaceSource } from "./place-source";
 
 const NUMBERS = "(?<numbers>\\d+(?: ?/ ?\\d*)?[a-z]?)";
-const NUMBER_LAST = new RegExp(`^(?<street>.*?\\p{L}.*?)[ ,]*${NUMBERS}[ ,]*$`, "iu");
+const NUMBER_LAST = new RegExp(`^(?<street>\\P{L}*\\p{L}.*?)[ ,]*${NUMBERS}[ ,]*$`, "iu");
 const NUMBER_FIRST = new RegExp(`^${NUMBERS}[ ,]+(?<street>.+)$`, "iu");
 
 const POINTS = { streetNumber: 3, registerNumber: 2.5, begun: 0.5 };

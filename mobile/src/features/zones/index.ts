@@ -1,4 +1,4 @@
-export { useNearbyZones, useZone, useZoneQueries, zoneQueries } from "./api/zone-queries";
+export { useNearbyZones, useZone, useZoneQueries } from "./api/zone-queries";
 export { WeekHours } from "./components/week-hours";
 export { ZoneBadge } from "./components/zone-badge";
 export { ZoneTile } from "./components/zone-tile";

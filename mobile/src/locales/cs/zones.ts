@@ -25,8 +25,8 @@ export const zones = {
     startedBlock: "Platí se každý započatý úsek ({{length}})",
   },
   status: {
-    freeUntil: "Zdarma, platí se od {{time}}",
-    chargedUntil: "Platí se do {{time}}",
+    freeUntil: "Zdarma do: {{time}}",
+    chargedUntil: "Platí se do: {{time}}",
     alwaysCharged: "Platí se nepřetržitě",
     alwaysOpen: "Otevřeno nepřetržitě",
     followSign: "Řiďte se značkou",

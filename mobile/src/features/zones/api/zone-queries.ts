@@ -7,7 +7,7 @@ import { keptOnPhone } from "@/lib/query-cache";
 
 const OUTLINES_FRESH_MS = 5 * MINUTE_MS;
 
-export const zoneQueries = (api: Api) => ({
+const zoneQueries = (api: Api) => ({
   zone: (code: string) =>
     queryOptions({
       queryKey: ["zone", code],
