@@ -10,10 +10,11 @@ import {
   type RideStatus,
 } from "@orloj/common";
 import { InvalidInput, Unprocessable } from "../error/app.error";
+import { onceEach } from "../search/once-each";
 import { Planner, type JourneyRequest } from "../transit/journeys/planner";
 import type { Breadth } from "../transit/journeys/shortlist";
 import type { Terminus } from "../transit/journeys/walking";
-import { perTimetable } from "../transit/per-timetable";
+import type { Timetable } from "../transit/timetable";
 import type { PlaceService } from "./place.service";
 import type { TimetableService } from "./timetable.service";
 import type { TripUpdateService } from "./trip-update.service";
@@ -29,7 +30,7 @@ const USUAL_ORIGIN: Terminus = { name: "Staroměstské náměstí", ...CITY_CENT
 // Czech map sites write coordinates as 50.087N, 14.4207E.
 const COORDINATES = /^(-?\d+(?:\.\d+)?)N?\s*,\s*(-?\d+(?:\.\d+)?)E?$/i;
 
-const plannerOf = perTimetable((timetable) =>
+const plannerOf = onceEach((timetable: Timetable) =>
   timetable.stops.length > 0 ? new Planner(timetable) : null,
 );
 

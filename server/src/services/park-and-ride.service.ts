@@ -2,7 +2,6 @@ import {
   addMinutes,
   distanceM,
   isRide,
-  MINUTE_MS,
   NEARBY_RADIUS_M,
   price,
   USUAL_PARK_AND_RIDE_MIN,
@@ -36,6 +35,11 @@ const MINUTES_PER_DRIVEN_KM = 5;
 const MINUTES_PER_TRANSFER = 5;
 const FAR_WORSE_MIN = 30;
 
+const effortOfRiding = ({ durationMin, transfers }: Journey): number =>
+  durationMin + transfers * MINUTES_PER_TRANSFER;
+const effortOf = (option: ParkAndRideOption): number =>
+  effortOfRiding(option.journey) + (option.distanceM / 1000) * MINUTES_PER_DRIVEN_KM;
+
 export class ParkAndRideService {
   readonly #clock;
   readonly #journeys;
@@ -54,10 +58,6 @@ export class ParkAndRideService {
   }: ParkAndRideQuery): ParkAndRideOption[] {
     const { origin: driver, destination } = this.#journeys.locate(places);
     const atMs = departAt ? Date.parse(departAt) : this.#clock.now().getTime();
-    const effortOfRiding = ({ arriveAt, transfers }: Journey) =>
-      (Date.parse(arriveAt) - atMs) / MINUTE_MS + transfers * MINUTES_PER_TRANSFER;
-    const effortOf = (option: ParkAndRideOption) =>
-      effortOfRiding(option.journey) + (option.distanceM / 1000) * MINUTES_PER_DRIVEN_KM;
 
     const options = this.#onTheWay(driver, destination, minutes)
       .flatMap(({ code, name, lat, lon, tariff }) => {

@@ -65,5 +65,5 @@ export function naiveFeed(path) {
       });
   }
 
-  return { stops: all("stops.txt"), boardsOf };
+  return { stops: all("stops.txt"), boardsOf, each, all, trips, runs };
 }

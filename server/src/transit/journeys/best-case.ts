@@ -52,7 +52,9 @@ export function bestCaseGraph(hops: Graph, changes: Changes, direction: Directio
     for (let stop = 0; stop < stopCount; stop++) add(boardingNode(stop), aboardNode(stop), 0);
     forEachEdge(hops, addHop);
     forEachEdge(changes.common, addChange);
-    for (const { from, to, leastSec } of changes.ruledPairs) addChange(from, to, leastSec);
+    for (const { from, to, leastSec } of changes.ruledPairs) {
+      if (leastSec < Infinity) addChange(from, to, leastSec);
+    }
   });
 }
 

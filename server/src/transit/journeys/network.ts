@@ -1,3 +1,4 @@
+import { onceEach } from "../../search/once-each";
 import type { LiveState } from "../live/live-state";
 import { entryOf } from "../map-entry";
 import type { ServiceDay } from "../service-day";
@@ -17,11 +18,6 @@ function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value 
   return (key) => entryOf(made, key, () => make(key));
 }
 
-function whileInUse<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new WeakMap<Key, Value>();
-  return (key) => entryOf(made, key, () => make(key));
-}
-
 /**
  * The tables that searches need, each made when it is first asked for. Those of a service day or
  * a live state go when it goes, so no run of requests can make them pile up.
@@ -30,17 +26,17 @@ export function deriveNetwork(timetable: Timetable) {
   const hops = remembered(quickestHops);
   const walking = remembered((stepFree: boolean) => new Walking(timetable, stepFree));
   const changes = remembered((stepFree: boolean) => new Changes(timetable, walking(stepFree)));
-  const live = whileInUse((state: LiveState) => new LiveTables(timetable, state));
+  const live = onceEach((state: LiveState) => new LiveTables(timetable, state));
 
   const facing = remembered((direction: Direction) => ({
     boards: new Boards(timetable, direction),
-    throughTripsOn: whileInUse((day: ServiceDay) => throughTripsOn(timetable, day, direction)),
+    throughTripsOn: onceEach((day: ServiceDay) => throughTripsOn(timetable, day, direction)),
     graphs: remembered((stepFree: boolean) => {
       const scheduled = bestCaseGraph(hops(timetable), changes(stepFree), direction);
       return {
         onward: onwardChanges(changes(stepFree), direction),
         lowerBounds: new LowerBounds(scheduled),
-        bestCase: whileInUse((tables: LiveTables) =>
+        bestCase: onceEach((tables: LiveTables) =>
           withLiveHops(scheduled, timetable, tables, direction),
         ),
       };
