@@ -22,7 +22,7 @@ interface CardEntryRequest extends BrowserVisit {
   entryId: string;
 }
 
-interface FleetCard {
+export interface FleetCard {
   number: string;
   pin: string;
 }

@@ -1,4 +1,5 @@
 import { createHmac } from "node:crypto";
+import type { ErrorCode } from "@orloj/common";
 import type pg from "pg";
 import {
   RateLimiterPostgres,
@@ -7,21 +8,27 @@ import {
 } from "rate-limiter-flexible";
 import type { Settings } from "../config/settings";
 import { TooManyRequests } from "../error/app.error";
+import { Turns } from "./turns";
 
 export interface AttemptLimit {
   name: string;
   attempts: number;
   windowSec: number;
+  refusal?: ErrorCode;
 }
 
 /** Spends one point, or refuses with a 429 that says how long to wait. */
-export async function spendOrRefuse(limiter: RateLimiterAbstract, key: string): Promise<void> {
+export async function spendOrRefuse(
+  limiter: RateLimiterAbstract,
+  key: string,
+  code?: ErrorCode,
+): Promise<void> {
   try {
     await limiter.consume(key);
   } catch (refusal) {
     if (!(refusal instanceof RateLimiterRes)) throw refusal;
     const retryAfterSec = Math.ceil(refusal.msBeforeNext / 1000);
-    throw new TooManyRequests("TOO_MANY_REQUESTS", { details: { retryAfterSec } });
+    throw new TooManyRequests(code, { details: { retryAfterSec } });
   }
 }
 
@@ -30,6 +37,7 @@ export class AttemptService {
   readonly #pool;
   readonly #secret;
   readonly #limiters = new Map<string, RateLimiterPostgres>();
+  readonly #turns = new Turns();
 
   constructor({ pool, settings }: { pool: pg.Pool; settings: Settings }) {
     this.#pool = pool;
@@ -38,16 +46,31 @@ export class AttemptService {
 
   /** Call it outside a transaction: it takes a connection of its own. */
   spend(limit: AttemptLimit, subject: string): Promise<void> {
-    return spendOrRefuse(this.#limiter(limit), this.#keyOf(subject));
+    return spendOrRefuse(this.#limiter(limit), this.#keyOf(subject), limit.refusal);
   }
 
-  /** Returns a try that turned out not to be a guess. */
-  async giveBack(limit: AttemptLimit, subject: string): Promise<void> {
-    await this.#limiter(limit).reward(this.#keyOf(subject));
-  }
-
-  async forget(limit: AttemptLimit, subject: string): Promise<void> {
-    await this.#limiter(limit).delete(this.#keyOf(subject));
+  /**
+   * Tries a secret, which was wrong if `check` gives nothing. Only wrong tries count. The point is
+   * spent beforehand, so that guesses sent together can't slip past the limit, and tries take turns,
+   * so that right ones sent together don't run into it.
+   */
+  guess<Opened>(
+    limit: AttemptLimit,
+    subject: string,
+    check: () => Promise<Opened | undefined>,
+  ): Promise<Opened | undefined> {
+    const key = this.#keyOf(subject);
+    return this.#turns.take(`${limit.name} ${key}`, async () => {
+      await this.spend(limit, subject);
+      let wasWrong = false;
+      try {
+        const opened = await check();
+        wasWrong = opened === undefined;
+        return opened;
+      } finally {
+        if (!wasWrong) await this.#limiter(limit).reward(key);
+      }
+    });
   }
 
   #limiter({ name, attempts, windowSec }: AttemptLimit): RateLimiterPostgres {

@@ -12,7 +12,7 @@ import type { Logger } from "../config/logger";
 import type { Settings } from "../config/settings";
 import type { Database } from "../db/database";
 import { InvalidInput, RuleViolation, Unavailable } from "../error/app.error";
-import type { PaymentGateway, SavedCard } from "../gateways/payment.gateway";
+import type { FleetCard, PaymentGateway, SavedCard } from "../gateways/payment.gateway";
 import type { CardRepository, OwnedEntry } from "../repositories/card.repository";
 import type { UserRepository } from "../repositories/user.repository";
 import type { AttemptLimit, AttemptService } from "./attempt.service";
@@ -82,7 +82,8 @@ export class CardEntryService {
     card: NewFleetCard;
   }): Promise<PaymentCard> {
     const { kind, number, pin, ...details } = card;
-    const saved = await this.#tryPin({ userId, number, pin });
+    const saved = await this.#tryPin(userId, { number, pin });
+    if (!saved) throw new InvalidInput("CARD_REFUSED", { field: "pin" });
     return this.#db.transaction(async (tx) => {
       const owner = await this.#users.lock(tx, userId);
       return this.#wallet.add(tx, { owner, cardId: randomUUID(), kind, saved, details });
@@ -128,28 +129,13 @@ export class CardEntryService {
     );
   }
 
-  // A try is spent beforehand, so that guesses sent together can't slip past the limit.
-  async #tryPin({
-    userId,
-    ...card
-  }: {
-    userId: string;
-    number: string;
-    pin: string;
-  }): Promise<SavedCard> {
-    await this.#attempts.spend(WRONG_PINS_OF_USER, userId);
-    await this.#attempts.spend(WRONG_PINS_OF_CARD, card.number);
-    let answer;
-    try {
-      answer = await this.#answered(this.#gateway.saveFleetCard(card));
-    } finally {
-      if (answer?.status !== "refused") {
-        await this.#attempts.giveBack(WRONG_PINS_OF_USER, userId);
-        await this.#attempts.giveBack(WRONG_PINS_OF_CARD, card.number);
-      }
-    }
-    if (answer.status === "refused") throw new InvalidInput("CARD_REFUSED", { field: "pin" });
-    return answer;
+  #tryPin(userId: string, card: FleetCard): Promise<SavedCard | undefined> {
+    return this.#attempts.guess(WRONG_PINS_OF_USER, userId, () =>
+      this.#attempts.guess(WRONG_PINS_OF_CARD, card.number, async () => {
+        const answer = await this.#answered(this.#gateway.saveFleetCard(card));
+        return answer.status === "saved" ? answer : undefined;
+      }),
+    );
   }
 
   #answered<Answer>(call: Promise<Answer>): Promise<Answer> {

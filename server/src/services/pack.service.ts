@@ -13,6 +13,7 @@ import { Missing, Unprocessable } from "../error/app.error";
 import type { PackRepository } from "../repositories/pack.repository";
 import type { AttemptLimit, AttemptService } from "./attempt.service";
 import type { InvoicePdfService } from "./invoice-pdf.service";
+import { Turns } from "./turns";
 
 interface Dependencies {
   db: Database;
@@ -36,7 +37,7 @@ export class PackService {
   readonly #pdfs;
   readonly #press;
   readonly #attempts;
-  #lastTurn = Promise.resolve();
+  readonly #turns = new Turns();
 
   constructor(dependencies: Dependencies) {
     this.#db = dependencies.db;
@@ -80,14 +81,9 @@ export class PackService {
     }
     const zip = async () =>
       this.#press.make("packZip", { csvName, entries: await this.#pdfs.withPdfs(entries) });
-    const content = await (entries.length > LARGE_PACK_DOCUMENTS ? this.#inTurn(zip) : zip());
+    // A ZIP is built in memory, at several times its size, so large ones go one by one.
+    const isLarge = entries.length > LARGE_PACK_DOCUMENTS;
+    const content = await (isLarge ? this.#turns.take("large packs", zip) : zip());
     return { filename: `${name}.zip`, contentType: "application/zip", content };
-  }
-
-  /** A ZIP is built in memory, at several times its size, so large ones go one by one. */
-  #inTurn(zip: () => Promise<Buffer>): Promise<Buffer> {
-    const built = this.#lastTurn.then(zip);
-    this.#lastTurn = Promise.allSettled([built]).then(() => undefined);
-    return built;
   }
 }

@@ -2,7 +2,7 @@ import { normalisePassword, passwordFault, type Credentials } from "@orloj/commo
 import bcrypt from "bcrypt";
 import type { Settings } from "../config/settings";
 import type { Database, Sql } from "../db/database";
-import { TooManyRequests, Unauthenticated } from "../error/app.error";
+import { Unauthenticated } from "../error/app.error";
 import type { Login, UserRepository } from "../repositories/user.repository";
 import type { AttemptLimit, AttemptService } from "./attempt.service";
 
@@ -12,8 +12,18 @@ const DECOY_HASH = bcrypt.genSaltSync(BCRYPT_COST).padEnd(60, ".");
 
 // One stranger runs into the first limit, which leaves the owner's own tries alone. Only many
 // clients together reach the second, and the owner can then still come in by e-mail link.
-const GUESSES_OF_CLIENT: AttemptLimit = { name: "password-client", attempts: 10, windowSec: 900 };
-const GUESSES_OF_ALL: AttemptLimit = { name: "password-account", attempts: 60, windowSec: 3600 };
+const GUESSES_OF_CLIENT: AttemptLimit = {
+  name: "password-client",
+  attempts: 10,
+  windowSec: 900,
+  refusal: "TOO_MANY_GUESSES",
+};
+const GUESSES_OF_ALL: AttemptLimit = {
+  name: "password-account",
+  attempts: 60,
+  windowSec: 3600,
+  refusal: "TOO_MANY_GUESSES",
+};
 
 export interface FromClient {
   clientAddress: string;
@@ -57,21 +67,10 @@ export class PasswordService {
   /** The login that the password opens. An unknown address takes the same steps and time. */
   async check({ email, password, via, clientAddress }: Guess): Promise<Login | undefined> {
     const target = `${via} ${email}`;
-    const guesser = `${clientAddress} ${target}`;
     await this.countTry({ clientAddress });
-    await this.#spendGuess(GUESSES_OF_CLIENT, guesser);
-    await this.#spendGuess(GUESSES_OF_ALL, target);
-
-    const login = await this.#users.findLogin(this.#db, email);
-    const hash = login?.passwordHash ?? DECOY_HASH;
-    const isRight =
-      passwordFault(password) !== "PASSWORD_TOO_LONG" &&
-      (await bcrypt.compare(normalisePassword(password), hash));
-    if (!isRight) return undefined;
-
-    await this.#attempts.forget(GUESSES_OF_CLIENT, guesser);
-    await this.#attempts.forget(GUESSES_OF_ALL, target);
-    return login;
+    return this.#attempts.guess(GUESSES_OF_CLIENT, `${clientAddress} ${target}`, () =>
+      this.#attempts.guess(GUESSES_OF_ALL, target, () => this.#open({ email, password })),
+    );
   }
 
   /** Takes the user's lock, and refuses if the password was replaced since `check` accepted it. */
@@ -81,12 +80,11 @@ export class PasswordService {
     if (current?.passwordHash !== passwordHash) throw new Unauthenticated("WRONG_CREDENTIALS");
   }
 
-  async #spendGuess(limit: AttemptLimit, subject: string): Promise<void> {
-    try {
-      await this.#attempts.spend(limit, subject);
-    } catch (error) {
-      if (!(error instanceof TooManyRequests)) throw error;
-      throw new TooManyRequests("TOO_MANY_GUESSES", { details: error.body.details });
-    }
+  async #open({ email, password }: Credentials): Promise<Login | undefined> {
+    const login = await this.#users.findLogin(this.#db, email);
+    const isRight =
+      passwordFault(password) !== "PASSWORD_TOO_LONG" &&
+      (await bcrypt.compare(normalisePassword(password), login?.passwordHash ?? DECOY_HASH));
+    return isRight ? login : undefined;
   }
 }

@@ -67,6 +67,16 @@ describe("a fleet card", () => {
     expect((await users[0].post("/cards", { ...guess, pin: "1234" })).status).toBe(429);
   });
 
+  test("is saved by a whole fleet's drivers at once, and by the next one too", async () => {
+    const drivers = await Promise.all(Array.from({ length: 12 }, () => backend.register()));
+    const card = fleetCard();
+    const save = async (driver) => (await driver.post("/cards", card)).status;
+    backend.setSwitches({ gatewayDelayMs: 30 });
+
+    expect(await Promise.all(drivers.map(save))).toEqual(drivers.map(() => 201));
+    expect(await save(await backend.register())).toBe(201);
+  });
+
   test("can't be guessed at on card after card, and a right PIN buys no more tries", async () => {
     const user = await backend.register();
     const tryPin = async (pin) => (await user.post("/cards", fleetCard({ pin }))).status;

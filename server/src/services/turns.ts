@@ -1,0 +1,14 @@
+/** Runs work that shares a key one piece at a time, in the order of arrival, within this process. */
+export class Turns {
+  readonly #last = new Map<string, Promise<unknown>>();
+
+  async take<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
+    const turn = Promise.allSettled([this.#last.get(key)]).then(work);
+    this.#last.set(key, turn);
+    try {
+      return await turn;
+    } finally {
+      if (this.#last.get(key) === turn) this.#last.delete(key);
+    }
+  }
+}
