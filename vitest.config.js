@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
@@ -6,6 +7,8 @@ export default defineConfig({
   test: {
     // Far from Prague, so that nothing passes by leaning on the machine's own zone.
     env: { TZ: "America/New_York" },
+    // An API test file holds up to ten connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(availableParallelism(), 6),
     testTimeout: 120_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },

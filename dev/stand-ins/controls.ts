@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { formatMoney, inPrague, type When } from "@orloj/common";
+import { formatMoney, inPrague, MINUTES_PER_DAY, type When } from "@orloj/common";
 import express from "express";
 import Handlebars from "handlebars";
 import Joi from "joi";
@@ -10,6 +10,8 @@ import type { MovableClock } from "./movable-clock";
 import { ALL_SWITCHES_OFF, type StandInContext, type Switches } from "./stand-in";
 
 const ROWS_SHOWN = 50;
+// The offset is kept, so a move beyond all valid dates would outlast a restart.
+const LONGEST_MOVE_MIN = 10 * 366 * MINUTES_PER_DAY;
 
 const page = Handlebars.compile(
   readFileSync(new URL("control-page.html", import.meta.url), "utf8"),
@@ -20,7 +22,7 @@ const helpers = {
 };
 
 const clockMove = Joi.object<{ advanceMin: number }>({
-  advanceMin: Joi.number().min(0).required(),
+  advanceMin: Joi.number().min(0).max(LONGEST_MOVE_MIN).required(),
 });
 const switchChange = Joi.object<Switches>(
   Object.fromEntries(
