@@ -94,6 +94,7 @@ create index payments_of_session on payments (session_id);
 create unique index one_open_purchase on payments (session_id) where outcome = 'open';
 create unique index one_refund_each on payments (parent_id)
   where type = 'refund' and status <> 'failed';
+create index declines_of_user on payments (user_id, created_at) where void_cause = 'declined';
 create index unsettled_payments on payments (session_id)
   where status = 'pending' or (type = 'refund' and status = 'failed');
 

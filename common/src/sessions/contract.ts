@@ -169,5 +169,6 @@ export const sessionErrors = {
   CARD_REQUIRED: "Choose a card to pay with.",
   SESSION_OVER: "This parking is over. Start a new one.",
   PAYMENT_IN_PROGRESS: "A payment for this parking is still being checked. Try again shortly.",
+  TOO_MANY_DECLINES: "Too many payments were declined in the last hour. Try again later.",
   KEY_REUSED: "This request's key belongs to a different payment.",
 };

@@ -40,6 +40,13 @@ export class PaymentRepository {
     );
   }
 
+  countDeclines(sql: Sql, { userId, since }: { userId: string; since: Date }): Promise<number> {
+    return sql.run(
+      "select from payments where user_id = $1 and void_cause = 'declined' and created_at > $2",
+      [userId, since],
+    );
+  }
+
   async insert(tx: Sql, session: SessionRecord, payment: Purchase | Refund): Promise<void> {
     const { id, type, amountMinor, card, createdAt } = payment;
     const { coversFrom, minutes, requestHash, deadlineAt, returnUrl, outcome, parentId }: Fields =

@@ -1,5 +1,7 @@
 import { createHash } from "node:crypto";
 import {
+  addMinutes,
+  MINUTES_PER_HOUR,
   SLOW_PAYMENT_MS,
   type Clock,
   type DeclinedPayment,
@@ -10,7 +12,7 @@ import {
 } from "@orloj/common";
 import type { Settings } from "../config/settings";
 import { violates, type Database, type Sql } from "../db/database";
-import { Missing, RuleViolation, Unprocessable } from "../error/app.error";
+import { Missing, RuleViolation, TooManyRequests, Unprocessable } from "../error/app.error";
 import { extend, newSession, type Order } from "../parking/purchase-rules";
 import { isLive, type SessionRecord } from "../parking/session-record";
 import { catchUp } from "../parking/transitions";
@@ -24,6 +26,9 @@ import type { SessionAdvanceService } from "./session-advance.service";
 import type { SessionChangeService } from "./session-change.service";
 import type { SessionService } from "./session.service";
 import type { ZoneService } from "./zone.service";
+
+// Far more than a driver's taps, and too few for sorting stolen cards into live and dead.
+const MAX_DECLINES_PER_HOUR = 30;
 
 interface Dependencies {
   db: Database;
@@ -159,11 +164,18 @@ export class PurchaseService {
       return this.#sessions.find(tx, purchase);
     }
 
+    await this.#refuseAfterManyDeclines(tx, userId);
     const { cardId } = request;
     const card = cardId ? await this.#cards.findOwned(tx, { userId, cardId }) : undefined;
     if (cardId && !card) throw new Missing("NOT_FOUND", { field: "cardId" });
     const returnUrl = returnAddress(this.#appUrl, request.returnUrl);
     return open(tx, { ...request, key, requestHash, card, returnUrl }, owner);
+  }
+
+  async #refuseAfterManyDeclines(tx: Sql, userId: string): Promise<void> {
+    const since = addMinutes(this.#clock.now(), -MINUTES_PER_HOUR);
+    const declines = await this.#payments.countDeclines(tx, { userId, since });
+    if (declines >= MAX_DECLINES_PER_HOUR) throw new TooManyRequests("TOO_MANY_DECLINES");
   }
 
   async #refuseIfParked(tx: Sql, spot: Spot): Promise<void> {

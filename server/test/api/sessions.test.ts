@@ -77,6 +77,18 @@ describe("starting", () => {
     expect((await driver.park({ cardId: (await driver.addCard()).id })).state).toBe("active");
   });
 
+  test("stops for an hour after thirty declines, though their repeats are still answered", async () => {
+    const driver = await registerDriver(backend, { card: { number: TEST_CARDS.declines } });
+    const keys = Array.from({ length: 30 }, () => randomUUID());
+    for (const key of keys) expect((await driver.start({}, key)).status).toBe(402);
+    const withGoodCard = { cardId: (await driver.addCard()).id };
+
+    expect(await driver.start(withGoodCard)).toMatchObject(refusal(429, "TOO_MANY_DECLINES"));
+    expect((await driver.start({}, keys[0])).status).toBe(402);
+    await backend.clock.advance(60);
+    expect((await driver.park(withGoodCard)).state).toBe("active");
+  });
+
   test("from two phones together pays once, and tells the other which session to extend", async () => {
     const driver = await registerDriver(backend);
     const answers = await Promise.all([driver.start(), driver.start({ zoneCode: "p1 0101" })]);

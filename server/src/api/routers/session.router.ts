@@ -14,6 +14,7 @@ const PURCHASE_STATUSES = {
   202: "The payment is undecided: poll the session",
   402: DECLINED,
   422: "The key was used for a different request",
+  429: "Too many of the account's payments were declined in the last hour",
 };
 
 export const sessionRouter = ({

@@ -6,5 +6,6 @@ export const sessionErrors = {
   CARD_REQUIRED: "Vyberte kartu, kterou zaplatíte.",
   SESSION_OVER: "Toto parkování už skončilo. Zaplaťte nové.",
   PAYMENT_IN_PROGRESS: "Platbu za toto parkování ještě ověřujeme. Zkuste to za chvíli.",
+  TOO_MANY_DECLINES: "Za poslední hodinu bylo zamítnuto příliš mnoho plateb. Zkuste to později.",
   KEY_REUSED: "Klíč tohoto požadavku patří k jiné platbě.",
 };
