@@ -3,6 +3,7 @@ import {
   pragueDate,
   pragueInstant,
   type ById,
+  type CalendarDate,
   type Clock,
   type NextDeparturesQuery,
   type StopBoard,
@@ -16,9 +17,11 @@ import {
   departuresBetween,
   nextDepartures,
   type Board,
+  type BoardRow,
   type BoardSources,
 } from "../transit/departures";
 import { onceEach } from "../search/once-each";
+import { entryOf } from "../transit/map-entry";
 import { StopSearch } from "../transit/stop-search";
 import type { Timetable } from "../transit/timetable";
 import type { StopGroup } from "../transit/timetable-data";
@@ -33,6 +36,7 @@ interface Dependencies {
   serviceAlertService: ServiceAlertService;
 }
 
+const RECENT_DAYS_KEPT = 12;
 const SEARCH_RESULTS = 20;
 const USUAL_DEPARTURE_COUNT = 20;
 
@@ -41,6 +45,7 @@ export class StopService {
   readonly #timetables;
   readonly #tripUpdates;
   readonly #alerts;
+  readonly #recentDays = onceEach(() => onceEach(() => new Map<string, BoardRow[]>()));
   readonly #searchOf = onceEach(({ groups }: Timetable) => new StopSearch(groups));
 
   constructor({ clock, timetableService, tripUpdateService, serviceAlertService }: Dependencies) {
@@ -62,8 +67,6 @@ export class StopService {
   }: ById & StopTimetableQuery): Board<StopTimetable> {
     const sources = this.#sourcesFor(id);
     const { timetable, group } = sources;
-    const fromMs = pragueInstant(date).getTime();
-    const untilMs = pragueInstant(addDays(date, 1)).getTime();
     return {
       stopId: id,
       stop: summarise(timetable, group),
@@ -72,7 +75,7 @@ export class StopService {
       validFrom: timetable.validFrom,
       validUntil: timetable.validUntil,
       alerts: this.#alerts.forStop(group),
-      departures: departuresBetween(sources, fromMs, untilMs),
+      departures: this.#departuresOn(date, sources),
     };
   }
 
@@ -90,6 +93,16 @@ export class StopService {
       alerts: this.#alerts.forStop(group),
       departures: nextDepartures(sources, now.getTime(), limit),
     };
+  }
+
+  /** A busy stop's day is the dearest to list and the most asked for, so it's kept until news comes. */
+  #departuresOn(date: CalendarDate, sources: BoardSources): BoardRow[] {
+    const recent = this.#recentDays(sources.timetable)(sources.liveState);
+    return entryOf(recent, `${date} ${sources.group.stops.join()}`, () => {
+      if (recent.size >= RECENT_DAYS_KEPT) recent.clear();
+      const untilMs = pragueInstant(addDays(date, 1)).getTime();
+      return departuresBetween(sources, pragueInstant(date).getTime(), untilMs);
+    });
   }
 
   #sourcesFor(id: string): BoardSources {

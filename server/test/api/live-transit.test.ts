@@ -55,6 +55,7 @@ describe("a board", () => {
   });
 
   test("tells no live data from on time", async () => {
+    expect((await get("/stops/B/timetable")).departures[1]).not.toHaveProperty("delaySec");
     await publish({
       updates: [update("first", [{ stopSequence: 1, departure: {} }]), late("second", 0)],
     });

@@ -10,7 +10,7 @@ import type {
   TripReference,
   TripReport,
 } from "../../transit/live/reports";
-import { parseDate, parseTime } from "../gtfs/date-and-time";
+import { parseDate, parseTime } from "../gtfs/values";
 import { modeOfRouteType } from "../gtfs/lines";
 
 const { FeedMessage, TripDescriptor, TripUpdate } = bindings.transit_realtime;

@@ -1,7 +1,7 @@
 import { OperatorError } from "../../error/operator.error";
 import { dayNumberOf } from "../../transit/service-day";
 import type { DayNumber, ServiceTime } from "../../transit/timetable-data";
-import { parseDate, parseTime } from "./date-and-time";
+import { parseDate, parseNumber, parseTime } from "./values";
 
 /** How one file of a feed is read. */
 export interface Table {
@@ -17,6 +17,8 @@ export const faultAt = (file: string, line: number, problem: string): OperatorEr
   new OperatorError(`${file}, line ${line}: ${problem}`);
 
 const MAX_INT32 = 2 ** 31 - 1;
+
+const isVisible = (code: number): boolean => code > 32 && code < 127;
 
 /** Reads the fields of a file's current line by column name, and refuses what is malformed. */
 export class Row {
@@ -42,7 +44,11 @@ export class Row {
   text(column: string): string {
     const place = this.#columns[column];
     if (place === undefined || place >= this.fields.length) return "";
-    return this.fields[place]!.trim();
+    const field = this.fields[place]!;
+    if (field === "") return field;
+    const isTrimmed =
+      isVisible(field.charCodeAt(0)) && isVisible(field.charCodeAt(field.length - 1));
+    return isTrimmed ? field : field.trim();
   }
 
   has(column: string): boolean {
@@ -81,7 +87,7 @@ export class Row {
 
   number(column: string, min: number, max: number): number {
     const text = this.required(column);
-    const value = Number(text) || Number(text.replace(",", "."));
+    const value = parseNumber(text);
     if (value >= min && value <= max) return value;
     throw this.invalid(column, `must be a number from ${min} to ${max}`);
   }
@@ -94,7 +100,7 @@ export class Row {
 
   /** One of GTFS's numbered options, of which an empty field means 0. */
   option(column: string, max: number): number {
-    const option = Number(this.text(column));
+    const option = parseNumber(this.text(column));
     if (option >= 0 && option <= max && Number.isInteger(option)) return option;
     throw this.invalid(column, `must be a whole number from 0 to ${max}`);
   }
