@@ -1,9 +1,11 @@
+import { addMinutes } from "@orloj/common";
 import { beforeEach, describe, expect, test } from "vitest";
 import { backendForFile } from "../support/backend-for-file";
 import { tinyCity } from "../support/tiny-city";
 
+const now = new Date("2027-01-11T09:02:00+01:00");
 const backend = await backendForFile({
-  now: new Date("2027-01-11T09:02:00+01:00"),
+  now,
   cityData: await tinyCity({
     routes: [{ route_id: "22" }, { route_id: "135", route_type: 3 }],
     trips: [
@@ -20,7 +22,12 @@ const backend = await backendForFile({
   }),
 });
 const { publish } = backend.standIns.transitFeeds;
-beforeEach(() => publish({}));
+beforeEach(async () => {
+  // An empty feed from earlier makes the server forget what the last test's feeds listed.
+  await backend.clock.moveTo(addMinutes(now, -60));
+  await publish({});
+  await backend.clock.moveTo(now);
+});
 
 const CANCELLED = 3;
 const SKIPPED = 1;
