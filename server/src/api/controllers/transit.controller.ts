@@ -28,10 +28,10 @@ export class TransitController {
   searchStops: Handler<"GET /stops"> = ({ query }) => this.#stops.search(query);
 
   getTimetable: Handler<"GET /stops/:id/timetable"> = ({ params, query }) =>
-    new JsonText(boardJson(this.#stops.timetable({ ...params, ...query })));
+    new JsonText(boardJson(this.#stops.timetable({ ...params, ...query })).toString());
 
   getNextDepartures: Handler<"GET /stops/:id/departures"> = ({ params, query }) =>
-    new JsonText(boardJson(this.#stops.nextDepartures({ ...params, ...query })));
+    new JsonText(boardJson(this.#stops.nextDepartures({ ...params, ...query })).toString());
 
   listVehicles: Handler<"GET /live"> = ({ query }) => this.#vehicles.list(query);
 }
