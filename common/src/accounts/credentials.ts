@@ -10,6 +10,8 @@ export const normalisePassword = (typed: string): string => typed.normalize("NFC
 export function passwordFault(
   typed: string,
 ): "PASSWORD_TOO_SHORT" | "PASSWORD_TOO_LONG" | undefined {
+  // Normalising a huge text can take minutes, and never shrinks one to less than a quarter.
+  if (typed.length > 4 * MAX_PASSWORD_BYTES) return "PASSWORD_TOO_LONG";
   const password = normalisePassword(typed);
   if (password.length < MIN_PASSWORD_LENGTH) return "PASSWORD_TOO_SHORT";
   if (new TextEncoder().encode(password).length > MAX_PASSWORD_BYTES) return "PASSWORD_TOO_LONG";
