@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import express, { type Request } from "express";
 import { listen } from "../listen";
-import type { Dice } from "./dice";
+import type { Dice } from "../dice";
 
 const FAULT_PERCENT = {
   "calls answered with a 503": 4,

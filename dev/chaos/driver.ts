@@ -11,7 +11,7 @@ import {
 } from "@orloj/common";
 import { SAMPLE_ZONES } from "../sample-city/parking";
 import { TEST_CARDS } from "../stand-ins/money/bank";
-import type { Dice } from "./dice";
+import type { Dice } from "../dice";
 
 // All are paid at every hour, so a run doesn't depend on when it starts.
 const ZONES = [

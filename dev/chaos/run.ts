@@ -11,15 +11,15 @@ import { Sql } from "../../server/src/db/database";
 import { CACHE_FOLDER } from "../cache";
 import { CITY_FILES } from "../city";
 import { createThrowawayDatabase } from "../database";
+import { Dice } from "../dice";
 import { sampleCityFolder } from "../sample-city";
+import { ServerProcess } from "../server-process";
 import { devEnvironment } from "../settings";
 import type { Switches } from "../stand-ins/stand-in";
 import { startStandIns } from "../stand-ins/start";
 import { audit, countOutcomes, findUnsettled } from "./audit";
 import { startBadNetwork } from "./bad-network";
-import { Dice } from "./dice";
 import { Driver, type Street } from "./driver";
-import { ServerProcess } from "./server-process";
 
 const DRIVERS = 24;
 const BEAT_MS = 100;

@@ -9,16 +9,22 @@ export class ServerProcess {
   crashes = 0;
   readonly #folder;
   readonly #environment;
+  readonly #entry;
   #child?: ChildProcess;
 
-  constructor(folder: string, environment: Record<string, string | undefined>) {
+  constructor(folder: string, environment: NodeJS.ProcessEnv, entry = "main.js") {
     this.#folder = folder;
     this.#environment = environment;
+    this.#entry = entry;
+  }
+
+  get pid(): number | undefined {
+    return this.#child?.pid;
   }
 
   async start(): Promise<void> {
     // The build's folder holds no .env, so no real service's address can get in.
-    const child = spawn(process.execPath, ["main.js"], {
+    const child = spawn(process.execPath, [this.#entry], {
       cwd: this.#folder,
       env: { ...this.#environment, PORT: "0", LOG_LEVEL: "info" },
       stdio: ["ignore", "pipe", "inherit"],
