@@ -63,6 +63,7 @@ export async function startBackend(options: BackendOptions) {
   standIns.transitFeeds.follow(server.cradle);
   await startWork(server);
 
+  front.get("/city.json", cors(), (_request, response) => response.json({ isSample: !cityData }));
   front.get("/basemap.geojson", cors(), (_request, response) => {
     response.sendFile("basemap.geojson", { root: cityFolder });
   });

@@ -76,6 +76,7 @@ test("a guest who denies location gets the centre and a banner, and taps tell st
   await expect(banner).toContainText("finds the zone you are standing in");
   await waitForMap(page, "zone-fills");
   await expectCentredOn(page, CITY_CENTRE);
+  await expect(page.getByText(/^Sample city/)).toBeVisible();
   await button(banner, "Hide this notice").click();
   await expect(banner).toBeHidden();
   expect(await prompts()).toBe(1);

@@ -64,6 +64,7 @@ test("a closed station says so, and an old count isn't shown as current", async 
 
   const car = await shared(({ kind }) => kind === "car");
   await expect(await openPin(page, car)).toContainText(car.model);
+  await expect(page.getByRole("button", { name: /Sample Cars$/ })).toBeVisible();
   await close();
 
   const closed = await shared(({ renting }) => !renting);

@@ -1,20 +1,24 @@
 import { CITY_CENTRE } from "@orloj/common";
+import { SAMPLE_ZONES } from "../dev/sample-city/parking";
+import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { drawnOn, moveMap, tapMap, waitForMap } from "./support/map";
+import { parkHere, showTab } from "./support/parking";
+
+const button = (scope, name) => scope.getByRole("button", { name });
 
 async function openStop(page, typed, name) {
-  await page.getByRole("tab", { name: "Transport" }).click();
+  await showTab(page, "Transport");
   await page.getByRole("textbox", { name: "Search lines and stops" }).fill(typed);
-  await page
-    .getByRole("button", { name: new RegExp(`^${name}`) })
+  await button(page, new RegExp(`^${name}`))
     .first()
     .click();
   await expect(page.getByRole("heading", { name })).toBeVisible();
 }
 
 const departures = (page, line = "(Metro|Tram) \\w+") =>
-  page.getByRole("button", { name: new RegExp(`^${line} .*\\d\\d:\\d\\d`) });
+  button(page, new RegExp(`^${line} .*\\d\\d:\\d\\d`));
 
 test("trams move on the map, tell their line and delay, and hide when updates stop", async ({
   page,
@@ -44,7 +48,7 @@ test("trams move on the map, tell their line and delay, and hide when updates st
     await expect(sheet).toBeVisible({ timeout: 3000 });
   }).toPass();
   await expect(sheet).toContainText(/Towards .*(On time|min late|min early|No live data)/);
-  await sheet.getByRole("button", { name: "Close" }).click();
+  await button(sheet, "Close").click();
 
   backend.setSwitches({ apiDown: true });
   await expect(async () => {
@@ -60,61 +64,75 @@ test("a line leads to a stop's board, its other days and the favourites", async 
 }) => {
   await openApp({ as: "guest" });
   await backend.standIns.transitFeeds.publish();
-  await page.getByRole("tab", { name: "Transport" }).click();
-  await expect(page.getByRole("button", { name: /^Tram/ })).toContainText(["3", "8", "9", "11"]);
+  await showTab(page, "Transport");
+  await expect(button(page, /^Tram/)).toContainText(["3", "8", "9", "11"]);
   await expectAccessible(page);
 
-  await page.getByRole("button", { name: "Tram 22" }).click();
+  await button(page, "Tram 22").click();
   await waitForMap(page, "line-route", "vehicle-icons");
-  await expect(page.getByRole("button", { name: "Delays in Malá Strana" })).toBeVisible();
-  await page.getByRole("tab", { selected: false }).click();
+  await expect(button(page, "Delays in Malá Strana")).toBeVisible();
+  await button(page, "Opposite direction").click();
+  await expect(page.getByText("Towards Malostranská")).toBeVisible();
   await expectAccessible(page);
-  await page
-    .getByRole("button", { name: /\d+\smin$/ })
+  await button(page, /\d+\smin$/)
     .first()
     .click();
   await expect(departures(page, "Tram 22").first()).toContainText(/min|Now/);
-  await page.getByRole("button", { name: "Add to favourites" }).click();
+  await button(page, "Add to favourites").click();
   await expectAccessible(page);
 
   await page.getByRole("radio", { name: "Tomorrow" }).click();
   await expect(departures(page).first()).toContainText(/0[0-5]:\d\d/);
-  await page.getByRole("button", { name: "Date" }).click();
+  await button(page, "From 00:00").click();
+  await page.getByRole("textbox", { name: "Choose a time" }).fill("17:30");
+  await button(page, "Done").click();
+  await expect(departures(page).first()).toContainText(/17:3\d/);
+  await button(page, "Date").click();
   await page.getByRole("textbox", { name: "Choose a date" }).fill("2099-01-01");
-  await page.getByRole("button", { name: "Done" }).click();
+  await button(page, "Done").click();
   await expect(page.getByText("The timetable doesn't cover this date")).toBeVisible();
 
   await page.reload();
-  await page.getByRole("tab", { name: "Transport" }).click();
-  await expect(page.getByRole("button", { name: /Tram \d+ .*10:\d\d/ })).toBeVisible();
+  await showTab(page, "Transport");
+  await expect(button(page, /Tram \d+ .*10:\d\d/)).toBeVisible();
 });
 
-test("a timetable viewed earlier opens in airplane mode with its age, also after a restart", async ({
+test("in airplane mode a timetable viewed earlier opens with its age, and Pay is disabled", async ({
   page,
   context,
   backend,
   openApp,
 }) => {
+  const zone = SAMPLE_ZONES.roundTheClock;
+  const pay = button(page, "Pay 40 Kč · ");
   await page.clock.install();
-  await openApp({ as: "guest" });
+  await openApp({ as: await registerDriver(backend), at: zone });
+  await parkHere(page, zone);
+  await expect(pay).toBeEnabled();
+  await button(page, "Close").click();
   await openStop(page, "andel", "Anděl");
   await expect(departures(page).first()).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => localStorage.getItem("orloj.queries")))
     .toContain("stop timetable");
-  await page.getByRole("button", { name: "Back" }).click();
+  await button(page, "Back").click();
 
   await context.setOffline(true);
   await page.clock.fastForward("02:00:00");
   await openStop(page, "and", "Anděl");
   await expect(page.getByRole("alert")).toHaveText(/saved 2 h ago/);
   await expect(departures(page).first()).toContainText(/12:0\d.*No live data/);
+  await button(page, "Back").click();
+  await showTab(page, "Map");
+  await tapMap(page, zone);
+  await expect(page.getByText("No connection — payment unavailable")).toBeVisible();
+  await expect(pay).toBeDisabled();
 
   backend.setSwitches({ apiDown: true });
   await context.setOffline(false);
   await page.reload();
-  await page.getByRole("tab", { name: "Transport" }).click();
-  await expect(page.getByRole("button", { name: "Tram 22" })).toBeVisible();
+  await showTab(page, "Transport");
+  await expect(button(page, "Tram 22")).toBeVisible();
   await openStop(page, "andel", "Anděl");
   await expect(departures(page).first()).toContainText(/12:0\d/);
 });

@@ -13,7 +13,7 @@ async function start(): Promise<void> {
     deviceClock: systemClock,
     secrets: browserSecrets,
     files: browserFiles,
-    map: createBrowserMap(`${serverUrl}/basemap.geojson`),
+    map: createBrowserMap(serverUrl),
     geofences: createBrowserGeofences(),
     openSettings: () =>
       alert("In a browser, permissions are in the site settings beside the address."),

@@ -76,6 +76,7 @@ export function sampleCarFiles(): SampleFiles {
         vehicle_type_id: String(index % CAR_MODELS.length),
         lat,
         lon,
+        rental_uris: { web: `https://cars.example.test/${index + 1}` },
         is_reserved: index === 0,
         is_disabled: false,
         current_range_meters: 120_000 + ((index * 70_000) % 360_000),

@@ -9,12 +9,6 @@ const DOOR_FROM_STREET_M = 14;
 
 const at = (point: Point) => ({ ...toLatLon(point), district: `Praha ${districtAt(point)}` });
 
-const landmarks = () =>
-  LANDMARKS.split("\n").flatMap((line) => {
-    const [name, name_en, kind, min_zoom, position = ""] = line.trim().split("|");
-    return path(position).map((point) => ({ name, name_en, kind, min_zoom, ...at(point) }));
-  });
-
 /** A street and its houses, each with a made-up land-register number before its street number. */
 function streetWithAddresses({ name, points }: NamedPath, streetIndex: number) {
   const edges = edgesOf(points);
@@ -38,7 +32,7 @@ function streetWithAddresses({ name, points }: NamedPath, streetIndex: number) {
 export const samplePlaceFiles = (): SampleFiles => ({
   "places.csv": Papa.unparse<object>(
     [
-      ...landmarks(),
+      ...LANDMARKS.map(({ point, ...landmark }) => ({ ...landmark, ...at(point) })),
       ...DISTRICTS.map(({ name, centre }) => ({
         name,
         kind: "macrohood",

@@ -1,5 +1,7 @@
+import { path } from "../streets/plane";
+
 /** Name, English name, kind, the zoom from which a map would show it, and position. */
-export const LANDMARKS = `
+const TABLE = `
   Karlův most|Charles Bridge|attraction|12|865,4114
   Pražský hrad|Prague Castle|castle|12|905,4000
   Pražský orloj|Prague Astronomical Clock|attraction|13|870,4207
@@ -60,3 +62,8 @@ export const LANDMARKS = `
   Vysoká škola ekonomická|Prague University of Economics|university|15|842,4412
   Fakultní nemocnice v Motole|Motol University Hospital|hospital|13|737,3415
   Všeobecná fakultní nemocnice|General University Hospital|hospital|14|737,4218`;
+
+export const LANDMARKS = TABLE.split("\n").flatMap((line) => {
+  const [name, name_en, kind, min_zoom, position = ""] = line.trim().split("|");
+  return path(position).map((point) => ({ name, name_en, kind, min_zoom, point }));
+});

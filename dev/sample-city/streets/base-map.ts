@@ -1,3 +1,4 @@
+import { LANDMARKS } from "../places/landmarks";
 import { layOutBlocks } from "./blocks";
 import {
   AVENUES,
@@ -9,6 +10,7 @@ import {
   PARKS,
   RAILWAYS,
   STREETS,
+  TRAMWAYS,
   VLTAVA,
 } from "./geography";
 import { closed, smoothed, toCoordinates, type Point } from "./plane";
@@ -18,6 +20,9 @@ const feature = (properties: object, type: string, coordinates: unknown) => ({
   properties,
   geometry: { type, coordinates },
 });
+
+const spot = (properties: object, point: Point) =>
+  feature(properties, "Point", toCoordinates([point])[0]);
 
 const line = (properties: object, points: Point[]) =>
   feature(properties, "LineString", toCoordinates(points));
@@ -48,15 +53,18 @@ export function baseMap(): string {
         : area({ layer: "building" }, outline),
     ),
     ...RAILWAYS.map((points) => line({ layer: "rail", kind: "rail" }, smoothed(smoothed(points)))),
+    ...TRAMWAYS.map((points) => line({ layer: "rail", kind: "tram" }, points)),
     ...sideStreets.map((points) => line({ layer: "street" }, points)),
-    line({ layer: "street", name: "Staroměstské náměstí" }, closed(OLD_TOWN_SQUARE)),
+    area({ layer: "square" }, OLD_TOWN_SQUARE),
+    line({ layer: "street" }, closed(OLD_TOWN_SQUARE)),
     ...ways.map(({ name, points }) => line({ layer: "street", name }, points)),
     ...[...AVENUES, ...BRIDGES].map(({ points }) =>
       line({ layer: "road", kind: "secondary" }, points),
     ),
     ...MAIN_ROADS.map(({ points }) => line({ layer: "road", kind: "trunk" }, points)),
     ...DISTRICTS.map(({ name, centre }) =>
-      feature({ layer: "label", kind: "macrohood", name }, "Point", toCoordinates([centre])[0]),
+      spot({ layer: "label", kind: "macrohood", name }, centre),
     ),
+    ...LANDMARKS.map(({ name, point }) => spot({ layer: "landmark", name }, point)),
   ]);
 }

@@ -1,9 +1,8 @@
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from "maplibre-gl";
 import type { MapColours } from "@/constants/map-colours";
-import { ceilingOf, MAP_LEVELS } from "@/lib/map/layers";
+import { ceilingOf, MAP_LEVELS, UNDER_STREET_NAMES } from "@/lib/map/layers";
 
 export const BASEMAP = "basemap";
-export const BASEMAP_CREDIT = "© OpenStreetMap, ČÚZK";
 
 const byZoom = (...stops: number[]) =>
   ["interpolate", ["exponential", 1.7], ["zoom"], ...stops] as ExpressionSpecification;
@@ -56,6 +55,12 @@ const ways = (colours: MapColours): LayerSpecification[] => [
     paint: { "line-color": ink, "line-width": width },
   })),
   {
+    id: "base-squares",
+    type: "fill",
+    ...drawing("square"),
+    paint: { "fill-color": colours.street },
+  },
+  {
     id: "base-rails",
     type: "line",
     ...drawing("rail", "rail", "tram"),
@@ -63,6 +68,12 @@ const ways = (colours: MapColours): LayerSpecification[] => [
     paint: { "line-color": colours.rail, "line-width": byZoom(12, 0.5, 16, 1, 19, 2.5) },
   },
 ];
+
+const lettering = (ink: string, { halo }: MapColours) => ({
+  "text-color": ink,
+  "text-halo-color": halo,
+  "text-halo-width": 1.4,
+});
 
 const names = (colours: MapColours): LayerSpecification[] => [
   {
@@ -72,18 +83,25 @@ const names = (colours: MapColours): LayerSpecification[] => [
     minzoom: 14.5,
     layout: {
       "symbol-placement": "line",
-      // Zone codes win any clash, so a name needs several places to try.
-      "symbol-spacing": 150,
       "text-field": ["get", "name"],
       "text-font": FONT,
       "text-size": byZoom(14, 10, 16, 11, 19, 14),
       "text-max-angle": 30,
     },
-    paint: {
-      "text-color": colours.streetName,
-      "text-halo-color": colours.halo,
-      "text-halo-width": 1.2,
+    paint: lettering(colours.streetName, colours),
+  },
+  {
+    id: "base-landmark-names",
+    type: "symbol",
+    ...drawing("landmark"),
+    minzoom: 14,
+    layout: {
+      "text-field": ["get", "name"],
+      "text-font": BOLD_FONT,
+      "text-size": byZoom(14, 10.5, 16, 12),
+      "text-max-width": 7,
     },
+    paint: lettering(colours.districtName, colours),
   },
   {
     id: "base-district-names",
@@ -100,11 +118,7 @@ const names = (colours: MapColours): LayerSpecification[] => [
       "text-letter-spacing": 0.08,
       "text-padding": 16,
     },
-    paint: {
-      "text-color": colours.districtName,
-      "text-halo-color": colours.halo,
-      "text-halo-width": 1.5,
-    },
+    paint: lettering(colours.districtName, colours),
   },
 ];
 
@@ -116,11 +130,11 @@ export const basemapStyle = (url: string, colours: MapColours): StyleSpecificati
   transition: { duration: 0 },
   sources: { [BASEMAP]: { type: "geojson", data: url, maxzoom: 16 } },
   layers: [
-    ...basemapLayers(colours),
-    ...MAP_LEVELS.map((level): LayerSpecification => ({
-      id: ceilingOf(level),
-      type: "background",
-      layout: { visibility: "none" },
-    })),
+    ...ground(colours),
+    ...ways(colours),
+    ...MAP_LEVELS.flatMap((level): LayerSpecification[] => [
+      { id: ceilingOf(level), type: "background", layout: { visibility: "none" } },
+      ...(level === UNDER_STREET_NAMES ? names(colours) : []),
+    ]),
   ],
 });

@@ -1,12 +1,7 @@
 import type { LatLon } from "@orloj/common";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
-import { Text } from "@/components/text";
-import { corner, space } from "@/constants/metrics";
-import { withOpacity } from "@/constants/palette";
-import { themed } from "@/hooks/use-theme";
 import type { EngineViewProps, Viewport } from "@/lib/map/map-engine";
-import { BASEMAP_CREDIT } from "./basemap-style";
+import { BasemapCredit } from "./basemap-credit";
 import { MapSurface, SurfaceContext } from "./map-surface";
 
 const FILL = { position: "absolute", inset: 0 } as const;
@@ -18,10 +13,10 @@ export function BrowserView({
   onViewportChange,
   onPress,
   children,
-  ...options
-}: EngineViewProps & { basemapUrl: string }) {
-  const { scheme, label } = options;
-  const styles = useStyles();
+  scheme,
+  label,
+  serverUrl,
+}: EngineViewProps & { serverUrl: string }) {
   const element = useRef<HTMLDivElement>(null);
   const camera = useRef(initialCamera);
   const surface = useRef<MapSurface>(undefined);
@@ -36,7 +31,9 @@ export function BrowserView({
   const openSurface = useEffectEvent(
     (container: HTMLElement) =>
       new MapSurface({
-        ...options,
+        scheme,
+        label,
+        basemapUrl: `${serverUrl}/basemap.geojson`,
         container,
         camera: camera.current,
         onReady: setReadySurface,
@@ -65,24 +62,8 @@ export function BrowserView({
   return (
     <>
       <div ref={element} data-testid={inFront ? "map" : undefined} style={FILL} />
-      <Text variant="caption" colour="muted" style={styles.credit}>
-        {BASEMAP_CREDIT}
-      </Text>
+      <BasemapCredit serverUrl={serverUrl} />
       <SurfaceContext value={readySurface}>{children}</SurfaceContext>
     </>
   );
 }
-
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    credit: {
-      position: "absolute",
-      left: space.lg,
-      bottom: 6,
-      paddingHorizontal: 6,
-      borderRadius: corner.sm,
-      fontSize: 11,
-      backgroundColor: withOpacity(palette.card, 0.85),
-    },
-  }),
-);

@@ -10,7 +10,7 @@ import { createContext } from "react";
 import { mapColours } from "@/constants/map-colours";
 import { TOUCH_SIZE } from "@/constants/metrics";
 import type { Scheme } from "@/constants/palette";
-import { insetsOf, ZOOM, type MapCamera } from "@/lib/map/camera";
+import { BOUNDS_PADDING, ZOOM, type MapCamera } from "@/lib/map/camera";
 import { toPosition } from "@/lib/map/features";
 import { ceilingOf, MAP_LEVELS, type MapLayer } from "@/lib/map/layers";
 import type { EngineSourceProps, EngineViewProps } from "@/lib/map/map-engine";
@@ -19,7 +19,7 @@ import { addIcon } from "./icons";
 
 const BASEMAP_RETRY_MS = 5000;
 
-interface Options extends Pick<EngineViewProps, "label" | "scheme" | "interactive"> {
+interface Options extends Pick<EngineViewProps, "label" | "scheme"> {
   container: HTMLElement;
   basemapUrl: string;
   camera: MapCamera;
@@ -47,10 +47,9 @@ export class MapSurface {
   #basemapRetry?: number;
 
   constructor(options: Options) {
-    const { container, basemapUrl, scheme, label, interactive, camera, onReady } = options;
+    const { container, basemapUrl, scheme, label, camera, onReady } = options;
     const map = new MapLibre({
       container,
-      interactive,
       style: basemapStyle(basemapUrl, mapColours[scheme]),
       locale: { "Map.Title": label },
       minZoom: ZOOM.min,
@@ -91,7 +90,7 @@ export class MapSurface {
 
   moveTo(camera: MapCamera, duration: number): void {
     if ("bounds" in camera)
-      this.#map.fitBounds(camera.bounds, { padding: insetsOf(camera), linear: true, duration });
+      this.#map.fitBounds(camera.bounds, { padding: BOUNDS_PADDING, linear: true, duration });
     else this.#map.easeTo({ center: toPosition(camera.centre), zoom: camera.zoom, duration });
   }
 

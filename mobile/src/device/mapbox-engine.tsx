@@ -7,5 +7,5 @@ export function createMapboxEngine(accessToken: string): MapEngine {
   // In this order: to reach the telemetry setting, Android builds a map, which needs the token.
   void setAccessToken(accessToken);
   setTelemetryEnabled(false);
-  return { View: MapboxView, Source: MapboxSource, credit: "© Mapbox, © OpenStreetMap" };
+  return { View: MapboxView, Source: MapboxSource };
 }

@@ -9,7 +9,7 @@ import {
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/constants/metrics";
-import { insetsOf, ZOOM, type MapCamera } from "@/lib/map/camera";
+import { BOUNDS_PADDING, ZOOM, type MapCamera } from "@/lib/map/camera";
 import { toLatLon, toPosition } from "@/lib/map/features";
 import { ceilingOf, MAP_LEVELS } from "@/lib/map/layers";
 import type { EngineViewProps, Viewport } from "@/lib/map/map-engine";
@@ -24,7 +24,7 @@ function toStop(camera: MapCamera): CameraStop {
   if ("centre" in camera)
     return { centerCoordinate: toPosition(camera.centre), zoomLevel: camera.zoom };
   const [west, south, east, north] = camera.bounds;
-  const { top, right, bottom, left } = insetsOf(camera);
+  const { top, right, bottom, left } = BOUNDS_PADDING;
   return {
     bounds: { sw: [west, south], ne: [east, north] },
     padding: { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
@@ -45,7 +45,6 @@ export function MapboxView({
   label,
   scheme,
   initialCamera,
-  interactive,
   onViewportChange,
   onPress,
   children,
@@ -80,8 +79,6 @@ export function MapboxView({
       style={StyleSheet.absoluteFill}
       styleURL={scheme === "dark" ? StyleURL.Dark : StyleURL.Light}
       projection="mercator"
-      scrollEnabled={interactive}
-      zoomEnabled={interactive}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
@@ -89,7 +86,8 @@ export function MapboxView({
       attributionPosition={ATTRIBUTION_POSITION}
       // Android's surface view ignores rounded corners and page transitions.
       surfaceView={false}
-      requestDisallowInterceptTouchEvent={interactive}
+      // Otherwise a page that scrolls takes a drag away from the map on Android.
+      requestDisallowInterceptTouchEvent
       onCameraChanged={noteCamera}
       onMapIdle={noteCamera}
       onPress={({ geometry }) => onPress?.(toLatLon(geometry.coordinates))}

@@ -1,10 +1,10 @@
 import type { LatLon } from "@orloj/common";
 import type { Feature, FeatureCollection, Geometry } from "geojson";
-import { use, useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useRuntime } from "@/hooks/use-runtime";
 import { nearestFeature } from "@/lib/map/features";
 import type { MapLayer, MapLevel } from "@/lib/map/layers";
-import { MapContext } from "./map-context";
+import { useEnclosingMap } from "./map-context";
 
 const CLUSTERING = { radius: 56, maxZoom: 14 };
 
@@ -29,9 +29,7 @@ export function MapSource<Properties extends object | null>({
   ...props
 }: Props<Properties>) {
   const { map: Engine } = useRuntime();
-  const map = use(MapContext);
-  if (!map) throw new Error("<MapSource> was rendered outside <MapView>");
-  const { inFront, zoomInOn } = map;
+  const { inFront, zoomInOn } = useEnclosingMap();
 
   // A covered map keeps what it has, and catches up when it comes to the front.
   const [shown, setShown] = useState(data);

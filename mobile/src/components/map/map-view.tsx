@@ -10,11 +10,12 @@ import {
   type ReactNode,
   type Ref,
 } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { mapColours } from "@/constants/map-colours";
+import { corner } from "@/constants/metrics";
 import { useRuntime } from "@/hooks/use-runtime";
-import { useScheme } from "@/hooks/use-theme";
+import { themed, useScheme } from "@/hooks/use-theme";
 import { ZOOM, type MapCamera } from "@/lib/map/camera";
 import type { EngineHandle, MapHandle, Viewport } from "@/lib/map/map-engine";
 import { MapContext } from "./map-context";
@@ -28,30 +29,23 @@ interface Props {
   label: string;
   /** The map opens here, and flies here again whenever the value changes. */
   camera: MapCamera;
-  /** False for a map that only illustrates, as in a page that scrolls. */
-  interactive?: boolean;
   onViewportChange?: (viewport: Viewport) => void;
   /** A press that no source took. */
   onPress?: (at: LatLon) => void;
-  /** Gives the map its size. Without it, the map fills its parent. */
-  style?: StyleProp<ViewStyle>;
+  /** Makes the map a card of the size that it gives. Without it, the map fills its parent. */
+  style?: ViewStyle;
   children?: ReactNode;
 }
 
-export function MapView({
-  ref,
-  camera,
-  interactive = true,
-  onViewportChange,
-  style = StyleSheet.absoluteFill,
-  ...props
-}: Props) {
+export function MapView({ ref, camera, onViewportChange, style, ...props }: Props) {
   const { map: Engine } = useRuntime();
+  const styles = useStyles();
   const scheme = useScheme();
   const inFront = useIsFocused();
   const flightMs = useReducedMotion() ? 0 : FLIGHT_MS;
   const engine = useRef<EngineHandle>(null);
   const inView = useRef<Viewport>(undefined);
+  const [zoom, setZoom] = useState<number>(ZOOM.street);
 
   const flyTo = useCallback(
     (to: MapCamera) => {
@@ -74,23 +68,28 @@ export function MapView({
   const context = useMemo(
     () => ({
       inFront,
-      zoomInOn: (centre: LatLon) =>
-        flyTo({ centre, zoom: (inView.current?.zoom ?? ZOOM.street) + ZOOM_STEP }),
+      zoom,
+      zoomInOn: (centre: LatLon) => flyTo({ centre, zoom: zoom + ZOOM_STEP }),
     }),
-    [inFront, flyTo],
+    [inFront, zoom, flyTo],
   );
 
   return (
-    <View style={[styles.frame, { backgroundColor: mapColours[scheme].land }, style]}>
+    <View
+      style={[
+        style ? [styles.card, style] : StyleSheet.absoluteFill,
+        { backgroundColor: mapColours[scheme].land },
+      ]}
+    >
       <MapContext value={context}>
         <Engine.View
           ref={engine}
           scheme={scheme}
           initialCamera={initialCamera}
-          interactive={interactive}
           inFront={inFront}
           onViewportChange={(viewport) => {
             inView.current = viewport;
+            setZoom(viewport.zoom);
             onViewportChange?.(viewport);
           }}
           {...props}
@@ -100,4 +99,13 @@ export function MapView({
   );
 }
 
-const styles = StyleSheet.create({ frame: { overflow: "hidden" } });
+const useStyles = themed((palette) =>
+  StyleSheet.create({
+    card: {
+      overflow: "hidden",
+      borderRadius: corner.xl,
+      borderWidth: 1,
+      borderColor: palette.border,
+    },
+  }),
+);

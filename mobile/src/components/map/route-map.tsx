@@ -1,16 +1,12 @@
 import type { Bbox } from "@orloj/common";
 import type { FeatureCollection, Geometry } from "geojson";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { corner } from "@/constants/metrics";
-import { themed } from "@/hooks/use-theme";
+import { useWindowDimensions } from "react-native";
 import { MapSource } from "./map-source";
 import { MapView } from "./map-view";
 import { themedLayers } from "./themed-layers";
 
 const SHARE_OF_SCREEN = 0.3;
-// The map's credits lie along its foot.
-const PADDING = { top: 24, right: 24, bottom: 44, left: 24 };
 
 interface RouteStop {
   stopId: string;
@@ -29,14 +25,9 @@ interface Props {
 
 /** Routes in their lines' colours with their stops, at the top of a page. */
 export function RouteMap({ label, bounds, routes, stops, onPressStop, children }: Props) {
-  const styles = useStyles();
   const { height } = useWindowDimensions();
   return (
-    <MapView
-      label={label}
-      camera={{ bounds, padding: PADDING }}
-      style={[styles.map, { height: height * SHARE_OF_SCREEN }]}
-    >
+    <MapView label={label} camera={{ bounds }} style={{ height: height * SHARE_OF_SCREEN }}>
       <MapSource id="line-route" level="routes" data={routes} layers={useRouteLayers()} />
       <MapSource
         id="line-stops"
@@ -91,9 +82,3 @@ const useStopLayers = themedLayers((colours, palette) => [
     paint: { "text-color": palette.text, "text-halo-color": colours.halo, "text-halo-width": 1.5 },
   },
 ]);
-
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    map: { borderRadius: corner.xl, borderWidth: 1, borderColor: palette.border },
-  }),
-);

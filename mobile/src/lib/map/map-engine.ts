@@ -24,7 +24,6 @@ export interface EngineViewProps {
   label: string;
   scheme: Scheme;
   initialCamera: MapCamera;
-  interactive: boolean;
   /** False while another page or tab covers the map. */
   inFront: boolean;
   /** Called for the first view, and whenever the camera comes to rest. */
@@ -48,8 +47,6 @@ export interface EngineSourceProps {
 export interface MapEngine {
   View: ComponentType<EngineViewProps>;
   Source: ComponentType<EngineSourceProps>;
-  /** Whom to credit for the base map. */
-  credit: string;
 }
 
 /** An engine credits its base map along the foot. The licences ask that nothing covers it. */

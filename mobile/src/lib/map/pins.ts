@@ -7,8 +7,8 @@ const IS_CLUSTER: Expression = ["has", "point_count"];
 export const IS_PIN: Expression = ["!", IS_CLUSTER];
 
 /** The paint of a round pin, on which a white icon or text then stands. */
-export const pinPaint = (fill: string | Expression, colours: MapColours) => ({
-  "circle-radius": PIN_RADIUS,
+export const pinPaint = (fill: string | Expression, colours: MapColours, radius = PIN_RADIUS) => ({
+  "circle-radius": radius,
   "circle-color": fill,
   "circle-stroke-width": 2,
   "circle-stroke-color": colours.halo,

@@ -47,7 +47,6 @@ export const map = {
       "Orloj vychází z dat těchto vydavatelů, upravených pro aplikaci. Pokud se liší od dopravní značky, platí značka.",
     sources: "Zdroje",
     licences: "Licence",
-    baseMap: "Podkladová mapa",
     zones: { what: "Parkovací zóny a tarify", who: "TSK Praha a IPR Praha, CC BY-SA\u00a04.0" },
     carParks: {
       what: "Parkoviště",
@@ -59,5 +58,6 @@ export const map = {
       who: "ČÚZK (RÚIAN), CC BY\u00a04.0; ©\u00a0přispěvatelé OpenStreetMap, ODbL",
     },
     mobility: { what: "Kola, auta a nabíječky", who: "Provozovatel uvedený v detailu místa" },
+    baseMap: { what: "Podkladová mapa", who: "Vydavatelé uvedení u dolního okraje mapy" },
   },
 };

@@ -46,7 +46,6 @@ export const map = {
       "Orloj is built on these publishers' data, adapted for the app. Where it differs from a street sign, the sign counts.",
     sources: "Sources",
     licences: "Licences",
-    baseMap: "Base map",
     zones: { what: "Street zones and tariffs", who: "TSK Praha and IPR Praha, CC BY-SA\u00a04.0" },
     carParks: {
       what: "Car parks",
@@ -58,5 +57,6 @@ export const map = {
       who: "ČÚZK (RÚIAN), CC BY\u00a04.0; ©\u00a0OpenStreetMap contributors, ODbL",
     },
     mobility: { what: "Bikes, cars and chargers", who: "The operator named on each pin's sheet" },
+    baseMap: { what: "Base map", who: "The publishers named at the foot of each map" },
   },
 };

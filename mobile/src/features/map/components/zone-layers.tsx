@@ -53,7 +53,19 @@ const useZoneLayers = themedLayers((colours, palette) => [
     minzoom: ZONES_MIN_ZOOM,
     filter: IS_PRICED,
     layout: { "line-join": "round" },
-    paint: { "line-color": byType(colours), "line-width": 1, "line-opacity": 0.75 },
+    paint: {
+      "line-color": byType(colours),
+      "line-width": 1,
+      "line-opacity": [
+        "interpolate",
+        ["linear"],
+        ["zoom"],
+        ZONES_MIN_ZOOM,
+        0.3,
+        CODES_MIN_ZOOM,
+        0.75,
+      ],
+    },
   },
   {
     id: "unpriced-zone-edges",
@@ -69,8 +81,8 @@ const useZoneLayers = themedLayers((colours, palette) => [
     layout: {
       "text-field": ["get", "code"],
       "text-size": 11,
-      // Leaves room for the codes of both sides of a narrow street.
-      "text-variable-anchor": ["center", "top", "bottom"],
+      // Steps aside for the street's name, and for the code of its other side.
+      "text-variable-anchor": ["center", "top", "bottom", "left", "right"],
       "text-radial-offset": 1.1,
     },
     paint: {

@@ -4,7 +4,6 @@ import { Icon, type IconName } from "@/components/icon";
 import { Page } from "@/components/page";
 import { Row, RowGroup } from "@/components/row";
 import { Text } from "@/components/text";
-import { useRuntime } from "@/hooks/use-runtime";
 
 const SOURCES = [
   { id: "zones", icon: "car-outline" },
@@ -12,6 +11,7 @@ const SOURCES = [
   { id: "transit", icon: "train-outline" },
   { id: "places", icon: "location-outline" },
   { id: "mobility", icon: "bicycle-outline" },
+  { id: "baseMap", icon: "map-outline" },
 ] as const satisfies { id: string; icon: IconName }[];
 
 const LICENCES = [
@@ -22,7 +22,6 @@ const LICENCES = [
 
 export function DataCreditsPage() {
   const { t } = useTranslation("map");
-  const { map } = useRuntime();
   return (
     <Page title={t("credits.title")}>
       <Text variant="small" colour="muted">
@@ -37,7 +36,6 @@ export function DataCreditsPage() {
             subtitle={t(`credits.${id}.who`)}
           />
         ))}
-        <Row icon="map-outline" title={t("credits.baseMap")} subtitle={map.credit} />
       </RowGroup>
       <RowGroup title={t("credits.licences")}>
         {LICENCES.map(({ name, url }) => (

@@ -79,9 +79,6 @@ export function MapPage() {
         <Stack gap="xs" style={styles.passThrough}>
           <SearchPill />
           <LayerChips />
-          {location.obstacle && (
-            <LocationBanner cause={location.obstacle} onDismiss={location.dismiss} />
-          )}
           <MapNotice
             hasAllZones={zones.isComplete}
             onRetry={zones.retry}
@@ -104,6 +101,9 @@ export function MapPage() {
               onPress={locate}
             />
           </Stack>
+          {location.obstacle && (
+            <LocationBanner cause={location.obstacle} onDismiss={location.dismiss} />
+          )}
           <ParkHere onDoubt={setCandidates} />
           <RunningSessionPill />
         </Stack>

@@ -19,7 +19,7 @@ export function CarMap({ car, lastSeen }: { car: LatLon; lastSeen: LatLon | unde
   const driver = usePosition() ?? lastSeen;
   const camera: MapCamera =
     lastSeen && distanceM(car, lastSeen) > FITS_STREET_ZOOM_M
-      ? { bounds: bboxOf([car, lastSeen]), padding: 48 }
+      ? { bounds: bboxOf([car, lastSeen]) }
       : { centre: car, zoom: ZOOM.street };
   const data = useMemo(
     () =>

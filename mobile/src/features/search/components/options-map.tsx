@@ -1,18 +1,17 @@
 import { bboxAround, bboxOf, ZONE_TYPES, type LatLon } from "@orloj/common";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { MapSource } from "@/components/map/map-source";
 import { MapView } from "@/components/map/map-view";
 import { themedLayers } from "@/components/map/themed-layers";
-import { corner } from "@/constants/metrics";
 import { ZONE_TONES } from "@/features/zones";
-import { themed } from "@/hooks/use-theme";
 import { featureCollection, pointFeature, toLatLon } from "@/lib/map/features";
-import { mapIcon } from "@/lib/map/layers";
+import { mapIcon, type Expression } from "@/lib/map/layers";
+import { pinPaint } from "@/lib/map/pins";
 import type { ParkingOption } from "../lib/parking-options";
 
-const LEAST_RADIUS_M = 120;
+const SIZE = { height: 220 };
+const LEAST_RADIUS_M = 80;
 
 interface Props {
   destination: LatLon;
@@ -23,7 +22,6 @@ interface Props {
 /** A numbered pin for each option, and a dot for each zone folded under one. */
 export function OptionsMap({ destination, options, onOpenZone }: Props) {
   const { t } = useTranslation("search");
-  const styles = useStyles();
 
   const flag = useMemo(() => featureCollection([pointFeature(destination, {})]), [destination]);
   const pins = useMemo(
@@ -42,7 +40,7 @@ export function OptionsMap({ destination, options, onOpenZone }: Props) {
   const bounds = bboxOf([...corners, ...options.map(({ zone }) => zone)]);
 
   return (
-    <MapView label={t("car.map")} camera={{ bounds, padding: 24 }} style={styles.map}>
+    <MapView label={t("car.map")} camera={{ bounds }} style={SIZE}>
       <MapSource
         id="parking-options"
         level="pins"
@@ -57,20 +55,20 @@ export function OptionsMap({ destination, options, onOpenZone }: Props) {
 
 const usePinLayers = themedLayers((colours, palette) => {
   const byType = ZONE_TYPES.flatMap((type) => [type, palette[ZONE_TONES[type]]]);
-  const colour = ["match", ["get", "type"], ...byType, palette.muted];
-  const disc = { "circle-color": colour, "circle-stroke-color": colours.halo };
+  const colour: Expression = ["match", ["get", "type"], ...byType, palette.muted];
   return [
     {
       id: "option-dots",
       type: "circle",
       filter: ["!", ["has", "number"]],
-      paint: { ...disc, "circle-radius": 3.5, "circle-stroke-width": 1 },
+      paint: pinPaint(colour, colours, 3.5),
     },
     {
       id: "option-pins",
       type: "circle",
       filter: ["has", "number"],
-      paint: { ...disc, "circle-radius": 11, "circle-stroke-width": 2 },
+      layout: { "circle-sort-key": ["*", -1, ["get", "number"]] },
+      paint: pinPaint(colour, colours, 11),
     },
     {
       id: "option-numbers",
@@ -79,7 +77,7 @@ const usePinLayers = themedLayers((colours, palette) => {
       layout: {
         "text-field": ["to-string", ["get", "number"]],
         "text-size": 13,
-        "text-padding": 0,
+        "text-padding": 2,
         "symbol-sort-key": ["get", "number"],
       },
       paint: { "text-color": palette.ground },
@@ -97,12 +95,7 @@ const useFlagLayers = themedLayers((colours, palette) => [
   {
     id: "destination-pin",
     type: "circle",
-    paint: {
-      "circle-color": palette.dangerFill,
-      "circle-radius": 12,
-      "circle-stroke-color": colours.halo,
-      "circle-stroke-width": 2,
-    },
+    paint: pinPaint(palette.dangerFill, colours, 12),
   },
   {
     id: "destination-flag",
@@ -115,9 +108,3 @@ const useFlagLayers = themedLayers((colours, palette) => [
     },
   },
 ]);
-
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    map: { height: 210, borderRadius: corner.xl, borderWidth: 1, borderColor: palette.border },
-  }),
-);

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/banner";
 import { Row, RowGroup } from "@/components/row";
+import { useRuntime } from "@/hooks/use-runtime";
 import type { PageProps } from "@/lib/navigation";
 import { askForLocation } from "@/lib/position";
 import { PlaceFinder } from "../components/place-finder";
@@ -11,7 +12,8 @@ import { rememberPlace } from "../lib/known-places";
 import type { TripEnd } from "../lib/trip";
 
 export function OriginPage({ route, navigation }: PageProps<"SearchOrigin">) {
-  const { t } = useTranslation("search");
+  const { t } = useTranslation(["search", "general"]);
+  const { openSettings } = useRuntime();
   const [isLocationRefused, setLocationRefused] = useState(false);
 
   const startAt = (origin: TripEnd) =>
@@ -31,7 +33,12 @@ export function OriginPage({ route, navigation }: PageProps<"SearchOrigin">) {
       }}
     >
       {isLocationRefused && (
-        <Banner tone="warning" icon="location-outline" message={t("locationRefused")} />
+        <Banner
+          tone="warning"
+          icon="location-outline"
+          message={t("locationRefused")}
+          action={{ label: t("general:openSettings"), onPress: openSettings }}
+        />
       )}
       <RowGroup>
         <Row icon="navigate-outline" title={t("myLocation")} onPress={() => void startHere()} />

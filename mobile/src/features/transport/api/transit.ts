@@ -1,18 +1,28 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS, type CalendarDate, type LiveQuery } from "@orloj/common";
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  type CalendarDate,
+  type LiveQuery,
+  type StopSummary,
+} from "@orloj/common";
 import { useIsFocused } from "@react-navigation/native";
 import {
   keepPreviousData,
+  queryOptions,
   useQuery,
   useQueryClient,
   type QueryClient,
 } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useRuntime } from "@/hooks/use-runtime";
+import type { Api } from "@/lib/api/api";
 import { keptOnPhone } from "@/lib/query-cache";
 import { packTimetable, type PackedTimetable } from "../lib/packed-timetable";
 
 export const LIVE_POLL_MS = 5 * SECOND_MS;
 const BOARD_POLL_MS = 15 * SECOND_MS;
+const FULL_BOARD = 200;
 
 /** Polls only while its page is in front, and catches up on returning to it. */
 const usePolling = (everyMs: number) => ({
@@ -65,20 +75,17 @@ export function useSavedStops() {
   ];
 }
 
-/** A stop goes by each of its platforms' ids. This is the one that its timetable was saved under. */
-function useSavedStopId(id: string): string {
-  const queryClient = useQueryClient();
-  return useMemo(() => {
-    const saved = savedTimetables(queryClient).find(
-      ({ stop, services }) => stop.id === id || services.some(({ stopId }) => stopId === id),
-    );
-    return saved?.stopId ?? id;
-  }, [queryClient, id]);
-}
+/** A stop goes by each of its platforms' ids, so its timetables may be saved under another. */
+const savedTimetableOf = (queryClient: QueryClient, id: string) =>
+  savedTimetables(queryClient).find(
+    ({ stop, stopId, services }) =>
+      id === stopId || id === stop.id || services.some((service) => service.stopId === id),
+  );
 
 export function useDayTimetable(id: string, date: CalendarDate, { enabled = true } = {}) {
   const { api } = useRuntime();
-  const savedId = useSavedStopId(id);
+  const queryClient = useQueryClient();
+  const savedId = useMemo(() => savedTimetableOf(queryClient, id)?.stopId ?? id, [queryClient, id]);
   return useQuery({
     queryKey: [TIMETABLES, savedId, date],
     queryFn: async ({ signal }) => {
@@ -94,14 +101,23 @@ export function useDayTimetable(id: string, date: CalendarDate, { enabled = true
   });
 }
 
-export function useNextDepartures(id: string, limit: number) {
+function useBoardQuery(id: string, limit = FULL_BOARD) {
   const { api } = useRuntime();
-  return useQuery({
+  return queryOptions({
     queryKey: ["next departures", id, limit],
     queryFn: ({ signal }) =>
       api.call("GET /stops/:id/departures", { params: { id }, query: { limit }, signal }),
     ...usePolling(BOARD_POLL_MS),
   });
+}
+
+export const useNextDepartures = (id: string, limit?: number) => useQuery(useBoardQuery(id, limit));
+
+/** A stop's name and lines. They come with its board, or with no signal from a saved timetable. */
+export function useStop(id: string): StopSummary | undefined {
+  const queryClient = useQueryClient();
+  const { data } = useQuery({ ...useBoardQuery(id), select: ({ stop }) => stop, enabled: false });
+  return data ?? savedTimetableOf(queryClient, id)?.stop;
 }
 
 export function useLiveVehicles(query: LiveQuery) {

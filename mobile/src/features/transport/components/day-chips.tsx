@@ -1,22 +1,20 @@
-import { addDays, pragueDate, pragueInstant, type CalendarDate } from "@orloj/common";
-import { useState } from "react";
+import { addDays, MINUTE_MS, pragueDate, pragueInstant, type CalendarDate } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "@/components/chip";
+import { PickerChip } from "@/components/picker-chip";
 import { useFormat } from "@/hooks/use-format";
-import { useRuntime } from "@/hooks/use-runtime";
+import { useNow } from "@/hooks/use-now";
 
 interface Props {
-  today: CalendarDate;
   /** Undefined stands for "from now". */
   date: CalendarDate | undefined;
   onChange: (date: CalendarDate | undefined) => void;
 }
 
-export function DayChips({ today, date, onChange }: Props) {
+export function DayChips({ date, onChange }: Props) {
   const { t } = useTranslation("transport");
   const format = useFormat();
-  const { DateTimePicker } = useRuntime();
-  const [isPicking, setPicking] = useState(false);
+  const today = pragueDate(useNow(MINUTE_MS));
   const nearDays = [today, addDays(today, 1)];
   const isFarDay = date !== undefined && !nearDays.includes(date);
 
@@ -37,24 +35,14 @@ export function DayChips({ today, date, onChange }: Props) {
           onPress={() => onChange(day)}
         />
       ))}
-      <Chip
-        icon="calendar-outline"
+      <PickerChip
         label={isFarDay ? format.day(date) : t("stop.date")}
         chosen={isFarDay}
-        onPress={() => setPicking(true)}
+        title={t("stop.chooseDate")}
+        mode="date"
+        value={pragueInstant(date ?? today, "12:00")}
+        onPick={(picked) => onChange(pragueDate(picked))}
       />
-      {isPicking && (
-        <DateTimePicker
-          title={t("stop.chooseDate")}
-          mode="date"
-          value={pragueInstant(date ?? today, "12:00")}
-          onDismiss={() => setPicking(false)}
-          onPick={(picked) => {
-            setPicking(false);
-            onChange(pragueDate(picked));
-          }}
-        />
-      )}
     </ChipRow>
   );
 }

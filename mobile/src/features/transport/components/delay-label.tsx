@@ -1,3 +1,4 @@
+import type { Departure } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/text";
 import type { Tone } from "@/constants/palette";
@@ -16,9 +17,15 @@ export function useDelayWording(delaySec: number | undefined): { label: string; 
   };
 }
 
-export function DelayLabel({ delaySec }: { delaySec: number | undefined }) {
+/** How a trip is running: late, on time, or not at all. */
+export function DelayLabel({ delaySec, disruption }: Pick<Departure, "delaySec" | "disruption">) {
+  const { t } = useTranslation("transport");
   const { label, tone } = useDelayWording(delaySec);
-  return (
+  return disruption ? (
+    <Text variant="label" colour="danger">
+      {t(`disruption.${disruption}`)}
+    </Text>
+  ) : (
     <Text variant="caption" colour={tone}>
       {label}
     </Text>

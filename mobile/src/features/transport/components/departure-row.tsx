@@ -23,6 +23,7 @@ export const DepartureRow = memo(function DepartureRow({ row, soon }: Props) {
   const format = useFormat();
   const time = format.clockTime(row.at);
   const countsDown = soon && !row.disruption;
+  const colour = row.disruption ? "muted" : "text";
   const notes = [
     countsDown && time,
     row.platform && t("platform", { platform: row.platform }),
@@ -34,56 +35,48 @@ export const DepartureRow = memo(function DepartureRow({ row, soon }: Props) {
         <LineBadge line={row} />
       </View>
       <Stack gap="none" grow>
-        <Text numberOfLines={2} colour={row.disruption ? "muted" : "text"}>
-          {row.headsign}
-        </Text>
-        <Inline gap="xs">
-          {notes.length > 0 && (
-            <Text variant="caption" colour="muted" tabular>
-              {notes.join(" · ")}
-            </Text>
-          )}
-          {row.lowFloor && <WheelchairMark label={t("lowFloor")} />}
-        </Inline>
-      </Stack>
-      <View style={styles.when}>
-        {countsDown ? (
-          <MinutesToGo until={expectedAt(row)} />
-        ) : (
+        <Inline spread>
+          <Text numberOfLines={2} colour={colour}>
+            {row.headsign}
+          </Text>
           <Text
             variant="strong"
             tabular
-            colour={row.disruption ? "muted" : "text"}
-            style={row.disruption && styles.struck}
+            colour={colour}
+            style={[styles.when, row.disruption && styles.struck]}
           >
-            {time}
+            {countsDown ? <MinutesToGo until={expectedAt(row)} /> : time}
           </Text>
-        )}
-        {row.disruption && (
-          <Text variant="label" colour="danger">
-            {t(`disruption.${row.disruption}`)}
-          </Text>
-        )}
-        {countsDown && <DelayLabel delaySec={row.delaySec} />}
-      </View>
+        </Inline>
+        <Inline gap="none" spread wrap style={styles.notes}>
+          <Inline gap="xs">
+            {notes.length > 0 && (
+              <Text variant="caption" colour="muted" tabular>
+                {notes.join(" · ")}
+              </Text>
+            )}
+            {row.lowFloor && <WheelchairMark label={t("lowFloor")} />}
+          </Inline>
+          {(soon || row.disruption) && (
+            <DelayLabel delaySec={row.delaySec} disruption={row.disruption} />
+          )}
+        </Inline>
+      </Stack>
     </Inline>
   );
 });
 
-function MinutesToGo({ until }: { until: number }) {
+function MinutesToGo({ until }: { until: number }): string {
   const { t } = useTranslation("transport");
   const format = useFormat();
   const minutes = Math.round((until - useNow(5 * SECOND_MS)) / MINUTE_MS);
-  return (
-    <Text variant="strong" tabular>
-      {minutes > 0 ? format.duration(minutes) : t("now")}
-    </Text>
-  );
+  return minutes > 0 ? format.duration(minutes) : t("now");
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: space.sm },
   line: { minWidth: 38 },
-  when: { alignItems: "flex-end", maxWidth: "40%" },
+  when: { flexShrink: 0 },
+  notes: { columnGap: space.sm },
   struck: { textDecorationLine: "line-through" },
 });

@@ -34,6 +34,7 @@ export function useLineName(): (line: Pick<Mark, "mode" | "lineCode">) => string
 export function LineBadge({ line, large }: { line: Mark; large?: boolean }) {
   const styles = useStyles();
   const lineName = useLineName();
+  const isTight = large && line.lineCode.length > 4;
   return (
     <View
       accessible
@@ -42,10 +43,11 @@ export function LineBadge({ line, large }: { line: Mark; large?: boolean }) {
       style={[styles.badge, large && styles.large, { backgroundColor: line.colour }]}
     >
       <Text
-        variant={large && line.lineCode.length < 5 ? "strong" : "label"}
-        numberOfLines={1}
+        variant={large && line.lineCode.length < 4 ? "strong" : "label"}
+        numberOfLines={isTight ? 2 : 1}
+        centred
         maxFontSizeMultiplier={1.3}
-        style={[styles.code, { color: readableOn(line.colour) }]}
+        style={[styles.code, isTight && styles.tight, { color: readableOn(line.colour) }]}
       >
         {line.lineCode}
       </Text>
@@ -68,5 +70,6 @@ const useStyles = themed((palette) =>
     },
     large: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, borderRadius: corner.lg },
     code: { fontWeight: "700" },
+    tight: { marginHorizontal: -space.xs, fontSize: 11, lineHeight: 13 },
   }),
 );

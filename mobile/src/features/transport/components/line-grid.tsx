@@ -14,11 +14,13 @@ import { markOf } from "../lib/line-mark";
 import { LineBadge, ModeIcon } from "./line-badge";
 
 const CELL_WIDTH = 58;
+// Nobody would scroll past seven hundred buses to the trains and ferries.
+const MODES: TransitMode[] = [...TRANSIT_MODES.filter((mode) => mode !== "bus"), "bus"];
 
 type Item = { mode: TransitMode; night: boolean } | Line[];
 
 function headingsAndRows(lines: Line[], columns: number): Item[] {
-  const headings = TRANSIT_MODES.flatMap((mode) => [false, true].map((night) => ({ mode, night })));
+  const headings = MODES.flatMap((mode) => [false, true].map((night) => ({ mode, night })));
   return headings.flatMap((heading) => {
     const group = lines.filter(
       ({ mode, night }) => mode === heading.mode && night === heading.night,

@@ -4,7 +4,7 @@ import { useNextDepartures } from "../api/transit";
 import { toRow } from "../lib/board";
 
 /** The next departures with their delays. Once they can't be refreshed there are none. */
-export function useLiveRows(stopId: string, limit: number) {
+export function useLiveRows(stopId: string, limit?: number) {
   const { data, isError } = useNextDepartures(stopId, limit);
   const isLost = !useOnline() || isError;
   const board = isLost ? undefined : data;

@@ -6,13 +6,11 @@ import { rowKey, upcomingRows } from "../lib/board";
 import { scheduledRows } from "../lib/packed-timetable";
 import { useLiveRows } from "./use-live-rows";
 
-const LIVE_DEPARTURES = 200;
-
 /** A whole day's departures, or without a `date` all that are still to come. */
 export function useStopBoard(stopId: string, date: CalendarDate | undefined) {
   const now = useNow(15 * SECOND_MS);
   const today = pragueDate(now);
-  const live = useLiveRows(stopId, LIVE_DEPARTURES);
+  const live = useLiveRows(stopId);
   const day = useDayTimetable(stopId, date ?? today);
   // Carries the board past midnight, and is on the phone for tomorrow's ride with no signal.
   const tomorrow = useDayTimetable(stopId, addDays(today, 1), { enabled: day.isSuccess }).data;
@@ -27,11 +25,5 @@ export function useStopBoard(stopId: string, date: CalendarDate | undefined) {
     return scheduled.map((row) => known.get(rowKey(row)) ?? row);
   }, [live.rows, scheduled, date, now]);
 
-  return {
-    now,
-    day,
-    rows,
-    stop: (live.board ?? day.data ?? tomorrow)?.stop,
-    alerts: live.board?.alerts ?? [],
-  };
+  return { now, day, rows, alerts: live.board?.alerts ?? [] };
 }

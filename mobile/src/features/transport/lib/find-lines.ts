@@ -5,7 +5,7 @@ export function matchesName(name: string, typed: string): boolean {
   return searchWords(typed).every((word) => parts.some((part) => part.startsWith(word)));
 }
 
-/** Lines by their code, the exact one first, and lines by the places in their name. */
+/** Lines by their code, the shortest first, and lines by the places in their name. */
 export function findLines(lines: Line[], typed: string): { byCode: Line[]; byName: Line[] } {
   const code = searchWords(typed).join("");
   if (code === "") return { byCode: [], byName: [] };
@@ -13,7 +13,7 @@ export function findLines(lines: Line[], typed: string): { byCode: Line[]; byNam
 
   const byCode = lines
     .filter((line) => codeOf(line).startsWith(code))
-    .sort((a, b) => Number(codeOf(b) === code) - Number(codeOf(a) === code));
+    .sort((a, b) => a.code.length - b.code.length);
   const byName = lines.filter((line) => matchesName(line.name, typed) && !byCode.includes(line));
   return { byCode, byName };
 }

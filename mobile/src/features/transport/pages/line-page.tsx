@@ -2,13 +2,14 @@ import type { LineDetail, LineStop } from "@orloj/common";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { IconButton } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
 import { Page } from "@/components/page";
 import { QueryView } from "@/components/query-view";
 import { SavedAge } from "@/components/saved-age";
-import { Segments } from "@/components/segments";
-import { Stack } from "@/components/stack";
-import { space } from "@/constants/metrics";
+import { Inline, Stack } from "@/components/stack";
+import { Text } from "@/components/text";
+import { space, TOUCH_SIZE } from "@/constants/metrics";
 import type { PageProps } from "@/lib/navigation";
 import { useLine } from "../api/transit";
 import { LineBadge, useLineName } from "../components/line-badge";
@@ -50,17 +51,21 @@ export function LinePage({ route: { params }, navigation }: PageProps<"Line">) {
 
   return (
     <Page {...heading} unscrolled>
-      <Stack style={styles.top}>
+      <Stack gap="sm" style={styles.top}>
         <LineMap line={line} direction={direction} onOpenStop={openStop} />
-        <Segments
-          options={line.directions.map(({ headsign }, value) => ({
-            value,
-            label: headsign,
-            icon: "arrow-forward",
-          }))}
-          value={directionIndex}
-          onChange={setDirectionIndex}
-        />
+        <Inline spread style={styles.direction}>
+          <Text variant="subhead" aria-live="polite">
+            {t("towards", { headsign: direction.headsign })}
+          </Text>
+          {line.directions.length > 1 && (
+            <IconButton
+              label={t("line.reverse")}
+              icon="swap-vertical"
+              colour="accent"
+              onPress={() => setDirectionIndex(1 - directionIndex)}
+            />
+          )}
+        </Inline>
       </Stack>
       <LineStops
         key={directionIndex}
@@ -78,4 +83,7 @@ export function LinePage({ route: { params }, navigation }: PageProps<"Line">) {
   );
 }
 
-const styles = StyleSheet.create({ top: { paddingHorizontal: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  direction: { minHeight: TOUCH_SIZE },
+});

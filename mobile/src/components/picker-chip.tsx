@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { useRuntime } from "@/hooks/use-runtime";
+import { Chip } from "./chip";
+
+interface Props {
+  label: string;
+  chosen?: boolean;
+  /** The picker's heading. */
+  title: string;
+  mode: "date" | "time";
+  value: Date;
+  onPick: (picked: Date) => void;
+}
+
+/** A chip that opens the system's picker of a date or a time. */
+export function PickerChip({ label, chosen, onPick, ...picker }: Props) {
+  const { DateTimePicker } = useRuntime();
+  const [isPicking, setPicking] = useState(false);
+  return (
+    <>
+      <Chip
+        icon={picker.mode === "date" ? "calendar-outline" : "time-outline"}
+        label={label}
+        chosen={chosen}
+        accessibilityHint={picker.title}
+        onPress={() => setPicking(true)}
+      />
+      {isPicking && (
+        <DateTimePicker
+          {...picker}
+          onDismiss={() => setPicking(false)}
+          onPick={(picked) => {
+            setPicking(false);
+            onPick(picked);
+          }}
+        />
+      )}
+    </>
+  );
+}
