@@ -1,4 +1,4 @@
-import { PICKS_UP, SETS_DOWN } from "../timetable-data";
+import { PICKS_UP, SETS_DOWN, type CallIndex, type StopIndex } from "../timetable-data";
 import type { Ride } from "./itinerary";
 import type { SearchSpace } from "./search-space";
 
@@ -18,6 +18,8 @@ function moveChange(first: Ride, second: Ride, { traffic, changes, walking }: Se
   const { firstEdges, targets, secs } = changes.common;
   const firstStops = traffic.timetable.patternOf(first.trip).stops;
   const secondStops = traffic.timetable.patternOf(second.trip).stops;
+  const entries = new Map<StopIndex, CallIndex>();
+  for (let call = 0; call < second.to; call++) entries.set(secondStops[call]!, call);
   const lastChance = traffic.departure(second, second.to - 1);
   let shortestSec = walking.betweenStopsSec(firstStops[first.to]!, secondStops[second.from]!);
 
@@ -27,8 +29,8 @@ function moveChange(first: Ride, second: Ride, { traffic, changes, walking }: Se
     if (!traffic.serves(first, exit, SETS_DOWN)) continue;
     const from = firstStops[exit]!;
     for (let edge = firstEdges[from]!; edge < firstEdges[from + 1]!; edge++) {
-      const entry = secondStops.lastIndexOf(targets[edge]!, second.to - 1);
-      if (entry < 0 || !traffic.serves(second, entry, PICKS_UP)) continue;
+      const entry = entries.get(targets[edge]!);
+      if (entry === undefined || !traffic.serves(second, entry, PICKS_UP)) continue;
       const walkSec = walking.betweenStopsSec(from, targets[edge]!);
       if (walkSec < shortestSec && arrival + secs[edge]! <= traffic.departure(second, entry)) {
         shortestSec = walkSec;

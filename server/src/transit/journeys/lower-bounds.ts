@@ -70,7 +70,7 @@ export class LowerBounds {
 
     if (radius <= lastBucket) {
       // Of the nodes that weren't settled, only this much is known.
-      for (let node = 0; node < secs.length; node++) if (secs[node]! > radius) secs[node] = radius;
+      for (let node = 0; node < secs.length; node++) secs[node] = Math.min(secs[node]!, radius);
       buckets.fill(NONE, radius, lastBucket + 1);
     }
     for (const { stop } of starts) startSecs[boardingNode(stop)] = NEVER;

@@ -16,7 +16,7 @@ interface FirstDeparture extends Run {
   next: FirstDeparture | undefined;
 }
 
-export interface Range {
+interface Range {
   /** By their start. */
   itineraries: Itinerary[];
   /** The soonest that anything which starts after the range ends, or `NEVER`. */

@@ -5,7 +5,7 @@ import type { CallIndex, StopIndex } from "../timetable-data";
 import type { Approach } from "./walking";
 
 /** The stops that got a better time in this round, each with the vehicle that was left for it. */
-export class ImprovedStops {
+class ImprovedStops {
   readonly stops;
   count = 0;
   /** By a stop's place in `stops`, as is the next. */
