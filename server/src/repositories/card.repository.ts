@@ -57,12 +57,9 @@ export class CardRepository {
     );
   }
 
-  /** Spares a card with a payment still pending, whose invoice will need these. */
   async blankDetails(sql: Sql, userId: string): Promise<void> {
     await sql.run(
-      `update payment_cards card set label = '', invoice_email = '', company = null
-       where user_id = $1
-         and not exists (select from payments where card_id = card.id and status = 'pending')`,
+      "update payment_cards set label = '', invoice_email = '', company = null where user_id = $1",
       [userId],
     );
   }

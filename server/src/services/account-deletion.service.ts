@@ -66,7 +66,7 @@ export class AccountDeletionService {
       await this.#auth.revokeAccess(tx, { user });
       await this.#sessions.anonymiseAll(tx, { userId });
       await this.#vehicles.removeAll(tx, userId);
-      await this.#cards.removeAll(tx, { userId });
+      await this.#cards.eraseAll(tx, { userId });
       await this.#invoices.forgetAddresses(tx, userId);
       await this.#users.erase(tx, userId, this.#clock.now());
 

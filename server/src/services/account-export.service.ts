@@ -49,7 +49,7 @@ export class AccountExportService {
       vehicles: await this.#vehicles.list({ userId }),
       cards: await this.#cards.list({ userId }),
       sessions: await this.#sessions.list({ userId }),
-      invoices: await this.#invoices.listAll({ userId }),
+      invoices: await this.#invoices.list({ userId }),
     };
     const files: Zippable = { "orloj.json": strToU8(JSON.stringify(records, null, 2)) };
     for (const { id, plate } of records.vehicles.filter(({ photoUrl }) => photoUrl)) {

@@ -126,8 +126,13 @@ export class CardService {
   /** Also those in use, since a refund names its charge and not the card. Needs the owner's lock. */
   async removeAll(tx: Sql, { userId }: { userId: string }): Promise<void> {
     for (const card of await this.#cards.list(tx, userId)) await this.#discard(tx, card);
-    await this.#cards.blankDetails(tx, userId);
     await this.#cards.removeEntriesOf(tx, userId);
+  }
+
+  /** For an account that is being deleted: its cards' labels and addresses go too. */
+  async eraseAll(tx: Sql, { userId }: { userId: string }): Promise<void> {
+    await this.removeAll(tx, { userId });
+    await this.#cards.blankDetails(tx, userId);
   }
 
   revokeDue(stopping: AbortSignal): Promise<void> {

@@ -52,10 +52,6 @@ export class InvoiceService {
     }));
   }
 
-  listAll({ userId }: { userId: string }): Promise<Invoice[]> {
-    return this.list({ userId });
-  }
-
   async pdf(owned: OwnedInvoice): Promise<NamedFile> {
     const { id } = await this.#get(owned);
     return (await this.#pdfs.open(id)).file;

@@ -123,6 +123,19 @@ describe("the first link to a registered address", () => {
       expect(await whatIsLeft(entered)).toEqual({ password: false, signIn: false, cards: 0 });
     },
   );
+
+  test("without the password, leaves past invoices whole and able to be mailed again", async () => {
+    const card = { label: "Work", invoiceEmail: "acc@example.test" };
+    const driver = await registerDriver(backend, { card });
+    await driver.park();
+    const { token } = await requestLink(backend, { email: driver.email });
+    const entered = await redeem({ token, withoutPassword: true });
+
+    const owner = backend.clientWith(entered.body.accessToken);
+    const [{ id }] = (await owner.get("/invoices")).body;
+    expect((await owner.post(`/invoices/${id}/resend`)).body.emails).toEqual([card.invoiceEmail]);
+    expect((await owner.get("/invoices/months")).body).toMatchObject([card]);
+  });
 });
 
 test("a reset replaces the password and ends every other sign-in", async () => {
