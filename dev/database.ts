@@ -14,7 +14,8 @@ function localUrl(): string {
 
 /** `DATABASE_URL`, or what plain `psql` would reach. */
 export function databaseUrl(given = process.env.DATABASE_URL ?? ""): string {
-  const url = URL.parse(given === "" ? localUrl() : given);
+  // PostgreSQL allows a user without a host, and `URL` doesn't.
+  const url = URL.parse(given === "" ? localUrl() : given.replace("@/", "@localhost/"));
   if (!url?.protocol.startsWith("postgres")) {
     throw new OperatorError("DATABASE_URL must look like postgres://user:password@localhost/orloj");
   }
@@ -39,12 +40,14 @@ async function runOnce<Row>(url: string, statement: string): Promise<Row[]> {
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
+  const name = pg.escapeIdentifier(String(new pg.Client(url).database));
+  const lacking = "select where not has_database_privilege(current_database(), 'create')";
   try {
-    await runOnce(url, "select 1").catch(async (error: unknown) => {
+    const lackingRights = await runOnce(url, lacking).catch((error: unknown) => {
       if (codeOf(error) !== NO_SUCH_DATABASE) throw error;
-      const name = pg.escapeIdentifier(String(new pg.Client(url).database));
-      await runOnce(onSameServer(url, "postgres"), `create database ${name}`);
+      return runOnce(onSameServer(url, "postgres"), `create database ${name}`);
     });
+    if (lackingRights.length > 0) throw new Error(`the database ${name} belongs to another role`);
   } catch (error) {
     throw new OperatorError(adviceFor(error, roleIn(url)));
   }

@@ -21,6 +21,9 @@ async function develop(mode: string | undefined): Promise<void> {
   if (DEV_NOW && Number.isNaN(Date.parse(DEV_NOW))) {
     throw new OperatorError("DEV_NOW must be an instant, such as 2027-01-11T10:00:00+01:00.");
   }
+  if (![PORT, WEB_PORT].every((port) => /^\d+$/.test(port) && Number(port) < 65_535)) {
+    throw new OperatorError("PORT and WEB_PORT must be port numbers, such as 3000.");
+  }
   const webUrl = mode === "web" ? `http://localhost:${WEB_PORT}` : undefined;
   await createDatabaseIfMissing(databaseUrl());
   const backend = await startBackend({

@@ -21,9 +21,10 @@ export const parsed = (expectation: string, read: (text: string) => unknown): Jo
     )
     .description(expectation);
 
-export const uuid = parsed("a UUID", (text) =>
-  /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(text) ? text.toLowerCase() : undefined,
-);
+export const uuid = Joi.string()
+  .lowercase()
+  .pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
+  .message("{#label} must be a UUID");
 
 /** One line that a person typed. PostgreSQL can store neither NUL nor half a surrogate pair. */
 export const typedText = (maxLength: number): Joi.StringSchema =>
