@@ -11,7 +11,7 @@ import type { Boarding } from "./itinerary";
 import type { RuledChange } from "./onward-changes";
 import type { SearchSpace } from "./search-space";
 import { FORWARD, NEVER, signed, type SearchTime } from "./search-time";
-import { liveRowOf, type Traffic, type TrafficDay } from "./traffic";
+import { liveRowOf, type TrafficDay } from "./traffic";
 
 /**
  * RAPTOR's rounds: follow the vehicles that were boarded, walk on from the stops that they reach
