@@ -25,12 +25,13 @@ export interface Api {
 export function createApi(transport: Transport, tokens: TokenKeeper): Api {
   async function callAsUser(key: RouteKey, request: ApiRequest): Promise<unknown> {
     const accessToken = await tokens.accessToken();
-    try {
-      return await transport(key, request, accessToken);
-    } catch (error) {
+    const answer = await transport(key, request, accessToken).catch(async (error: unknown) => {
       if (!isRefusal(error, "SIGN_IN_REQUIRED")) throw error;
       return transport(key, request, await tokens.accessToken(accessToken));
-    }
+    });
+    // An answer that outlasts its user's sign-in would land in the next user's cache.
+    tokens.requireUserOf(accessToken);
+    return answer;
   }
   return { call: transport, callAsUser } as Api;
 }

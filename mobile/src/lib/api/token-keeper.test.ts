@@ -77,3 +77,11 @@ test("one user's refused request isn't repeated as the next user", async () => {
   await expect(tokens.accessToken(tokensOf("jana", 1).accessToken)).rejects.toBeInstanceOf(Refusal);
   expect(useIdentity.getState().userId).toBe("petr");
 });
+
+test("an answer that comes after the user has changed reaches nobody", async () => {
+  const { tokens } = await phoneWith(vi.fn());
+  const slowServer = () => tokens.signIn(tokensOf("petr", 1)).then(() => "Jana's car");
+  await expect(createApi(slowServer, tokens).callAsUser("POST /vehicles", {})).rejects.toEqual(
+    signInRequired(),
+  );
+});

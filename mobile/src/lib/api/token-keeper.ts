@@ -63,12 +63,17 @@ export class TokenKeeper {
   async accessToken(rejected?: string): Promise<string> {
     const held = this.#held;
     if (!held) throw signInRequired();
-    const { sub, exp } = claimsOf(held.accessToken);
     // One user's request is never repeated in the name of the next.
-    if (rejected && claimsOf(rejected).sub !== sub) throw signInRequired();
-    const msLeft = exp * SECOND_MS - this.#clock.now().getTime();
+    if (rejected) this.requireUserOf(rejected);
+    const msLeft = claimsOf(held.accessToken).exp * SECOND_MS - this.#clock.now().getTime();
     if (held.accessToken !== rejected && msLeft > RENEW_AHEAD_MS) return held.accessToken;
     return (held.renewal ??= this.#renew(held).finally(() => (held.renewal = undefined)));
+  }
+
+  /** Throws unless the user that this token was issued to is still the one signed in. */
+  requireUserOf(accessToken: string): void {
+    const userId = this.#held && claimsOf(this.#held.accessToken).sub;
+    if (claimsOf(accessToken).sub !== userId) throw signInRequired();
   }
 
   async #renew(old: HeldTokens): Promise<string> {
