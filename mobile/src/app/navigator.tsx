@@ -7,10 +7,9 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { createURL } from "expo-linking";
-import type { ComponentType, ReactNode } from "react";
+import type { ComponentType } from "react";
 import { DialogHost } from "@/components/dialog";
-import { useIsCovered } from "@/components/overlay";
-import { Stack } from "@/components/stack";
+import { UnderOverlays } from "@/components/overlay";
 import { ToastHost } from "@/components/toast";
 import { palettes } from "@/constants/palette";
 import { themed } from "@/hooks/use-theme";
@@ -63,14 +62,6 @@ export function Navigator({ onReady }: { onReady: () => void }) {
       </PortalProvider>
       <ToastHost />
     </NavigationContainer>
-  );
-}
-
-function UnderOverlays({ children }: { children: ReactNode }) {
-  return (
-    <Stack gap="none" grow aria-hidden={useIsCovered()}>
-      {children}
-    </Stack>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { corner, space } from "@/constants/metrics";
 import { tinted, type Tone } from "@/constants/palette";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePalette } from "@/hooks/use-theme";
 import { Button, IconButton } from "./button";
 import { Icon, type IconName } from "./icon";
@@ -25,6 +26,7 @@ interface Props {
 export function Banner({ tone = "info", icon, title, message, action, onDismiss }: Props) {
   const { t } = useTranslation();
   const isFault = tone === "danger" || tone === "warning";
+  useAnnouncement(tone === "danger" ? [title, message].join("\n") : undefined);
   return (
     <Inline
       gap="md"

@@ -2,7 +2,8 @@ import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { CONTROL_HEIGHT, corner, space } from "@/constants/metrics";
 import { withOpacity } from "@/constants/palette";
-import { themed, usePalette } from "@/hooks/use-theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { themed, usePalette, useScheme } from "@/hooks/use-theme";
 import { Icon, type IconName } from "./icon";
 import { Inline, Stack } from "./stack";
 import { Text } from "./text";
@@ -33,6 +34,7 @@ export function Field({
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <Stack style={styles.field}>
       {!hideLabel && (
@@ -48,6 +50,7 @@ export function Field({
           aria-label={label}
           placeholderTextColor={palette.muted}
           selectionColor={palette.accentFill}
+          keyboardAppearance={useScheme()}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {
             setFocused(true);

@@ -3,11 +3,23 @@ import { NavigationContext } from "@react-navigation/native";
 import { use, useEffect, useId, type ReactNode } from "react";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { create } from "zustand";
+import { Stack } from "./stack";
 
 const useOpenOverlays = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Whatever lies under an overlay is hidden from screen readers. */
 export const useIsCovered = (): boolean => useOpenOverlays(({ ids }) => ids.length > 0);
+
+/**
+ * Hides the pages from screen readers while an overlay is open. A view that is only there for layout
+ * would be created for the occasion, and the phone would move every page and map into it.
+ */
+export function UnderOverlays({ children }: { children: ReactNode }) {
+  return (
+    <Stack gap="none" grow collapsable={false} aria-hidden={useIsCovered()}>
+      {children}
+    </Stack>
+  );
+}
 
 /** Draws over the whole app, tab bar included. Unlike a native modal, it lets toasts show above. */
 export function Overlay({ onBack, children }: { onBack: () => void; children: ReactNode }) {
@@ -32,8 +44,14 @@ export function Overlay({ onBack, children }: { onBack: () => void; children: Re
 
   return (
     <Portal>
-      <NavigationContext value={navigation}>
-        <View aria-hidden={isUnderAnother} style={StyleSheet.absoluteFill}>
+      {/* The host lists its overlays as they come, so each needs a key to keep its own state. */}
+      <NavigationContext key={id} value={navigation}>
+        <View
+          collapsable={false}
+          aria-hidden={isUnderAnother}
+          onAccessibilityEscape={onBack}
+          style={StyleSheet.absoluteFill}
+        >
           {children}
         </View>
       </NavigationContext>

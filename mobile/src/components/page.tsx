@@ -47,7 +47,12 @@ export function Page({ title, overline, action, footer, unscrolled, children }: 
   const contentStyle = usePageContentStyle();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // The keyboard covers the home bar, so the room left for that may slide under it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.page}
+    >
       <Inline gap="md" style={[styles.header, { paddingTop: top + (isTab ? space.xl : space.md) }]}>
         {!isTab && (
           <IconButton label={t("back")} icon="chevron-back" onPress={() => navigation.goBack()} />

@@ -88,7 +88,6 @@ function OpenSheet({ title, subtitle, leading, footer, onClose, children }: Prop
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={close}
           style={[styles.sheet, { paddingBottom: bottom }, dropped]}
         >
           <GestureDetector gesture={drag}>

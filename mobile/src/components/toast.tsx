@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
   FadeInUp,
@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { column, corner, space } from "@/constants/metrics";
 import { floating } from "@/constants/palette";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { themed, usePalette } from "@/hooks/use-theme";
 import { IconTile, type IconName } from "./icon";
 import { Inline, Stack } from "./stack";
@@ -48,12 +49,12 @@ function Toast({ tone, title, message }: Notice) {
   const timeLeft = useSharedValue(1);
   const drained = useAnimatedStyle(() => ({ transform: [{ scaleX: timeLeft.get() }] }));
 
+  useAnnouncement([title, message].join("\n"));
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message ?? ""}`);
     timeLeft.set(withTiming(0, { duration: shownMs, easing: Easing.linear }));
     const timer = setTimeout(() => useToast.setState({ notice: undefined }), shownMs);
     return () => clearTimeout(timer);
-  }, [title, message, shownMs, timeLeft]);
+  }, [shownMs, timeLeft]);
 
   return (
     <Animated.View

@@ -60,7 +60,11 @@ function PastDoubleTap({ children }: { children: ReactNode }) {
     const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return <View style={isFresh && styles.untouchable}>{children}</View>;
+  return (
+    <View collapsable={false} style={isFresh && styles.untouchable}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });

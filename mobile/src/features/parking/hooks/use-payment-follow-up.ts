@@ -3,7 +3,6 @@ import { useQueryClient } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { useIsCovered } from "@/components/overlay";
 import { toast } from "@/components/toast";
 import { useAskForAlerts } from "@/features/alerts";
@@ -88,10 +87,9 @@ export function usePaymentFollowUp(): void {
     void client.invalidateQueries(zoneQueries.zone(attempt.zoneCode));
     void refreshOwnData(client);
 
-    const { title, message } = wording.standing({ ...attempt, standing: setback });
     void notificationAsync(NotificationFeedbackType.Error);
-    if (isSheetOpen) AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-    else toast({ tone: "danger", title, message });
+    if (!isSheetOpen)
+      toast({ tone: "danger", ...wording.standing({ ...attempt, standing: setback }) });
   }
 
   const followUp = useEffectEvent(({ attempt, outcome }: Settlement) => {
