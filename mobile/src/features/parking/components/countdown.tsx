@@ -1,4 +1,4 @@
-import { SECOND_MS, type ParkingSession } from "@orloj/common";
+import type { ParkingSession } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Dial } from "@/components/dial";
@@ -6,7 +6,7 @@ import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useMe } from "@/features/auth";
 import { useFormat } from "@/hooks/use-format";
-import { useNow } from "@/hooks/use-now";
+import { useByClock } from "@/hooks/use-now";
 import { boughtMin, countdownText, minutesLeft } from "../lib/session-facts";
 
 const USUAL_LEAD_MIN = 10;
@@ -19,7 +19,7 @@ function useCountdown(session: ParkingSession) {
   const { t } = useTranslation("parking");
   const format = useFormat();
   const leadMin = useMe().data?.expiryLeadMin ?? USUAL_LEAD_MIN;
-  const minutes = minutesLeft(session, useNow(SECOND_MS));
+  const minutes = useByClock((now) => minutesLeft(session, now));
   const isEndNear = minutes <= leadMin;
   return {
     text: countdownText(minutes),

@@ -1,8 +1,8 @@
-import { SECOND_MS, type ParkingSession } from "@orloj/common";
+import type { ParkingSession } from "@orloj/common";
 import { useQueries } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/use-format";
-import { useNow } from "@/hooks/use-now";
+import { useByClock } from "@/hooks/use-now";
 import { useRuntime } from "@/hooks/use-runtime";
 import { ridesBackQuery } from "../api/rides-back";
 import { useCarSpots } from "../lib/car-spots";
@@ -30,11 +30,10 @@ export function useWaysBack(sessions: ParkingSession[]): (WayBack | undefined)[]
 export function useWayBack(session: ParkingSession) {
   const { t } = useTranslation("parking");
   const format = useFormat();
-  const now = useNow(10 * SECOND_MS);
   const [way] = useWaysBack([session]);
+  const isDue = useByClock((now) => way !== undefined && now >= way.leaveAt);
   if (!way) return undefined;
   if (way.isAtTheCar) return { ...way, isDue: false, advice: t("wayBack.atTheCar") };
-  const isDue = now >= way.leaveAt;
   const time = format.time(way.leaveAt);
   return { ...way, isDue, advice: isDue ? t("wayBack.leaveNow") : t("wayBack.leaveBy", { time }) };
 }

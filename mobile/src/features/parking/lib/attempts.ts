@@ -50,6 +50,8 @@ export function setStanding(key: string, standing: Attempt["standing"]): void {
 }
 
 function forgetAttempts(matches: (attempt: Attempt) => boolean): void {
+  // Each step of the stepper comes here, and shouldn't cost a write to storage.
+  if (!findAttempt(matches)) return;
   useAttempts.setState(({ attempts }) => ({ attempts: attempts.filter((each) => !matches(each)) }));
 }
 
