@@ -9,20 +9,20 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 interface Props {
-  /** Names the button for screen readers, such as "Delete 1AB2345". */
-  label: string;
+  /** Tells screen readers what the button deletes. */
+  name: string;
   onDelete: () => void;
   children: ReactNode;
 }
 
 /** A card that slides left to uncover a Delete button. Offer a way without a swipe as well. */
-export function SwipeToDelete({ label, onDelete, children }: Props) {
+export function SwipeToDelete({ name, onDelete, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   const renderButton = (_progress: unknown, _offset: unknown, swipeable: SwipeableMethods) => (
     <Touchable
-      aria-label={label}
+      aria-label={t("deleteNamed", { name })}
       style={styles.button}
       onPress={() => {
         swipeable.close();

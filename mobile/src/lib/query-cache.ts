@@ -1,7 +1,7 @@
 import { DAY_MS, SECOND_MS } from "@orloj/common";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type InfiniteData } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -20,6 +20,12 @@ const CACHE_FORMAT = "1";
 
 /** Spread into a query's options to have its last answer at hand offline and after a restart. */
 export const keptOnPhone = { gcTime: KEPT_FOR_MS, meta: { kept: true } };
+
+/** A payment, say, changes not only its session but also the invoices and a vehicle's last use. */
+export const refreshOwnData = (client: QueryClient): Promise<void> =>
+  client.invalidateQueries({ queryKey: [PERSONAL] });
+
+export const joinPages = <Item>({ pages }: InfiniteData<Item[]>): Item[] => pages.flat();
 
 export const createQueryClient = (): QueryClient =>
   new QueryClient({

@@ -1,3 +1,4 @@
+import type { Vehicle } from "@orloj/common";
 import type { Feature } from "@/lib/navigation";
 import { VehicleFormPage } from "./pages/vehicle-form-page";
 import { VehiclesPage } from "./pages/vehicles-page";
@@ -5,7 +6,7 @@ import { VehiclesPage } from "./pages/vehicles-page";
 declare module "@/lib/navigation" {
   interface Pages {
     Vehicles: undefined;
-    VehicleForm: { vehicleId: string } | undefined;
+    VehicleForm: { vehicle: Vehicle } | undefined;
   }
 }
 

@@ -43,10 +43,7 @@ export const cards = {
   },
   deletion: {
     button: "Smazat kartu",
-    named: "Smazat kartu {{label}}",
-    question: "Smazat kartu {{label}}?",
-    consequence: "Už s ní nezaplatíte. Faktury i historie parkování vám zůstanou.",
-    done: "Karta je smazaná",
+    effect: "Už s ní nezaplatíte. Faktury i historie parkování vám zůstanou.",
     failed: "Kartu se nepodařilo smazat",
   },
 };

@@ -5,6 +5,8 @@ export const general = {
   clear: "Vymazat",
   close: "Zavřít",
   delete: "Smazat",
+  deleteNamed: "Smazat „{{name}}“",
+  deleteQuestion: "Smazat „{{name}}“?",
   done: "Hotovo",
   loading: "Načítání",
   retry: "Zkusit znovu",

@@ -13,7 +13,7 @@ export const parking = {
     hint: "Najdete tu svá běžící i minulá parkování.",
   },
   state: {
-    pending: "Zatím neplatí",
+    pending: "Zatím neběží",
     active: "Aktivní",
     ended: "Ukončeno",
     expired: "Vypršelo",
@@ -59,6 +59,7 @@ export const parking = {
     awaitingApproval: "Potvrďte platbu ve své bance",
     openBank: "Otevřít stránku banky",
     cancel: "Zrušit platbu",
+    notCancelled: "Platbu se nepodařilo zrušit",
     show: "Zobrazit platbu",
     neverArrived: "Platba k nám nedorazila",
     priceChanged: "Cena se změnila z {{from}} na {{to}}",
@@ -66,11 +67,11 @@ export const parking = {
     refundedInFull: "Celou částku vám vracíme.",
     refundedIfCharged: "Pokud se něco strhlo, vše vrátíme.",
     notYet: {
-      start: "Parkování pro {{plate}} zatím neplatí.",
+      start: "Parkování pro {{plate}} zatím neběží.",
       extension: "Prodloužení pro {{plate}} zatím neplatí.",
     },
     notAtAll: {
-      start: "Parkování pro {{plate}} neplatí.",
+      start: "Parkování pro {{plate}} neběží.",
       extension: "Parkování pro {{plate}} se neprodloužilo.",
     },
     started: "Parkování běží",

@@ -24,9 +24,7 @@ export const vehicles = {
   },
   deletion: {
     button: "Smazat vozidlo",
-    label: "Smazat {{plate}}",
-    question: "Smazat {{plate}}?",
     effect: "Probíhající parkování poběží dál a v historii SPZ zůstane.",
-    failed: "Vozidlo {{plate}} se nepodařilo smazat",
+    failed: "Vozidlo se nepodařilo smazat",
   },
 };

@@ -45,10 +45,7 @@ export const cards = {
   },
   deletion: {
     button: "Delete card",
-    named: "Delete {{label}}",
-    question: "Delete {{label}}?",
-    consequence: "You won't be able to pay with it. Its invoices and past parking stay.",
-    done: "Card deleted",
+    effect: "You won't be able to pay with it. Its invoices and past parking stay.",
     failed: "The card wasn't deleted",
   },
 };

@@ -5,6 +5,8 @@ export const general = {
   clear: "Clear",
   close: "Close",
   delete: "Delete",
+  deleteNamed: "Delete {{name}}",
+  deleteQuestion: "Delete {{name}}?",
   done: "Done",
   loading: "Loading",
   retry: "Try again",

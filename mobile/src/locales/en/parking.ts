@@ -58,6 +58,7 @@ export const parking = {
     awaitingApproval: "Approve the payment with your bank",
     openBank: "Open the bank's page",
     cancel: "Cancel the payment",
+    notCancelled: "We couldn't cancel the payment",
     show: "Show the payment",
     neverArrived: "The payment never reached us",
     priceChanged: "The price has changed from {{from}} to {{to}}",

@@ -25,9 +25,7 @@ export const vehicles = {
   },
   deletion: {
     button: "Delete vehicle",
-    label: "Delete {{plate}}",
-    question: "Delete {{plate}}?",
     effect: "Running parking goes on, and past parking keeps the plate.",
-    failed: "{{plate}} wasn't deleted",
+    failed: "The vehicle wasn't deleted",
   },
 };

@@ -1,18 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { Row } from "@/components/row";
-import { toast } from "@/components/toast";
-import { useErrorText } from "@/hooks/use-error-text";
+import { useFailureToast } from "@/components/use-failure-toast";
 import { usePalette } from "@/hooks/use-theme";
 import { useExportData } from "../api/personal-data";
 
 export function ExportRow() {
   const { t } = useTranslation("account");
   const palette = usePalette();
-  const errorText = useErrorText();
   const { mutate, isPending } = useExportData();
-  const onError = (error: unknown) =>
-    toast({ tone: "danger", title: t("export.failed"), message: errorText(error) });
+  const onError = useFailureToast(t("export.failed"));
 
   return (
     <Row

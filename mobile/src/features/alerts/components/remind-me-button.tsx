@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { toast } from "@/components/toast";
-import { useErrorText } from "@/hooks/use-error-text";
+import { useFailureToast } from "@/components/use-failure-toast";
 import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
 import { alertId } from "@/lib/push-gateway";
@@ -17,7 +17,6 @@ const LEAD_MIN = 15;
 export function RemindMeButton({ zoneCode, paidFrom }: { zoneCode: string; paidFrom: When }) {
   const { t } = useTranslation("alerts");
   const format = useFormat();
-  const errorText = useErrorText();
   const { push, clock } = useRuntime();
   const { ask } = usePermission("alerts");
   const subject = { subjectId: zoneCode, kind: "paidHours" } as const;
@@ -44,7 +43,7 @@ export function RemindMeButton({ zoneCode, paidFrom }: { zoneCode: string; paidF
   const toggle = useMutation({
     mutationFn: () => (isSet.data ? push.cancel(id) : set()),
     onSuccess: () => isSet.refetch(),
-    onError: (error) => toast({ tone: "danger", title: errorText(error) }),
+    onError: useFailureToast(t("settings.notSaved")),
   });
 
   return (

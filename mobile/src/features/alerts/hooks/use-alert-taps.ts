@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "@/components/toast";
+import { useFailureToast } from "@/components/use-failure-toast";
 import { useZoneQueries } from "@/features/zones";
 import { useQueryClient } from "@tanstack/react-query";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useErrorText } from "@/hooks/use-error-text";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
 import type { OpenedAlert } from "@/lib/push-gateway";
@@ -18,7 +18,7 @@ export function useAlertTaps(openZone: (zone: { zoneCode: string }) => void): vo
   const signedIn = useSignedIn();
   const queryClient = useQueryClient();
   const zoneQueries = useZoneQueries();
-  const errorText = useErrorText();
+  const showFailure = useFailureToast(t("settings.notSaved"));
 
   async function mute(zoneCode: string) {
     const last = useArrival.getState().lastReminder?.zone;
@@ -32,7 +32,7 @@ export function useAlertTaps(openZone: (zone: { zoneCode: string }) => void): vo
 
   const open = useEffectEvent(({ subjectId, kind, action }: OpenedAlert) => {
     if (action === "mute") {
-      mute(subjectId).catch((error: unknown) => toast({ tone: "danger", title: errorText(error) }));
+      mute(subjectId).catch(showFailure);
     } else if (kind === "arrival" || kind === "paidHours") {
       navigation.navigate("Tabs", { screen: "Map" }, { pop: true });
       openZone({ zoneCode: subjectId });

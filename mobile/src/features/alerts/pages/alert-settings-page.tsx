@@ -11,10 +11,9 @@ import { Row, RowGroup } from "@/components/row";
 import { Segments } from "@/components/segments";
 import { Stack } from "@/components/stack";
 import { Text } from "@/components/text";
-import { toast } from "@/components/toast";
+import { useFailureToast } from "@/components/use-failure-toast";
 import { space } from "@/constants/metrics";
 import { useMe, useUpdatePreferences } from "@/features/auth";
-import { useErrorText } from "@/hooks/use-error-text";
 import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
 import { usePermission } from "../api/permissions";
@@ -28,17 +27,11 @@ interface GroupProps {
 export function AlertSettingsPage() {
   const { t } = useTranslation(["alerts", "general"]);
   const { openSettings } = useRuntime();
-  const errorText = useErrorText();
+  const showFailure = useFailureToast(t("settings.notSaved"));
   const { permission, ask } = usePermission("alerts");
   const update = useUpdatePreferences();
-
-  function save(changes: Partial<Preferences>) {
-    update
-      .mutateAsync(changes)
-      .catch((error: unknown) =>
-        toast({ tone: "danger", title: t("settings.notSaved"), message: errorText(error) }),
-      );
-  }
+  const save = (changes: Partial<Preferences>) =>
+    void update.mutateAsync(changes).catch(showFailure);
 
   return (
     <Page title={t("settings.title")}>

@@ -2,7 +2,7 @@ import type { Locale, Preferences, User } from "@orloj/common";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
-import { keptOnPhone, PERSONAL } from "@/lib/query-cache";
+import { keptOnPhone, PERSONAL, refreshOwnData } from "@/lib/query-cache";
 
 export const ME = [PERSONAL, "me"];
 // Quick taps reach the server in the order they were made.
@@ -44,7 +44,7 @@ export function useUpdatePreferences() {
     onSettled: () => {
       // The server plans the sessions' alerts by these settings, so more than the user is stale.
       const isLast = queryClient.isMutating({ mutationKey: ME }) === 1;
-      if (isLast) void queryClient.invalidateQueries({ queryKey: [PERSONAL] });
+      if (isLast) void refreshOwnData(queryClient);
     },
   });
 }

@@ -1,8 +1,10 @@
 import type { PaymentCard } from "@orloj/common";
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { useDeletion } from "@/components/use-deletion";
+import { useCachedList } from "@/hooks/use-cached-list";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
-import { isRefusal } from "@/lib/api/errors";
 import { keptOnPhone, PERSONAL } from "@/lib/query-cache";
 
 const CARDS = [PERSONAL, "cards"];
@@ -18,34 +20,15 @@ export function useCards() {
   });
 }
 
-/** Shows a change that the server has confirmed without waiting for the list to load again. */
-function useChangeCards() {
-  const queryClient = useQueryClient();
-  return (change: (cards: PaymentCard[]) => PaymentCard[]) => {
-    queryClient.setQueryData<PaymentCard[]>(CARDS, (cards) => cards && change(cards));
-    void queryClient.invalidateQueries({ queryKey: CARDS });
-  };
-}
+export const useCardList = () => useCachedList<PaymentCard>(CARDS);
 
-export function useListSavedCard() {
-  const changeCards = useChangeCards();
-  return (saved: PaymentCard) =>
-    changeCards((cards) =>
-      cards.some(({ id }) => id === saved.id)
-        ? cards.map((card) => (card.id === saved.id ? saved : card))
-        : [...cards, saved],
-    );
-}
-
-export function useDeleteCard() {
+export function useCardDeletion() {
+  const { t } = useTranslation("cards");
   const { api } = useRuntime();
-  const changeCards = useChangeCards();
-  return useMutation({
-    mutationFn: (id: string) =>
-      api.callAsUser("DELETE /cards/:id", { params: { id } }).catch((error: unknown) => {
-        // Another phone, or a try whose answer was lost, has deleted it already.
-        if (!isRefusal(error, "NOT_FOUND")) throw error;
-      }),
-    onSuccess: (_, id) => changeCards((cards) => cards.filter((card) => card.id !== id)),
+  return useDeletion({
+    listKey: CARDS,
+    send: (id) => api.callAsUser("DELETE /cards/:id", { params: { id } }),
+    effect: t("deletion.effect"),
+    failureTitle: t("deletion.failed"),
   });
 }

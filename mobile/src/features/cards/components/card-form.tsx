@@ -10,7 +10,7 @@ import { Segments } from "@/components/segments";
 import { useFormExit } from "@/components/use-form-exit";
 import { useErrorText } from "@/hooks/use-error-text";
 import { isRefusal } from "@/lib/api/errors";
-import { useCardDeletion } from "../hooks/use-card-deletion";
+import { useCardDeletion } from "../api/cards";
 import { useSaveCard } from "../hooks/use-save-card";
 import { formValuesOf } from "../lib/card-form";
 import { isBlockedPopUp } from "../lib/gateway-page";
@@ -24,7 +24,7 @@ export function CardForm({ card, accountEmail }: { card?: PaymentCard; accountEm
   const { t } = useTranslation(["cards", "general"]);
   const errorText = useErrorText();
   const save = useSaveCard(card?.id);
-  const { askAndDelete, isDeleting, isDeleted } = useCardDeletion();
+  const deletion = useCardDeletion();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: formValuesOf(card, accountEmail),
   });
@@ -34,7 +34,7 @@ export function CardForm({ card, accountEmail }: { card?: PaymentCard; accountEm
   useFormExit({
     // Having only looked at the other kind of card is nothing to lose.
     dirty: Object.keys(dirtyFields).some((name) => name !== "kind"),
-    done: isSaved || isDeleted,
+    done: isSaved || deletion.isSuccess,
   });
 
   const submit = handleSubmit((values) =>
@@ -51,7 +51,7 @@ export function CardForm({ card, accountEmail }: { card?: PaymentCard; accountEm
       <Button
         label={card ? t("general:save") : t(`form.submit.${kind}`)}
         busy={isSubmitting}
-        disabled={isDeleting || isSaved}
+        disabled={deletion.isPending || isSaved}
         onPress={() => void submit()}
       />
     </>
@@ -91,8 +91,8 @@ export function CardForm({ card, accountEmail }: { card?: PaymentCard; accountEm
           variant="danger"
           icon="trash-outline"
           label={t("deletion.button")}
-          busy={isDeleting}
-          onPress={() => void askAndDelete(card)}
+          busy={deletion.isPending}
+          onPress={() => void deletion.ask(card.id, card.label)}
         />
       )}
     </Page>

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "@/components/toast";
 import { useRuntime } from "@/hooks/use-runtime";
 import { isRefusal } from "@/lib/api/errors";
-import { useListSavedCard } from "../api/cards";
+import { useCardList } from "../api/cards";
 import { detailsOf, type CardFormValues } from "../lib/card-form";
 import { gatewayReturnUrl, openGatewayPage } from "../lib/gateway-page";
 
@@ -23,7 +23,7 @@ interface OpenEntry extends CardEntry {
 export function useSaveCard(cardId: string | undefined) {
   const { t } = useTranslation("cards");
   const { api } = useRuntime();
-  const listSavedCard = useListSavedCard();
+  const list = useCardList();
   const openEntry = useRef<OpenEntry>(undefined);
 
   const update = (id: string, body: CardDetails) =>
@@ -57,7 +57,7 @@ export function useSaveCard(cardId: string | undefined) {
   }
 
   return async (values: CardFormValues): Promise<void> => {
-    listSavedCard(await send(values));
+    list.put(await send(values).finally(list.refetch));
     toast({ tone: "success", title: t("saved") });
   };
 }

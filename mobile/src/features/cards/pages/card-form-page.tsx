@@ -13,7 +13,7 @@ export function CardFormPage({ route }: PageProps<"CardForm">) {
   if (me.data) return <CardForm card={card} accountEmail={me.data.email} />;
   return (
     <Page title={t(card ? "edit" : "new")}>
-      <QueryView query={me}>{() => null}</QueryView>
+      <QueryView query={me} />
     </Page>
   );
 }

@@ -7,14 +7,13 @@ import { SavedAge } from "@/components/saved-age";
 import { Stack } from "@/components/stack";
 import { SwipeToDelete } from "@/components/swipe-to-delete";
 import type { PageProps } from "@/lib/navigation";
-import { useCards } from "../api/cards";
+import { useCardDeletion, useCards } from "../api/cards";
 import { CardSummary } from "../components/card-summary";
-import { useCardDeletion } from "../hooks/use-card-deletion";
 
 export function CardsPage({ navigation }: PageProps<"Cards">) {
   const { t } = useTranslation("cards");
   const query = useCards();
-  const { askAndDelete } = useCardDeletion();
+  const deletion = useCardDeletion();
 
   return (
     <Page
@@ -33,8 +32,8 @@ export function CardsPage({ navigation }: PageProps<"Cards">) {
               {cards.map((card) => (
                 <SwipeToDelete
                   key={card.id}
-                  label={t("deletion.named", { label: card.label })}
-                  onDelete={() => void askAndDelete(card)}
+                  name={card.label}
+                  onDelete={() => void deletion.ask(card.id, card.label)}
                 >
                   <CardSummary
                     card={card}

@@ -1,14 +1,12 @@
 import { SECOND_MS, type Invoice } from "@orloj/common";
-import { useInfiniteQuery, useMutation, type InfiniteData } from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
-import { PERSONAL } from "@/lib/query-cache";
+import { joinPages, PERSONAL } from "@/lib/query-cache";
 import { useOutcomeToasts } from "../hooks/use-outcome-toasts";
 
 const PAGE_SIZE = 40;
 const UNSENT_POLL_MS = 5 * SECOND_MS;
-
-const joinPages = ({ pages }: InfiniteData<Invoice[]>) => pages.flat();
 
 /** Newest first, all of them or those of one session. */
 export function useInvoices(sessionId?: string) {
@@ -19,7 +17,7 @@ export function useInvoices(sessionId?: string) {
       api.callAsUser("GET /invoices", { query: { sessionId, before, limit: PAGE_SIZE }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page[PAGE_SIZE - 1]?.id,
-    select: joinPages,
+    select: joinPages<Invoice>,
     enabled: useSignedIn(),
     // Any payment adds a document, and any edit of a card may change where a resend goes.
     staleTime: 0,

@@ -1,13 +1,17 @@
+import type { Invoice } from "@orloj/common";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
+import { MonthList } from "@/components/month-list";
 import { Page } from "@/components/page";
-import { QueryView } from "@/components/query-view";
+import { SavedAge } from "@/components/saved-age";
 import type { PageProps } from "@/lib/navigation";
 import { useInvoices } from "../api/invoices";
-import { InvoiceList } from "../components/invoice-list";
+import { InvoiceRow } from "../components/invoice-row";
 import { InvoiceSheet } from "../components/invoice-sheet";
 import { NoInvoices } from "../components/no-invoices";
+
+const dateOf = ({ issuedAt }: Invoice) => issuedAt;
 
 export function InvoicesPage({ navigation, route }: PageProps<"Invoices">) {
   const { t } = useTranslation("invoices");
@@ -29,18 +33,16 @@ export function InvoicesPage({ navigation, route }: PageProps<"Invoices">) {
   return (
     <Page
       title={t(sessionId ? "ofSession" : "title")}
-      unscrolled={hasInvoices}
+      unscrolled
       footer={hasInvoices && !sessionId && packButton}
     >
-      <QueryView query={query} skeletonRows={5}>
-        {(invoices) =>
-          hasInvoices ? (
-            <InvoiceList invoices={invoices} query={query} onOpen={setOpenId} />
-          ) : (
-            <NoInvoices />
-          )
-        }
-      </QueryView>
+      <MonthList
+        query={query}
+        dateOf={dateOf}
+        renderRow={(invoice) => <InvoiceRow invoice={invoice} onOpen={setOpenId} />}
+        header={<SavedAge query={query} />}
+        whenEmpty={<NoInvoices />}
+      />
       {open && <InvoiceSheet invoice={open} onClose={() => setOpenId(undefined)} />}
     </Page>
   );

@@ -10,7 +10,7 @@ import {
 } from "@tanstack/react-query";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
-import { keptOnPhone, PERSONAL } from "@/lib/query-cache";
+import { joinPages, keptOnPhone, PERSONAL, refreshOwnData } from "@/lib/query-cache";
 import { isLive, openPurchase } from "../lib/session-facts";
 
 const HISTORY_PAGE_SIZE = 30;
@@ -72,6 +72,7 @@ export function useHistory(filter: HistoryFilter) {
       }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1]?.id,
+    select: joinPages<ParkingSession>,
     enabled: useSignedIn(),
     placeholderData: filter.plate || filter.date ? keepPreviousData : undefined,
     refetchInterval: ({ state }) => msUntilChange(state.data?.pages[0] ?? [], clock.now()),
@@ -96,10 +97,6 @@ export function useSession(id: string) {
     refetchInterval: ({ state }) => state.data && msUntilChange([state.data], clock.now()),
   });
 }
-
-/** A payment also changes the invoices and a vehicle's last use. */
-export const refreshOwnData = (client: QueryClient): Promise<void> =>
-  client.invalidateQueries({ queryKey: [PERSONAL] });
 
 /** Shows the server's answer at once, wherever the session appears. */
 export function noteSession(client: QueryClient, session: ParkingSession): void {

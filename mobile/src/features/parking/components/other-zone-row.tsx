@@ -55,7 +55,7 @@ export function OtherZoneRow({ zone, around, disabled, onChoose }: Props) {
           other={{ label: t("wrong.pickOnMap"), icon: "map-outline", onPress: pickOnMap }}
           onClose={() => setChoosing(false)}
         >
-          <QueryView query={neighbours}>{() => null}</QueryView>
+          <QueryView query={neighbours} />
         </ChoiceSheet>
       )}
     </>

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Banner, type Action } from "@/components/banner";
 import { Button } from "@/components/button";
-import { toast } from "@/components/toast";
-import { useErrorText } from "@/hooks/use-error-text";
+import { useFailureToast } from "@/components/use-failure-toast";
 import { useOnline } from "@/hooks/use-online";
 import { useEndSession } from "../api/sessions";
 import { usePaymentWording } from "../hooks/use-payment-wording";
@@ -40,9 +39,8 @@ interface ApprovalProps {
 
 export function ApprovalButtons({ approvalUrl, pendingSessionId }: ApprovalProps) {
   const { t } = useTranslation("parking");
-  const errorText = useErrorText();
   const cancelling = useEndSession();
-  const onError = (error: unknown) => toast({ tone: "danger", title: errorText(error) });
+  const onError = useFailureToast(t("payment.notCancelled"));
   return (
     <>
       <Button

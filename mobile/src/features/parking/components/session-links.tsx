@@ -1,9 +1,8 @@
 import { STAY_STEP_MIN, wholeStepsMin, type ParkingSession } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { Row, RowGroup } from "@/components/row";
-import { toast } from "@/components/toast";
+import { useFailureToast } from "@/components/use-failure-toast";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useErrorText } from "@/hooks/use-error-text";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useShareProof } from "../api/sessions";
 import { useCarSpots } from "../lib/car-spots";
@@ -40,11 +39,9 @@ export function CarLinks({ session }: Props) {
 export function SessionRecords({ session }: Props) {
   const { t } = useTranslation("parking");
   const navigation = useAppNavigation();
-  const errorText = useErrorText();
   const { id: sessionId, note, state, amountMinor } = session;
   const proof = useShareProof(sessionId);
-  const onError = (error: unknown) =>
-    toast({ tone: "danger", title: t("proof.failed"), message: errorText(error) });
+  const onError = useFailureToast(t("proof.failed"));
 
   return (
     <RowGroup title={t("session.records")}>

@@ -2,7 +2,7 @@ import { refundAmount, type ParkingSession } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { confirm } from "@/components/dialog";
 import { toast } from "@/components/toast";
-import { useErrorText } from "@/hooks/use-error-text";
+import { useFailureToast } from "@/components/use-failure-toast";
 import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useEndSession } from "../api/sessions";
@@ -19,7 +19,7 @@ interface Question {
 export function useEnding() {
   const { t } = useTranslation("parking");
   const format = useFormat();
-  const errorText = useErrorText();
+  const showFailure = useFailureToast(t("end.failed"));
   const { clock } = useRuntime();
   const ending = useEndSession();
 
@@ -47,7 +47,7 @@ export function useEnding() {
       const ended = await ending.mutateAsync(session.id);
       toast({ tone: "success", title: t("end.done"), message: refundText(ended) });
     } catch (error) {
-      toast({ tone: "danger", title: t("end.failed"), message: errorText(error) });
+      showFailure(error);
     }
   }
 

@@ -1,8 +1,10 @@
+import type { ParkingSession } from "@orloj/common";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
 import { ErrorState } from "@/components/error-state";
+import { MonthList } from "@/components/month-list";
 import { Page } from "@/components/page";
 import { SavedAge } from "@/components/saved-age";
 import { Stack } from "@/components/stack";
@@ -10,12 +12,17 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useSignedIn } from "@/hooks/use-signed-in";
 import { useHistory, useLiveSessions, type HistoryFilter } from "../api/sessions";
 import { HistoryFilterBar } from "../components/history-filter-bar";
-import { HistoryList } from "../components/history-list";
+import { HistoryRow } from "../components/history-row";
 import { PresentParking } from "../components/present-parking";
 import { ZoneSheet } from "../components/zone-sheet";
 import { useStillRunning } from "../hooks/use-running-sessions";
 import { useAttempts } from "../lib/attempts";
 import { asRunOut } from "../lib/session-facts";
+
+const AS_HISTORY = {
+  dateOf: ({ startAt }: ParkingSession) => startAt,
+  renderRow: (session: ParkingSession) => <HistoryRow session={session} />,
+};
 
 export function ParkingPage() {
   const { t } = useTranslation(["parking", "general"]);
@@ -36,7 +43,7 @@ export function ParkingPage() {
 function DriversParking() {
   const { t } = useTranslation("parking");
   const [filter, setFilter] = useState<HistoryFilter>();
-  const hasHistory = useHistory({}).data?.pages[0]?.[0] !== undefined;
+  const hasHistory = useHistory({}).data?.[0] !== undefined;
   const toggle = filter ? (
     <IconButton
       label={t("history.closeSearch")}
@@ -62,6 +69,7 @@ function Everything() {
   const history = useHistory({});
   const live = useLiveSessions();
   const running = useStillRunning(live.data);
+  // The server doesn't count these as past, but they cover no car.
   const unfinished = useMemo(
     () => live.data?.filter((session) => !running?.includes(session)).map(asRunOut),
     [live.data, running],
@@ -69,9 +77,10 @@ function Everything() {
   const showMap = () => navigation.navigate("Tabs", { screen: "Map" });
 
   return (
-    <HistoryList
-      history={history}
-      unfinished={unfinished}
+    <MonthList
+      {...AS_HISTORY}
+      query={history}
+      first={unfinished}
       header={
         <Stack>
           <SavedAge query={live} />
@@ -99,8 +108,9 @@ function Found(props: { filter: HistoryFilter; onChange: (filter: HistoryFilter)
   return (
     <>
       <HistoryFilterBar {...props} />
-      <HistoryList
-        history={useHistory(props.filter)}
+      <MonthList
+        {...AS_HISTORY}
+        query={useHistory(props.filter)}
         whenEmpty={
           <EmptyState icon="search" title={t("history.noMatch")} hint={t("history.noMatchHint")} />
         }

@@ -31,7 +31,7 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
   if (!session) {
     return (
       <Page title={t("title")}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} />
       </Page>
     );
   }

@@ -1,8 +1,10 @@
 import { MINUTE_MS, type Vehicle, type VehicleDetails } from "@orloj/common";
 import { skipToken, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { useDeletion } from "@/components/use-deletion";
+import { useCachedList } from "@/hooks/use-cached-list";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
-import { isRefusal } from "@/lib/api/errors";
 import { keptOnPhone, PERSONAL } from "@/lib/query-cache";
 
 const VEHICLES = [PERSONAL, "vehicles"];
@@ -33,26 +35,9 @@ export function useVehiclePhoto(vehicle?: Vehicle): string | undefined {
   }).data;
 }
 
-/** Puts a change into the list at once. Fetching it again covers a change whose answer was lost. */
-function useVehicleList() {
-  const queryClient = useQueryClient();
-  const change = (update: (list: Vehicle[]) => Vehicle[]) =>
-    void queryClient.setQueryData<Vehicle[]>(VEHICLES, (list) => list && update(list));
-  return {
-    put: (saved: Vehicle) =>
-      change((list) =>
-        list.some(({ id }) => id === saved.id)
-          ? list.map((vehicle) => (vehicle.id === saved.id ? saved : vehicle))
-          : [...list, saved],
-      ),
-    drop: (id: string) => change((list) => list.filter((vehicle) => vehicle.id !== id)),
-    refetch: () => void queryClient.invalidateQueries({ queryKey: VEHICLES }),
-  };
-}
-
 export function useSaveVehicle() {
   const { api } = useRuntime();
-  const list = useVehicleList();
+  const list = useCachedList<Vehicle>(VEHICLES);
   return useMutation({
     mutationFn: ({ id, ...body }: VehicleDetails & { id?: string }) =>
       id
@@ -67,7 +52,7 @@ export function useSaveVehicle() {
 export function useSavePhoto() {
   const { api } = useRuntime();
   const queryClient = useQueryClient();
-  const list = useVehicleList();
+  const list = useCachedList<Vehicle>(VEHICLES);
   return useMutation({
     mutationFn: ({ base64, ...params }: { id: string; base64: string | null }) =>
       base64
@@ -85,16 +70,13 @@ export function useSavePhoto() {
   });
 }
 
-export function useDeleteVehicle() {
+export function useVehicleDeletion() {
+  const { t } = useTranslation("vehicles");
   const { api } = useRuntime();
-  const list = useVehicleList();
-  return useMutation({
-    mutationFn: (id: string) =>
-      api.callAsUser("DELETE /vehicles/:id", { params: { id } }).catch((error: unknown) => {
-        // Another phone, or an earlier try, got there first.
-        if (!isRefusal(error, "NOT_FOUND")) throw error;
-      }),
-    onSuccess: (_nothing, id) => list.drop(id),
-    onSettled: list.refetch,
+  return useDeletion({
+    listKey: VEHICLES,
+    send: (id) => api.callAsUser("DELETE /vehicles/:id", { params: { id } }),
+    effect: t("deletion.effect"),
+    failureTitle: t("deletion.failed"),
   });
 }

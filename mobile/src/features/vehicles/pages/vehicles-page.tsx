@@ -14,14 +14,13 @@ import { SwipeToDelete } from "@/components/swipe-to-delete";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
 import type { PageProps } from "@/lib/navigation";
-import { useVehicles } from "../api/vehicles";
+import { useVehicleDeletion, useVehicles } from "../api/vehicles";
 import { VehiclePicture } from "../components/vehicle-picture";
-import { useConfirmedDelete } from "../hooks/use-confirmed-delete";
 
 export function VehiclesPage({ navigation }: PageProps<"Vehicles">) {
   const { t } = useTranslation("vehicles");
   const query = useVehicles();
-  const deletion = useConfirmedDelete();
+  const deletion = useVehicleDeletion();
 
   return (
     <Page
@@ -40,12 +39,12 @@ export function VehiclesPage({ navigation }: PageProps<"Vehicles">) {
               {vehicles.map((vehicle) => (
                 <SwipeToDelete
                   key={vehicle.id}
-                  label={t("deletion.label", { plate: vehicle.plate })}
-                  onDelete={() => void deletion.ask(vehicle)}
+                  name={vehicle.plate}
+                  onDelete={() => void deletion.ask(vehicle.id, vehicle.plate)}
                 >
                   <VehicleCard
                     vehicle={vehicle}
-                    onPress={() => navigation.navigate("VehicleForm", { vehicleId: vehicle.id })}
+                    onPress={() => navigation.navigate("VehicleForm", { vehicle })}
                   />
                 </SwipeToDelete>
               ))}
