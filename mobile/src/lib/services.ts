@@ -43,6 +43,8 @@ export interface Services {
   geofences: Geofences;
   /** Opens the system's page for this app's permissions. */
   openSettings: () => void;
+  /** Only on a system that delays alerts until the user allows them to be exact. */
+  openAlarmSettings?: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   reportError: (error: unknown) => void;
 }

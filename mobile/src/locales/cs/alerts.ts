@@ -2,7 +2,11 @@ export const alerts = {
   extend: "Prodloužit",
   expiry: {
     title: "Parkování končí v {{end}}",
-    body: "{{plate}}, {{zone}}. Prodlužte ho, nebo přeparkujte.",
+    body: {
+      possible: "{{plate}}, {{zone}}. Prodlužte ho, nebo přeparkujte.",
+      atMaxStay: "{{plate}}, {{zone}}. Déle se tu stát nesmí, přeparkujte.",
+      unknown: "{{plate}}, {{zone}}. Ověřte si v Orloji, zda platba prošla.",
+    },
   },
   ended: {
     title: "Parkování skončilo v {{end}}",
@@ -53,6 +57,8 @@ export const alerts = {
     lead: "Jak dlouho předem",
     ended: "Konec parkování",
     endedHint: "Když zaplacený čas vyprší",
+    onTime: "Upozornit na minutu přesně",
+    onTimeHint: "Povolte Orloji „Budíky a připomenutí“, jinak může Android upozornění zpozdit",
     onTheWay: "Na cestě",
     arrival: "Připomínka po příjezdu",
     arrivalHint: "Když přijedete do placené zóny a nemáte zaplaceno",

@@ -2,7 +2,11 @@ export const alerts = {
   extend: "Extend",
   expiry: {
     title: "Parking ends at {{end}}",
-    body: "{{plate}} in {{zone}}. Extend it or move the car.",
+    body: {
+      possible: "{{plate}} in {{zone}}. Extend it or move the car.",
+      atMaxStay: "{{plate}} reaches the max stay in {{zone}}. Move the car.",
+      unknown: "{{plate}} in {{zone}}. Open Orloj to check the payment.",
+    },
   },
   ended: { title: "Parking ended at {{end}}", body: "{{plate}} is no longer covered in {{zone}}." },
   leave: {
@@ -50,6 +54,8 @@ export const alerts = {
     lead: "How long before the end",
     ended: "Session ended",
     endedHint: "When your paid time is over",
+    onTime: "Warn on the minute",
+    onTimeHint: "Allow “Alarms & reminders” for Orloj, or Android may warn you late",
     onTheWay: "On the way",
     arrival: "Zone reminder on arrival",
     arrivalHint: "When you come to a paid zone with no parking running",

@@ -27,11 +27,10 @@ export function useSessionAlerts(facts: ParkingFacts): void {
     lastStep.current = lastStep.current.then(step).catch(reportError);
   });
   const reconcile = useEffectEvent(() => {
-    if (!isKnown) return;
+    if (!isKnown || !permission) return;
     // iOS refuses to schedule without leave.
     const wanted = permission === "granted" ? plan : [];
-    if (permission)
-      inTurn(() => reconcileAlerts(push, wanted, { now: clock.now().getTime(), offsetMs }));
+    inTurn(() => reconcileAlerts(push, wanted, { now: clock.now().getTime(), offsetMs }));
   });
 
   const fingerprint = JSON.stringify(plan);
@@ -50,8 +49,12 @@ export function useSessionAlerts(facts: ParkingFacts): void {
     };
   }, [push]);
 
-  const parkedUntil = Math.max(0, ...(facts.sessions ?? []).map(({ endAt }) => Date.parse(endAt)));
+  const lastEnd = Math.max(0, ...(facts.sessions ?? []).map(({ endAt }) => Date.parse(endAt)));
   useEffect(() => {
-    if (isKnown) useArrival.setState({ parkedUntil });
-  }, [isKnown, parkedUntil]);
+    if (!isKnown) return;
+    // The end of the last session is remembered, so that driving off isn't taken for arriving.
+    useArrival.setState(({ parkedUntil }) => ({
+      parkedUntil: lastEnd || Math.min(parkedUntil, clock.now().getTime()),
+    }));
+  }, [isKnown, lastEnd, clock]);
 }

@@ -16,10 +16,11 @@ interface Stay {
 export interface ParkingFacts {
   /** The running sessions, or undefined until they are known. */
   sessions: ParkingSession[] | undefined;
-  /** A payment that was sent and has no final answer yet. */
-  unconfirmed: (Stay & { tappedAt: When }) | undefined;
+  /** The payments that were sent and have no final answer yet. */
+  unconfirmed: (Stay & { tappedAt: When })[];
   /** When to set off back to the car, by session id. */
   leaveAt: Record<string, When | undefined>;
+  canExtend: (session: ParkingSession) => boolean;
 }
 
 interface Context {
@@ -29,20 +30,26 @@ interface Context {
 }
 
 export function planSessionAlerts(
-  { sessions = [], unconfirmed, leaveAt }: ParkingFacts,
+  { sessions = [], unconfirmed, leaveAt, canExtend }: ParkingFacts,
   { preferences, t, format }: Context,
 ): PlannedAlert[] {
   const plan: PlannedAlert[] = [];
-  function add(kind: "expiry" | "ended" | "unconfirmed" | "leave", stay: Stay, dueAt: When) {
+
+  function add(
+    kind: "expiry" | "ended" | "unconfirmed" | "leave",
+    stay: Stay,
+    dueAt: When,
+    extension: "possible" | "atMaxStay" | "unknown",
+  ) {
     // A clock time stays true however late the alert is read; "in 10 minutes" wouldn't.
     const facts = { plate: stay.plate, zone: stay.zoneCode, end: format.clockTime(stay.endAt) };
-    const offersExtend = kind === "expiry" || kind === "leave";
+    const offersExtend = extension === "possible" && kind !== "ended";
     plan.push({
       subjectId: stay.sessionId,
       kind,
       content: {
         title: t(`${kind}.title`, facts),
-        body: t(`${kind}.body`, facts),
+        body: t(kind === "expiry" ? `expiry.body.${extension}` : `${kind}.body`, facts),
         dueAt: new Date(dueAt).getTime(),
         ...(offersExtend && { action: { id: "extend", label: t("extend") } }),
       },
@@ -50,17 +57,21 @@ export function planSessionAlerts(
   }
 
   const active = sessions.filter(({ state }) => state === "active");
-  for (const { id, plateSnapshot, zoneCode, endAt, notifications } of active) {
+  for (const session of active) {
+    const { id, plateSnapshot, zoneCode, endAt, notifications } = session;
     const stay = { sessionId: id, plate: plateSnapshot, zoneCode, endAt };
-    for (const { kind, sendAt } of notifications) add(kind, stay, sendAt);
-    if (leaveAt[id] !== undefined && preferences?.notifyExpiry) add("leave", stay, leaveAt[id]);
+    const extension = canExtend(session) ? "possible" : "atMaxStay";
+    for (const { kind, sendAt } of notifications) add(kind, stay, sendAt, extension);
+    if (leaveAt[id] !== undefined && preferences?.notifyExpiry) {
+      add("leave", stay, leaveAt[id], extension);
+    }
   }
 
-  if (unconfirmed) {
-    // The driver may pocket the phone before the answer comes, so both outcomes are provided for.
-    add("unconfirmed", unconfirmed, addMinutes(unconfirmed.tappedAt, UNCONFIRMED_AFTER_MIN));
-    if (preferences?.notifyExpiry && !active.some(({ id }) => id === unconfirmed.sessionId)) {
-      add("expiry", unconfirmed, addMinutes(unconfirmed.endAt, -preferences.expiryLeadMin));
+  // The driver may pocket the phone before the answer comes, so both outcomes are provided for.
+  for (const stay of unconfirmed) {
+    add("unconfirmed", stay, addMinutes(stay.tappedAt, UNCONFIRMED_AFTER_MIN), "unknown");
+    if (preferences?.notifyExpiry && !active.some(({ id }) => id === stay.sessionId)) {
+      add("expiry", stay, addMinutes(stay.endAt, -preferences.expiryLeadMin), "unknown");
     }
   }
   return plan;

@@ -67,6 +67,7 @@ export function AlertSettingsPage() {
 function SessionAlerts({ preferences, save }: GroupProps) {
   const { t } = useTranslation("alerts");
   const format = useFormat();
+  const { openAlarmSettings } = useRuntime();
   return (
     <RowGroup title={t("settings.whileParked")}>
       <SwitchRow
@@ -95,6 +96,14 @@ function SessionAlerts({ preferences, save }: GroupProps) {
         on={preferences.notifyEnded}
         onChange={(notifyEnded) => save({ notifyEnded })}
       />
+      {openAlarmSettings && (
+        <Row
+          icon="timer-outline"
+          title={t("settings.onTime")}
+          subtitle={t("settings.onTimeHint")}
+          onPress={openAlarmSettings}
+        />
+      )}
     </RowGroup>
   );
 }

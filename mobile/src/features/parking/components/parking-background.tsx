@@ -10,8 +10,9 @@ import { useLiveSessions } from "../api/sessions";
 import { usePaymentFollowUp } from "../hooks/use-payment-follow-up";
 import { useStillRunning } from "../hooks/use-running-sessions";
 import { useWaysBack } from "../hooks/use-ways-back";
-import { isUndecided, useAttempt } from "../lib/attempts";
+import { isUndecided, useAttempts } from "../lib/attempts";
 import { updateCarSpots, useCarSpots } from "../lib/car-spots";
+import { canExtend } from "../lib/session-facts";
 import { openZoneSheet } from "../lib/zone-draft";
 
 export function ParkingBackground() {
@@ -32,8 +33,9 @@ export function ParkingBackground() {
   useAlertTaps(openZoneSheet);
   useSessionAlerts({
     sessions: live,
-    unconfirmed: useAttempt(isUndecided),
+    unconfirmed: useAttempts().attempts.filter(isUndecided),
     leaveAt,
+    canExtend,
   });
   return null;
 }

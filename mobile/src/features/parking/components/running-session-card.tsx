@@ -13,7 +13,7 @@ import { ZoneTile } from "@/features/zones";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
 import { useOnline } from "@/hooks/use-online";
-import { extendableMin, placeOf } from "../lib/session-facts";
+import { canExtend, placeOf } from "../lib/session-facts";
 import { SmallCountdown } from "./countdown";
 
 export function RunningSessionCard({ session }: { session: ParkingSession }) {
@@ -21,7 +21,6 @@ export function RunningSessionCard({ session }: { session: ParkingSession }) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const isOnline = useOnline();
-  const canExtend = extendableMin(session) > 0;
   const time = format.time(session.endAt);
   const open = (extend: boolean) =>
     navigation.navigate("Session", { sessionId: session.id, extend });
@@ -38,13 +37,13 @@ export function RunningSessionCard({ session }: { session: ParkingSession }) {
           <Stack gap="none" grow>
             <Text>{placeOf(session)}</Text>
             <Text variant="caption" colour="muted" tabular>
-              {t(canExtend ? "session.paidUntil" : "session.moveBy", { time })}
+              {t(canExtend(session) ? "session.paidUntil" : "session.moveBy", { time })}
             </Text>
           </Stack>
           <Icon name="chevron-forward" size={18} colour="muted" />
         </Inline>
       </Touchable>
-      {canExtend && (
+      {canExtend(session) && (
         <Button
           label={t("extend.action")}
           compact

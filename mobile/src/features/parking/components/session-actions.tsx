@@ -5,7 +5,7 @@ import { Button } from "@/components/button";
 import { Inline } from "@/components/stack";
 import { useOnline } from "@/hooks/use-online";
 import { useEnding } from "../hooks/use-ending";
-import { extendableMin, openPurchase } from "../lib/session-facts";
+import { canExtend, openPurchase } from "../lib/session-facts";
 import { openZoneSheetLike } from "../lib/zone-draft";
 import { ApprovalButtons, OfflineNotice } from "./payment-notice";
 
@@ -54,9 +54,7 @@ export function SessionActions({ session, onExtend }: Props) {
         />
         <Button
           label={t("extend.action")}
-          disabled={
-            !isOnline || isEnding || extendableMin(session) === 0 || approvalUrl !== undefined
-          }
+          disabled={!isOnline || isEnding || !canExtend(session) || approvalUrl !== undefined}
           onPress={onExtend}
           style={styles.half}
         />

@@ -4,7 +4,7 @@ import { Banner } from "@/components/banner";
 import { useFormat } from "@/hooks/use-format";
 import { usePaymentWording } from "../hooks/use-payment-wording";
 import { extensionOf, useAttempt } from "../lib/attempts";
-import { extendableMin, openPurchase } from "../lib/session-facts";
+import { canExtend, openPurchase } from "../lib/session-facts";
 import { PaymentNotice } from "./payment-notice";
 
 /** Whatever about this session the driver shouldn't miss. */
@@ -36,7 +36,7 @@ export function SessionNotices({ session }: { session: ParkingSession }) {
           message={t("refund.owed", { amount: format.money(owedRefundMinor) })}
         />
       )}
-      {state === "active" && extendableMin(session) === 0 && (
+      {state === "active" && !canExtend(session) && (
         <Banner
           icon="time-outline"
           title={t("session.moveBy", { time: format.time(session.endAt) })}

@@ -11,7 +11,7 @@ import { useSignedIn } from "@/hooks/use-signed-in";
 import { pay } from "../api/payments";
 import type { ZoneOffer } from "../hooks/use-zone-offer";
 import { carSpotIn } from "../lib/car-spots";
-import { extendableMin } from "../lib/session-facts";
+import { canExtend } from "../lib/session-facts";
 import { closeZoneSheet } from "../lib/zone-draft";
 import { PayFooter, type NextStep } from "./pay-footer";
 
@@ -26,7 +26,7 @@ export function ZonePayFooter({ offer }: { offer: ZoneOffer }) {
   if (duplicate && duplicate === replaced) return <Banner message={t("wrong.howTo")} />;
   if (duplicate) {
     const { id: sessionId, plateSnapshot: plate } = duplicate;
-    const extend = extendableMin(duplicate) > 0;
+    const extend = canExtend(duplicate);
     return (
       <>
         <Banner message={t("zone.alreadyParked", { plate, time: format.time(duplicate.endAt) })} />

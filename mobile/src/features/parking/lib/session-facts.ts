@@ -24,6 +24,8 @@ export const boughtMin = ({ startAt, endAt }: ParkingSession): number =>
 export const extendableMin = (session: ParkingSession): number =>
   buyableMin(session.maxStayMin, boughtMin(session));
 
+export const canExtend = (session: ParkingSession): boolean => extendableMin(session) > 0;
+
 /** Rounded up, and never more than was bought, even if the phone's clock is a moment behind. */
 export function minutesLeft(session: ParkingSession, now: number): number {
   const left = Math.ceil((Date.parse(session.endAt) - now) / MINUTE_MS);

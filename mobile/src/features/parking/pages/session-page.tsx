@@ -16,7 +16,7 @@ import { SessionPayments } from "../components/session-payments";
 import { StateBadge } from "../components/state-badge";
 import { ZoneSheet } from "../components/zone-sheet";
 import { useStillRunning } from "../hooks/use-running-sessions";
-import { asRunOut, extendableMin } from "../lib/session-facts";
+import { asRunOut, canExtend } from "../lib/session-facts";
 import { useZoneDraft } from "../lib/zone-draft";
 
 export function SessionPage({ route, navigation }: PageProps<"Session">) {
@@ -36,7 +36,7 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
     );
   }
 
-  const isExtending = extend && running && extendableMin(session) > 0;
+  const isExtending = extend && running && canExtend(session);
   return (
     <Page
       key={sessionId}
