@@ -1,8 +1,10 @@
 import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
+import { button, openFromAccount } from "./support/controls";
 import { expect, storedState, test } from "./support/fixtures";
 import { moveMap, tapMap, waitForMap } from "./support/map";
+import { passMinutes } from "./support/parking";
 
 const PUSH = "orloj.stand-in.push";
 const withPermission = (permission) => ({ [PUSH]: storedState({ permission }) });
@@ -11,16 +13,6 @@ const readStored = (page, key) =>
 const scheduled = async (page) =>
   ((await readStored(page, PUSH))?.pending ?? []).map(({ content }) => content.title).sort();
 const shown = (page) => page.getByRole("log", { name: "System notifications" });
-
-async function passMinutes({ page, backend }, minutes) {
-  await backend.clock.advance(minutes);
-  await page.clock.fastForward(minutes * 60_000);
-}
-
-async function openSettings(page) {
-  await page.getByRole("tab", { name: "Account" }).click();
-  await page.getByRole("button", { name: "Notifications" }).click();
-}
 
 test("the expiry warning comes ten minutes ahead, and extending moves it", async ({
   page,
@@ -35,9 +27,9 @@ test("the expiry warning comes ten minutes ahead, and extending moves it", async
     .poll(() => scheduled(page))
     .toEqual(["Parking ended at 10:15", "Parking ends at 10:15"]);
 
-  await passMinutes({ page, backend }, 3);
+  await passMinutes(page, backend, 3);
   await expect(shown(page)).toBeEmpty();
-  await passMinutes({ page, backend }, 2);
+  await passMinutes(page, backend, 2);
   await expect(shown(page)).toContainText("Parking ends at 10:15");
 
   await shown(page).getByRole("button", { name: "Extend", exact: true }).click();
@@ -46,8 +38,8 @@ test("the expiry warning comes ten minutes ahead, and extending moves it", async
     .poll(() => scheduled(page))
     .toEqual(["Parking ended at 10:30", "Parking ends at 10:30"]);
 
-  await page.getByRole("button", { name: "End now" }).click();
-  await page.getByRole("button", { name: "End parking" }).click();
+  await button(page, "End now").click();
+  await button(page, "End parking").click();
   await expect.poll(() => scheduled(page)).toEqual([]);
 });
 
@@ -60,10 +52,10 @@ test("an alert tapped while the app is closed opens its session", async ({
   const { id } = await driver.park();
   const tapped = { subjectId: id, kind: "expiry" };
   await openApp({ as: driver, stored: { [PUSH]: storedState({ permission: "denied", tapped }) } });
-  await expect(page.getByRole("button", { name: "End now" })).toBeVisible();
+  await expect(button(page, "End now")).toBeVisible();
 
-  await page.getByRole("button", { name: "Back", exact: true }).click();
-  await openSettings(page);
+  await button(page, "Back").click();
+  await openFromAccount(page, "Notifications");
   await expect(page.getByRole("alert")).toContainText("Notifications are off for Orloj");
   await expectAccessible(page);
 });
@@ -76,8 +68,8 @@ test("changing the settings re-plans a running session's alerts", async ({
   const driver = await registerDriver(backend);
   const { endAt } = await driver.park();
   await openApp({ as: driver });
-  await openSettings(page);
-  await page.getByRole("button", { name: "Allow notifications" }).click();
+  await openFromAccount(page, "Notifications");
+  await button(page, "Allow notifications").click();
   await page.getByRole("switch", { name: "Session ended" }).click();
   await page.getByRole("tab", { name: /^15/ }).click();
 
@@ -97,7 +89,7 @@ test("arriving in a paid zone reminds once, and not again after a restart", asyn
   const zone = SAMPLE_ZONES.roundTheClock;
   const watchedLat = async () => (await readStored(page, "orloj.arrival"))?.watched?.lat;
   await openApp({ as: await backend.register(), at: { lat: 50.2, lon: 14.2 } });
-  await openSettings(page);
+  await openFromAccount(page, "Notifications");
   await page.getByRole("switch", { name: "Zone reminder on arrival", checked: false }).click();
   await page
     .getByRole("alertdialog", { name: "Use location in the background?" })
@@ -116,7 +108,7 @@ test("arriving in a paid zone reminds once, and not again after a restart", asyn
   expect(calls.filter((call) => call.startsWith("schedule arrival"))).toHaveLength(1);
 
   await shown(page).getByRole("button", { name: "Don't remind me here" }).click();
-  await openSettings(page);
+  await openFromAccount(page, "Notifications");
   await expect(page.getByText(`Around ${zone.code}`)).toBeVisible();
 });
 
@@ -132,11 +124,11 @@ test("a zone that is free now offers a reminder before its paid hours", async ({
   await moveMap(page, zone, 18);
   await waitForMap(page, "zone-fills");
   await tapMap(page, zone);
-  await page.getByRole("button", { name: "Remind me" }).click();
+  await button(page, "Remind me").click();
   await expect(page.getByRole("status")).toContainText("Reminder set for tomorrow 07:45");
-  await page.getByRole("button", { name: "Close" }).click();
+  await button(page, "Close").click();
 
-  await passMinutes({ page, backend }, 8 * 60 + 45);
+  await passMinutes(page, backend, 8 * 60 + 45);
   await shown(page).getByRole("button", { name: "Paid parking starts at 08:00" }).click();
   await expect(page.getByRole("dialog")).toContainText(zone.code);
 });

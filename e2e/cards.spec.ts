@@ -1,15 +1,8 @@
 import { newFleetNumber, registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
+import { agree, button, field, openFromAccount, showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { swipeLeft } from "./support/swipe";
-
-const button = (page, name) => page.getByRole("button", { name });
-const field = (page, name) => page.getByRole("textbox", { name });
-
-async function openCards(page) {
-  await page.getByRole("tab", { name: "Account" }).click();
-  await button(page, "Cards").click();
-}
 
 async function openGateway(page) {
   const opened = page.waitForEvent("popup");
@@ -25,7 +18,7 @@ test("only the server decides whether the gateway's page saved a bank card", asy
 }) => {
   const user = await backend.register();
   await openApp({ as: user });
-  await openCards(page);
+  await openFromAccount(page, "Cards");
   await expect(page.getByText("No cards yet")).toBeVisible();
   await button(page, "Add card").click();
 
@@ -51,7 +44,7 @@ test("only the server decides whether the gateway's page saved a bank card", asy
   await gateway.getByLabel("Security code").fill("123");
   await button(gateway, "Save card").click({ noWaitAfter: true });
   await expect(page.getByRole("alert")).toContainText("Check your connection");
-  await field(page, "Label").fill("Visa");
+  await field(page, /^Label/).fill("Visa");
   await button(page, "Continue to card entry").click();
 
   await expect(button(page, /^Visa.*4242 · Private/)).toContainText(user.email);
@@ -67,25 +60,25 @@ test("a fleet card takes checked company details, and its PIN is kept nowhere", 
   const user = await backend.register();
   const number = newFleetNumber();
   await openApp({ as: user });
-  await openCards(page);
+  await openFromAccount(page, "Cards");
   await button(page, "Add card").click();
 
-  await page.getByRole("tab", { name: "CCS fleet card" }).click();
+  await showTab(page, "CCS fleet card");
   await field(page, "Card number").fill(number);
   await field(page, "PIN").fill("0000");
-  await page.getByRole("tab", { name: "Business" }).click();
+  await showTab(page, "Business");
   await page.getByRole("switch", { name: "Same as account e-mail" }).click();
   await field(page, "Invoice e-mail").fill("fleet@");
   await page.getByRole("switch", { name: "Invoice a company" }).click();
   await field(page, "Company name").fill("Řehoř Ďurďa");
   await field(page, "Registered address").fill("Žďár");
-  await field(page, "IČO").fill("12345678");
+  await field(page, /IČO/).fill("12345678");
   await button(page, "Save card").click();
   await expect(page.getByRole("alert")).toHaveText([/Enter an address/, /isn't a valid IČO/]);
   await expectAccessible(page);
 
   await field(page, "Invoice e-mail").fill(" Fleet@Example.test");
-  await field(page, "IČO").fill("123 45 679");
+  await field(page, /IČO/).fill("123 45 679");
   await button(page, "Save card").click();
   await expect(page.getByRole("alert")).toHaveText("The card's number or PIN is wrong.");
   await field(page, "PIN").fill("918273");
@@ -107,19 +100,18 @@ test("a card is deleted by a swipe or a button, but not while it pays for parkin
 }) => {
   const driver = await registerDriver(backend, { card: { label: "Fuel" } });
   const session = await driver.park();
-  const agree = () => button(page.getByRole("alertdialog"), "Delete").click();
   await openApp({ as: driver });
-  await openCards(page);
+  await openFromAccount(page, "Cards");
 
   await swipeLeft(button(page, /^Fuel/));
   await button(page, "Delete Fuel").click();
-  await agree();
+  await agree(page, "Delete");
   await expect(page.getByText("This card is paying for parking right now.")).toBeVisible();
 
   await driver.end(session);
   await button(page, /^Fuel/).click();
   await button(page, "Delete card").click();
-  await agree();
+  await agree(page, "Delete");
   await expect(page.getByText("No cards yet")).toBeVisible();
   expect((await driver.get("/cards")).body).toEqual([]);
 });

@@ -2,17 +2,10 @@ import { readFile } from "node:fs/promises";
 import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
+import { button, field, showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { drawnOn, waitForMap } from "./support/map";
-import {
-  button,
-  fact,
-  openRunningSession,
-  parkHere,
-  passMinutes,
-  showTab,
-  watchLedger,
-} from "./support/parking";
+import { fact, openRunningSession, parkHere, passMinutes, watchLedger } from "./support/parking";
 
 const { roundTheClock, twoHourLimit, blueBesidePurple, purpleBesideBlue, dayParkAndRide } =
   SAMPLE_ZONES;
@@ -47,10 +40,10 @@ test.describe("in Czech", () => {
 
     const found = page.getByRole("button", { name: roundTheClock.code });
     await button(page, "Hledat v historii").click();
-    await page.getByRole("textbox", { name: "SPZ" }).fill("5cd 67");
+    await field(page, "SPZ").fill("5cd 67");
     await expect(found).toHaveCount(2);
     await button(page, "Datum").click();
-    await page.getByRole("textbox", { name: "Datum" }).fill("2027-01-11");
+    await field(page, "Datum").fill("2027-01-11");
     await button(page, "Hotovo").click();
     await expect(found).toHaveCount(1);
     await found.click();
@@ -60,7 +53,7 @@ test.describe("in Czech", () => {
     expect(await readFile(await (await download).path(), "latin1")).toMatch(/^%PDF/);
 
     await button(page, "Přidat poznámku").click();
-    await page.getByRole("textbox", { name: "Zakázka nebo klient" }).fill("Kotel u Nováků");
+    await field(page, "Zakázka nebo klient").fill("Kotel u Nováků");
     await expectAccessible(page);
     await button(page, "Uložit").click();
     await expect(button(page, "Poznámka Kotel u Nováků")).toBeVisible();

@@ -1,14 +1,13 @@
 import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { registerDriver, submitGatewayPage, TEST_CARDS } from "../server/test/support/driver";
+import { button, showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
-  button,
   expectTimeLeft,
   fact,
   openRunningSession,
   parkHere,
   passMinutes,
-  showTab,
   watchLedger,
 } from "./support/parking";
 

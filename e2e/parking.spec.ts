@@ -2,17 +2,10 @@ import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { PASSWORD } from "../server/test/support/backend";
 import { newFleetNumber, registerDriver, TEST_CARDS } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
+import { button, field, showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { moveMap, tapMap } from "./support/map";
-import {
-  button,
-  expectTimeLeft,
-  fact,
-  parkHere,
-  passMinutes,
-  showTab,
-  watchLedger,
-} from "./support/parking";
+import { expectTimeLeft, fact, parkHere, passMinutes, watchLedger } from "./support/parking";
 
 const { roundTheClock, twoHourLimit, daytimeOnly, unpriced, dayParkAndRide, mallWithFreeMinutes } =
   SAMPLE_ZONES;
@@ -46,13 +39,13 @@ test("a newcomer registers, adds a plate and a card, pays, extends and ends", as
   await button(sheet, "15 minutes more").dblclick();
   await button(sheet, "Pay 60 Kč").click();
 
-  await page.getByRole("tab", { name: "Register" }).click();
-  await page.getByRole("textbox", { name: "E-mail" }).fill(`${crypto.randomUUID()}@example.test`);
-  await page.getByRole("textbox", { name: "Password" }).fill(PASSWORD);
+  await showTab(page, "Register");
+  await field(page, "E-mail").fill(`${crypto.randomUUID()}@example.test`);
+  await field(page, "Password").fill(PASSWORD);
   await button(page, "Create account").click();
 
   await button(sheet, "Add a vehicle to pay").click();
-  await page.getByRole("textbox", { name: "Number plate" }).fill("1ab 2345");
+  await field(page, "Number plate").fill("1ab 2345");
   await button(page, "Save").click();
 
   await button(sheet, "Add a card to pay").click();
@@ -82,9 +75,9 @@ test("a newcomer registers, adds a plate and a card, pays, extends and ends", as
 });
 
 async function addFleetCard(page) {
-  await page.getByRole("tab", { name: "CCS fleet card" }).click();
-  await page.getByRole("textbox", { name: "Card number" }).fill(newFleetNumber());
-  await page.getByRole("textbox", { name: "PIN" }).fill("1234");
+  await showTab(page, "CCS fleet card");
+  await field(page, "Card number").fill(newFleetNumber());
+  await field(page, "PIN").fill("1234");
   await button(page, "Save card").click();
 }
 

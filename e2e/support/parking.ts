@@ -1,9 +1,5 @@
 import { expect } from "@playwright/test";
 
-export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
-
-export const showTab = (page, name) => page.getByRole("tab", { name }).click();
-
 /** Opens the sheet of the zone that the phone stands in. */
 export async function parkHere(page, zone) {
   await page.getByRole("button", { name: /^Park here/ }).click();
