@@ -1,17 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { FillLayer, MapView } from "@rnmapbox/maps";
 import * as Sentry from "@sentry/react-native";
-import { configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { getItemAsync } from "expo-secure-store";
 import { defineTask } from "expo-task-manager";
+import { Linking } from "react-native";
 import "../index";
 
 configure({ asyncUtilTimeout: 60_000 });
 
-const claims = Buffer.from(JSON.stringify({ sub: "driver", exp: 1e10 })).toString("base64url");
+const ANYWHERE = { includeHiddenElements: true };
+
 const user = { id: "driver", email: "driver@example.test", locale: "en", expiryLeadMin: 10 };
+
+function signInOf(user) {
+  const claims = Buffer.from(JSON.stringify({ sub: user.id, exp: 1e10 })).toString("base64url");
+  return { accessToken: `header.${claims}.signature`, refreshToken: "refresh", user };
+}
+
 const answers = {
-  "/auth/login": { accessToken: `header.${claims}.signature`, refreshToken: "refresh", user },
+  "/auth/login": signInOf(user),
   "/me": user,
   "/zones": { type: "FeatureCollection", features: [] },
   "/lines": [{ id: "L22", code: "22", name: "", mode: "tram", colour: "#7A0603", night: false }],
@@ -56,4 +65,38 @@ test("a driver signs in, gets the Mapbox map and can open every tab", async () =
   fireEvent.press(screen.getByText("Account"));
   expect(await screen.findByText(user.email)).toBeOnTheScreen();
   expect(Sentry.captureException).not.toHaveBeenCalled();
+});
+
+// A phone hands a link to the running app, where a browser starts it afresh.
+test("a link into another account leaves nothing of the first on any tab", async () => {
+  const [[Root]] = registerRootComponent.mock.calls;
+  const parked = {
+    id: "session",
+    state: "active",
+    plateSnapshot: "1AB2345",
+    zoneCode: "P1-0101",
+    zoneType: "mixed",
+  };
+  const times = { startAt: "2099-01-01T10:00Z", endAt: "2099-01-01T11:00Z" };
+  answers["/sessions"] = [{ ...parked, ...times, payments: [], notifications: [] }];
+  await AsyncStorage.removeItem("orloj.queries");
+  render(<Root />);
+  fireEvent.press(await screen.findByText("Account"));
+  await screen.findByText(user.email);
+  await screen.findByText("1AB2345", ANYWHERE);
+
+  const next = { ...user, id: "next", email: "next@example.test" };
+  Object.assign(answers, {
+    "/auth/link/preview": { purpose: "signIn", hasAccount: true, email: next.email },
+    "/auth/link/redeem": signInOf(next),
+  });
+  const [, openLink] = Linking.addEventListener.mock.lastCall;
+  act(() => openLink({ url: "orloj:///link?token=secret" }));
+  const signIn = await screen.findByRole("button", { name: "Sign in" });
+  Object.assign(answers, { "/me": next, "/sessions": [] });
+  fireEvent.press(signIn);
+
+  await screen.findByText("Where to?", { exact: false });
+  expect(screen.queryByText(/1AB2345|driver@/, ANYWHERE)).not.toBeOnTheScreen();
+  expect(await screen.findByText(next.email, ANYWHERE)).toBeOnTheScreen();
 });

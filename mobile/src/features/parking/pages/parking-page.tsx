@@ -9,7 +9,7 @@ import { Page } from "@/components/page";
 import { SavedAge } from "@/components/saved-age";
 import { Stack } from "@/components/stack";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useSignedIn } from "@/hooks/use-signed-in";
+import { useUserId } from "@/hooks/use-signed-in";
 import { useHistory, useLiveSessions, type HistoryFilter } from "../api/sessions";
 import { HistoryFilterBar } from "../components/history-filter-bar";
 import { HistoryRow } from "../components/history-row";
@@ -27,7 +27,8 @@ const AS_HISTORY = {
 export function ParkingPage() {
   const { t } = useTranslation(["parking", "general"]);
   const navigation = useAppNavigation();
-  if (useSignedIn()) return <DriversParking />;
+  const userId = useUserId();
+  if (userId) return <DriversParking key={userId} />;
   return (
     <Page title={t("title")}>
       <EmptyState
