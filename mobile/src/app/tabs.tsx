@@ -35,7 +35,12 @@ export function Tabs() {
           tabBarActiveTintColor: palette.text,
           tabBarInactiveTintColor: palette.muted,
           tabBarLabelPosition: "below-icon",
-          tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "500" },
+          tabBarLabelStyle: {
+            fontFamily: "System",
+            fontSize: 12,
+            lineHeight: 16,
+            fontWeight: "500",
+          },
           tabBarStyle: {
             height: BAR_HEIGHT + bottom,
             paddingTop: BAR_PADDING,

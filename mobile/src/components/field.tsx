@@ -34,6 +34,7 @@ export function Field({
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const highlight = error === undefined ? palette.accent : palette.danger;
   useAnnouncement(error);
   return (
     <Stack style={styles.field}>
@@ -43,7 +44,11 @@ export function Field({
         </Text>
       )}
       <Inline
-        style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}
+        style={[
+          styles.box,
+          (focused || error !== undefined) && { borderColor: highlight },
+          focused && { boxShadow: `0 0 0 3px ${withOpacity(highlight, 0.2)}` },
+        ]}
       >
         {icon && <Icon name={icon} colour="muted" />}
         <TextInput
@@ -90,11 +95,6 @@ const useStyles = themed((palette) =>
       borderColor: palette.borderStrong,
       backgroundColor: palette.card,
     },
-    focused: {
-      borderColor: palette.accent,
-      boxShadow: `0 0 0 3px ${withOpacity(palette.accent, 0.2)}`,
-    },
-    invalid: { borderColor: palette.danger },
     // The box shows the focus, in place of the browser's outline.
     input: {
       flex: 1,

@@ -3,7 +3,7 @@ import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { column, space } from "@/constants/metrics";
+import { column, space, TOUCH_SIZE } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { themed } from "@/hooks/use-theme";
 import { IconButton } from "./button";
@@ -53,11 +53,11 @@ export function Page({ title, overline, action, footer, unscrolled, children }: 
       keyboardVerticalOffset={-bottomInset}
       style={styles.page}
     >
-      <Inline gap="md" style={[styles.header, { paddingTop: top + (isTab ? space.xl : space.md) }]}>
+      <Inline gap="md" style={[styles.header, { paddingTop: top + (isTab ? space.lg : space.md) }]}>
         {!isTab && (
           <IconButton label={t("back")} icon="chevron-back" onPress={() => navigation.goBack()} />
         )}
-        <Stack gap="none" grow>
+        <Stack gap="none" grow style={styles.title}>
           {overline !== undefined && (
             <Text variant="overline" colour="muted" numberOfLines={1}>
               {overline}
@@ -98,6 +98,8 @@ const useStyles = themed((palette) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: palette.ground },
     header: { ...column, paddingHorizontal: space.lg, paddingBottom: space.md },
+    // As high as a button, so that a title sits in the same place with or without one.
+    title: { minHeight: TOUCH_SIZE, justifyContent: "center" },
     body: { ...column, flex: 1 },
     content: { ...column, gap: space.lg },
     footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: palette.border },

@@ -19,7 +19,7 @@ export const general = {
   unexpected: "Něco se pokazilo. Zkuste to znovu.",
   crashed: "Orloj narazil na problém",
   crashedHint: "Vaše parkování běží dál.",
-  savedAge: "Bez připojení — uloženo {{age}}",
+  savedAge: "Bez připojení – uloženo {{age}}",
   discard: {
     title: "Zahodit změny?",
     message: "Zadané údaje nejsou uložené.",

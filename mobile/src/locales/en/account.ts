@@ -16,7 +16,7 @@ export const account = {
   security: "Security and data",
   about: "About",
   confirmEmail: "Confirm your e-mail",
-  confirmEmailHint: "So that a forgotten password loses nothing",
+  confirmEmailHint: "Keep your cards if you forget your password",
   changePassword: "Change password",
   setPassword: "Set a password",
   export: {

@@ -9,6 +9,8 @@ import { Text } from "@/components/text";
 import { useMe } from "@/features/auth";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 
+const breakableAtSign = (email: string) => email.replace("@", "\u200b@");
+
 export function UserCard() {
   const { t } = useTranslation("account");
   return (
@@ -21,9 +23,7 @@ export function UserCard() {
               <Text variant="caption" colour="muted">
                 {t("signedInAs")}
               </Text>
-              <Text variant="strong" selectable>
-                {email}
-              </Text>
+              <Text variant="strong">{breakableAtSign(email)}</Text>
             </Stack>
           </Inline>
         </Card>

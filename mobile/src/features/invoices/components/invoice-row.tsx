@@ -25,7 +25,7 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice, onOpen }: Props) {
         <Inline spread wrap style={styles.line}>
           <Text variant="strong">{t(`kind.${invoice.kind}`)}</Text>
           <Text variant="strong" colour={isRefund ? "success" : "text"} tabular>
-            {format.money(isRefund ? -invoice.amountMinor : invoice.amountMinor)}
+            {(isRefund ? "−" : "") + format.money(invoice.amountMinor)}
           </Text>
         </Inline>
         <Text variant="caption" colour="soft" numberOfLines={1}>
