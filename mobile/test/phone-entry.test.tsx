@@ -6,6 +6,7 @@ import { registerRootComponent } from "expo";
 import { getItemAsync } from "expo-secure-store";
 import { defineTask } from "expo-task-manager";
 import { Linking } from "react-native";
+import { gatewayReturnUrl } from "@/features/cards";
 import "../index";
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -67,7 +68,23 @@ test("a driver signs in, gets the Mapbox map and can open every tab", async () =
   expect(Sentry.captureException).not.toHaveBeenCalled();
 });
 
-// A phone hands a link to the running app, where a browser starts it afresh.
+/** A phone hands a link to the running app, where a browser starts it afresh. */
+function openLink(url) {
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+  act(() => listener({ url }));
+}
+
+test("the gateway's page, returning by a link, leaves the card form where it was", async () => {
+  const [[Root]] = registerRootComponent.mock.calls;
+  render(<Root />);
+  for (const step of ["Account", "Cards", "Add card"])
+    fireEvent.press(await screen.findByText(step));
+  await screen.findByText("New card");
+
+  openLink(gatewayReturnUrl());
+  expect(screen.getByText("New card")).toBeOnTheScreen();
+});
+
 test("a link into another account leaves nothing of the first on any tab", async () => {
   const [[Root]] = registerRootComponent.mock.calls;
   const parked = {
@@ -90,8 +107,7 @@ test("a link into another account leaves nothing of the first on any tab", async
     "/auth/link/preview": { purpose: "signIn", hasAccount: true, email: next.email },
     "/auth/link/redeem": signInOf(next),
   });
-  const [, openLink] = Linking.addEventListener.mock.lastCall;
-  act(() => openLink({ url: "orloj:///link?token=secret" }));
+  openLink("orloj://link?token=secret");
   const signIn = await screen.findByRole("button", { name: "Sign in" });
   Object.assign(answers, { "/me": next, "/sessions": [] });
   fireEvent.press(signIn);

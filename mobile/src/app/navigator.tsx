@@ -31,6 +31,8 @@ const links = Object.fromEntries(
 const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL("/")],
   config: { initialRouteName: "Tabs", screens: { Tabs: "", ...links } },
+  // On Android the gateway's pages also return by a link, which mustn't close the page in front.
+  filter: (url) => Object.values(links).some((path) => url.includes(`/${path}`)),
   // Links only lead in. Written to a browser's address bar, a page's parameters would outlive it.
   getPathFromState: () => "/",
 };
