@@ -82,7 +82,7 @@ test("a lost reply and a restart charge once, for Pay and for Extend", async ({
     await expect(page.getByRole("dialog")).toContainText("Checking payment…");
     await page.reload();
     await expect(page.getByRole("button", { name: "Checking payment…" })).toBeVisible();
-    await page.unrouteAll();
+    await page.unrouteAll({ behavior: "ignoreErrors" });
     await page.clock.fastForward(2000);
   }
 
@@ -160,7 +160,11 @@ test("offline, nothing can be paid or is sent later, and a session counts down f
   await expect(button(sheet, PAY)).toBeDisabled();
   const van = await driver.addVehicle({ plate: "5CD6789" });
   await driver.park({ zoneCode: twoHourLimit.code, vehicleId: van.id, minutes: 120 });
+  await driver.addCard({ label: "Company" });
+  await page.clock.fastForward(30_000);
   await context.setOffline(false);
+  await button(sheet, /^CCS/).click();
+  await page.getByRole("radio", { name: "Company" }).click();
   await expect
     .poll(() => page.evaluate(() => localStorage.getItem("orloj.queries")))
     .toContain('"plateSnapshot":"5CD6789"');
@@ -188,10 +192,13 @@ test("offline, nothing can be paid or is sent later, and a session counts down f
     await button(page, "Back").click();
   });
 
-  await page.unrouteAll();
+  await page.unrouteAll({ behavior: "ignoreErrors" });
   await page.clock.fastForward(2000);
   await expect(page.getByRole("alert").filter({ hasText: "never reached us" })).toContainText(
     "Nothing was charged. 1AB2345 isn't covered.",
   );
   expect(moved()).toEqual([80]);
+
+  await button(page.getByRole("alert"), "Try again").click();
+  await expect(button(sheet, /^Company/), "the card that was chosen").toBeVisible();
 });

@@ -32,7 +32,9 @@ export const test = base.extend({
     page.on("console", (message) => {
       // The browser itself logs every refused or failed request.
       const isOurs = !message.text().startsWith("Failed to load resource");
-      if (message.type() === "error" && isOurs) complaints.push(message.text());
+      // Only a script's warnings have arguments. The others are the graphics driver's.
+      const isWarning = message.type() === "warning" && message.args().length > 0;
+      if (isWarning || (message.type() === "error" && isOurs)) complaints.push(message.text());
     });
 
     await provide(async ({ as, at, layers, stored, path = "/" } = {}) => {

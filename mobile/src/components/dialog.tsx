@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { create } from "zustand";
 import { column, space } from "@/constants/metrics";
+import { useUserId } from "@/hooks/use-signed-in";
 import { themed } from "@/hooks/use-theme";
 import { Button } from "./button";
 import { Card } from "./card";
@@ -35,6 +37,9 @@ export function DialogHost() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { open } = useDialog();
+  const userId = useUserId();
+  // A question for one user is not for the next to read or answer.
+  useEffect(() => () => answer(false), [userId]);
   if (!open) return null;
 
   return (

@@ -43,7 +43,7 @@ export function useUpdatePreferences() {
     onError: (_error, _changes, replaced) => show(replaced ?? {}),
     onSettled: () => {
       // The server plans the sessions' alerts by these settings, so more than the user is stale.
-      const isLast = queryClient.isMutating({ mutationKey: ME }) === 1;
+      const isLast = queryClient.isMutating({ mutationKey: ME }) <= 1;
       if (isLast) void refreshOwnData(queryClient);
     },
   });

@@ -21,8 +21,11 @@ export function openZoneSheet({
   zoneCode,
   minutes,
   vehicleId,
-}: Pick<ZoneDraft, "zoneCode" | "minutes"> & { vehicleId?: string }): void {
-  useZoneDraft.setState({ draft: { zoneCode, minutes, vehicle: { id: vehicleId } } });
+  cardId,
+}: Pick<ZoneDraft, "zoneCode" | "minutes"> & { vehicleId?: string; cardId?: string }): void {
+  useZoneDraft.setState({
+    draft: { zoneCode, minutes, vehicle: { id: vehicleId }, card: { id: cardId } },
+  });
 }
 
 export function openZoneSheetLike(session: ParkingSession, minutes = boughtMin(session)): void {
