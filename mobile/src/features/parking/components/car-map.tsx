@@ -5,11 +5,11 @@ import { StyleSheet } from "react-native";
 import { MapSource } from "@/components/map/map-source";
 import { MapView } from "@/components/map/map-view";
 import { themedLayers } from "@/components/map/themed-layers";
-import { corner } from "@/constants/metrics";
 import { usePosition } from "@/hooks/use-position";
 import { ZOOM, type MapCamera } from "@/lib/map/camera";
 import { featureCollection, lineFeature, pointFeature } from "@/lib/map/features";
 import { mapIcon } from "@/lib/map/layers";
+import { pinPaint } from "@/lib/map/pins";
 
 const FITS_STREET_ZOOM_M = 120;
 
@@ -41,35 +41,32 @@ export function CarMap({ car, lastSeen }: { car: LatLon; lastSeen: LatLon | unde
 
 const only = (kind: string) => ["==", ["get", "kind"], kind] as const;
 
-const useLayers = themedLayers((colours, palette) => {
-  const outlined = { "circle-stroke-color": colours.onPin, "circle-stroke-width": 2.5 };
-  return [
-    {
-      id: "way-to-car",
-      type: "line",
-      filter: only("way"),
-      layout: { "line-cap": "round" },
-      paint: { "line-color": palette.accent, "line-width": 3, "line-dasharray": [0.1, 2] },
-    },
-    {
-      id: "driver",
-      type: "circle",
-      filter: only("driver"),
-      paint: { ...outlined, "circle-color": palette.info, "circle-radius": 7 },
-    },
-    {
-      id: "parked-car",
-      type: "circle",
-      filter: only("car"),
-      paint: { ...outlined, "circle-color": palette.accentFill, "circle-radius": 15 },
-    },
-    {
-      id: "parked-car-icon",
-      type: "symbol",
-      filter: only("car"),
-      layout: { "icon-image": mapIcon("car"), "icon-allow-overlap": true },
-    },
-  ];
-});
+const useLayers = themedLayers((colours, palette) => [
+  {
+    id: "way-to-car",
+    type: "line",
+    filter: only("way"),
+    layout: { "line-cap": "round" },
+    paint: { "line-color": palette.accent, "line-width": 3, "line-dasharray": [0.1, 2] },
+  },
+  {
+    id: "driver",
+    type: "circle",
+    filter: only("driver"),
+    paint: pinPaint(palette.info, colours, 7),
+  },
+  {
+    id: "parked-car",
+    type: "circle",
+    filter: only("car"),
+    paint: pinPaint(palette.accentFill, colours),
+  },
+  {
+    id: "parked-car-icon",
+    type: "symbol",
+    filter: only("car"),
+    layout: { "icon-image": mapIcon("car"), "icon-allow-overlap": true },
+  },
+]);
 
-const styles = StyleSheet.create({ map: { flex: 1, minHeight: 160, borderRadius: corner.xl } });
+const styles = StyleSheet.create({ map: { flex: 1, minHeight: 160 } });

@@ -1,8 +1,8 @@
 import { pragueDate, tidyPlate } from "@orloj/common";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip, ChipRow } from "@/components/chip";
+import { PickerChip } from "@/components/picker-chip";
 import { SearchField } from "@/components/search-field";
 import { Stack } from "@/components/stack";
 import { space } from "@/constants/metrics";
@@ -22,9 +22,8 @@ interface Props {
 export function HistoryFilterBar({ filter: { plate, date }, onChange }: Props) {
   const { t } = useTranslation("parking");
   const format = useFormat();
-  const { DateTimePicker, clock } = useRuntime();
+  const { clock } = useRuntime();
   const vehicles = useVehicles().data ?? [];
-  const [isPickingDate, setPickingDate] = useState(false);
 
   return (
     <Stack gap="xs" style={styles.bar}>
@@ -45,10 +44,12 @@ export function HistoryFilterBar({ filter: { plate, date }, onChange }: Props) {
             onPress={() => onChange({ plate })}
           />
         ) : (
-          <Chip
+          <PickerChip
             label={t("history.date")}
-            icon="calendar-outline"
-            onPress={() => setPickingDate(true)}
+            title={t("history.date")}
+            mode="date"
+            value={clock.now()}
+            onPick={(picked) => onChange({ plate, date: pragueDate(picked) })}
           />
         )}
         {vehicles.map((vehicle) => (
@@ -63,18 +64,6 @@ export function HistoryFilterBar({ filter: { plate, date }, onChange }: Props) {
           />
         ))}
       </ChipRow>
-      {isPickingDate && (
-        <DateTimePicker
-          title={t("history.date")}
-          mode="date"
-          value={clock.now()}
-          onDismiss={() => setPickingDate(false)}
-          onPick={(picked) => {
-            setPickingDate(false);
-            onChange({ plate, date: pragueDate(picked) });
-          }}
-        />
-      )}
     </Stack>
   );
 }
