@@ -11,9 +11,6 @@ import { mountRoutes } from "./api/mount";
 import type { Container } from "./container";
 import { Missing } from "./error/app.error";
 
-// The largest body is a vehicle's photo in base64.
-const MAX_BODY_SIZE = "3mb";
-
 export function createApp({ cradle, routes }: Container): Express {
   const { settings, logger, release } = cradle;
   const app = express();
@@ -29,11 +26,9 @@ export function createApp({ cradle, routes }: Container): Express {
     app.use(cors({ origin: settings.CORS_ORIGINS, exposedHeaders, maxAge: 3600 }));
   }
   app.use(limitRate(settings.REQUESTS_PER_MINUTE));
-  app.use(compression());
-  app.use(express.json({ limit: MAX_BODY_SIZE }));
 
   app.use(API_BASE_PATH, mountRoutes(routes, cradle));
-  app.use("/api-docs", apiDocs(routes, release));
+  app.use("/api-docs", compression(), apiDocs(routes, release));
   app.use(() => {
     throw new Missing();
   });

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { SECOND_MS } from "@orloj/common";
+import { createHttpServer } from "./api/http-server";
 import { createApp } from "./app";
 import type { Surroundings } from "./container";
 import { messageOf, OperatorError } from "./error/operator.error";
@@ -17,7 +18,7 @@ export async function serve(surroundings: Surroundings): Promise<never> {
   const container = await open(surroundings);
   await startWork(container);
 
-  const server = createApp(container).listen(settings.PORT, settings.HOST);
+  const server = createHttpServer(createApp(container)).listen(settings.PORT, settings.HOST);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   await once(server, "listening").catch((error: unknown) => {
     throw new OperatorError(`Can't listen at HOST and PORT: ${messageOf(error)}`);

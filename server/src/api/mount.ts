@@ -1,9 +1,11 @@
 import { SERVER_TIME_HEADER, splitRouteKey, type Clock, type Method } from "@orloj/common";
-import { Router, type Response } from "express";
+import { Router } from "express";
 import type { AccessTokenService } from "../services/access-token.service";
 import { bearerToken } from "./middleware/bearer-token";
+import { bodyReader } from "./middleware/read-body";
 import { validateRequest } from "./middleware/validate-request";
-import { FileReply, JsonText, type Route } from "./route";
+import type { Route } from "./route";
+import { sendAnswer } from "./send-answer";
 
 export interface MountDependencies {
   clock: Clock;
@@ -18,8 +20,11 @@ export function mountRoutes(
   const router = Router();
   for (const route of routes) {
     const { method, path } = splitRouteKey(route.key);
+    const readBody = route.body && bodyReader(route.maxBodySize);
     router[method.toLowerCase() as Lowercase<Method>](path, async (request, response) => {
       const caller = route.signedIn && (await accessTokenService.identify(bearerToken(request)));
+      // Only now, so that a stranger can't have a large body parsed.
+      if (readBody) await readBody(request, response);
       const input = { ...validateRequest(route, request), ...caller };
       response.status(route.status ?? 200);
       const answer = await route.handle(input, { request, response });
@@ -31,20 +36,8 @@ export function mountRoutes(
         response.setHeader(SERVER_TIME_HEADER, clock.now().getTime());
         response.setHeader("Cache-Control", "no-store");
       }
-      send(response, answer);
+      await sendAnswer(response, answer);
     });
   }
   return router;
-}
-
-function send(response: Response, answer: unknown): void {
-  if (answer === undefined) {
-    response.status(response.statusCode === 200 ? 204 : response.statusCode).end();
-  } else if (answer instanceof FileReply) {
-    const { contentType, content, filename } = answer.file;
-    if (filename) response.attachment(filename);
-    response.type(contentType).send(content);
-  } else {
-    response.type("json").send(answer instanceof JsonText ? answer.text : JSON.stringify(answer));
-  }
 }

@@ -19,7 +19,7 @@ export class FileReply {
 
 /** JSON that is already written out, for large answers whose parts rarely change. */
 export class JsonText {
-  constructor(readonly text: string) {}
+  constructor(readonly text: string | Buffer) {}
 }
 
 type Answer<K extends RouteKey> =
@@ -44,6 +44,8 @@ interface RouteFacts {
   otherStatuses?: Record<number, string>;
   /** How long anyone may reuse the answer. Without it, nothing may store the answer. */
   cacheSec?: number;
+  /** Where a body may be larger than a form, such as "3mb". */
+  maxBodySize?: string;
 }
 
 export interface Route extends RouteFacts, Partial<Record<RequestPart, Joi.Schema>> {

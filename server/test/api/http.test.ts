@@ -1,4 +1,8 @@
+import { once } from "node:events";
+import express from "express";
 import { expect, test } from "vitest";
+import { createHttpServer } from "../../src/api/http-server";
+import { sendAnswer } from "../../src/api/send-answer";
 import { backendForFile } from "../support/backend-for-file";
 
 const backend = await backendForFile();
@@ -31,6 +35,32 @@ test("refuses malformed JSON without echoing it", async () => {
 test("refuses a body over the size limit", async () => {
   const response = await postRaw(JSON.stringify({ email: "x".repeat(4_000_000) }));
   expect([response.status, (await response.json()).code]).toEqual([413, "TOO_LARGE"]);
+});
+
+test.each([
+  ["gzip, deflate, br", "br"],
+  ["gzip", "gzip"],
+  ["br;q=0, gzip", "gzip"],
+  ["identity", null],
+])("a client that accepts %s gets a long answer as %s", async (accepted, encoding) => {
+  const { headers, body } = await backend.guest.get("/lines", { "Accept-Encoding": accepted });
+  expect(headers.get("Content-Encoding")).toBe(encoding);
+  expect(headers.get("Vary")).toContain("Accept-Encoding");
+  expect(body).toEqual(backend.server.cradle.lineService.list());
+});
+
+test("an answer of megabytes arrives whole from the production HTTP server", async ({
+  onTestFinished,
+}) => {
+  const names = Array.from({ length: 200_000 }, (_, number) => `Žižkov ${number}`);
+  const app = express().get("/", (_request, response) => sendAnswer(response, names));
+  const server = createHttpServer(app).listen(0, "127.0.0.1");
+  onTestFinished(() => server.close().closeAllConnections());
+  await once(server, "listening");
+
+  const response = await fetch(`http://127.0.0.1:${server.address().port}`);
+  expect(response.headers.has("Content-Encoding")).toBe(true);
+  expect(await response.text()).toBe(JSON.stringify(names));
 });
 
 test("documents every route", async () => {

@@ -1,3 +1,5 @@
+import type { Line } from "@orloj/common";
+import { onceEach } from "../../search/once-each";
 import type { LineService } from "../../services/line.service";
 import type { LiveVehicleService } from "../../services/live-vehicle.service";
 import type { StopService } from "../../services/stop.service";
@@ -10,6 +12,8 @@ interface Dependencies {
   liveVehicleService: LiveVehicleService;
 }
 
+const linesJson = onceEach((lines: Line[]) => Buffer.from(JSON.stringify(lines)));
+
 export class TransitController {
   readonly #lines;
   readonly #stops;
@@ -21,17 +25,17 @@ export class TransitController {
     this.#vehicles = liveVehicleService;
   }
 
-  listLines: Handler<"GET /lines"> = () => this.#lines.list();
+  listLines: Handler<"GET /lines"> = () => new JsonText(linesJson(this.#lines.list()));
 
   getLine: Handler<"GET /lines/:id"> = ({ params }) => this.#lines.get(params);
 
   searchStops: Handler<"GET /stops"> = ({ query }) => this.#stops.search(query);
 
   getTimetable: Handler<"GET /stops/:id/timetable"> = ({ params, query }) =>
-    new JsonText(boardJson(this.#stops.timetable({ ...params, ...query })).toString());
+    new JsonText(boardJson(this.#stops.timetable({ ...params, ...query })));
 
   getNextDepartures: Handler<"GET /stops/:id/departures"> = ({ params, query }) =>
-    new JsonText(boardJson(this.#stops.nextDepartures({ ...params, ...query })).toString());
+    new JsonText(boardJson(this.#stops.nextDepartures({ ...params, ...query })));
 
   listVehicles: Handler<"GET /live"> = ({ query }) => this.#vehicles.list(query);
 }

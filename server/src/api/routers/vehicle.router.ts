@@ -48,6 +48,7 @@ export const vehicleRouter = ({
     signedIn: true,
     params: byId,
     body: photoUpload,
+    maxBodySize: "3mb",
     handle: vehicleController.setPhoto,
   }),
   route("DELETE /vehicles/:id/photo", {
