@@ -1,6 +1,6 @@
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from "maplibre-gl";
 import type { MapColours } from "@/constants/map-colours";
-import { ceilingOf, MAP_LEVELS, UNDER_STREET_NAMES } from "@/lib/map/layers";
+import { ceilingOf, MAP_LEVELS } from "@/lib/map/layers";
 
 export const BASEMAP = "basemap";
 
@@ -134,7 +134,8 @@ export const basemapStyle = (url: string, colours: MapColours): StyleSpecificati
     ...ways(colours),
     ...MAP_LEVELS.flatMap((level): LayerSpecification[] => [
       { id: ceilingOf(level), type: "background", layout: { visibility: "none" } },
-      ...(level === UNDER_STREET_NAMES ? names(colours) : []),
+      // Above the zones, so that a code steps aside for a street's name.
+      ...(level === "areas" ? names(colours) : []),
     ]),
   ],
 });

@@ -36,9 +36,6 @@ export const MAP_LEVELS = [
 ] as const;
 export type MapLevel = (typeof MAP_LEVELS)[number];
 
-/** The base map's names go above this level, so that zones and their codes never hide one. */
-export const UNDER_STREET_NAMES: MapLevel = "areas";
-
 /** An unseen layer marks the top of each level, so a source finds its place whenever it mounts. */
 export const ceilingOf = (level: MapLevel): string => `ceiling-of-${level}`;
 

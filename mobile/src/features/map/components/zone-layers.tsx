@@ -81,7 +81,7 @@ const useZoneLayers = themedLayers((colours, palette) => [
     layout: {
       "text-field": ["get", "code"],
       "text-size": 11,
-      // Steps aside for the street's name, and for the code of its other side.
+      // Leaves room for a street's name, and for the code of its other side.
       "text-variable-anchor": ["center", "top", "bottom", "left", "right"],
       "text-radial-offset": 1.1,
     },

@@ -1,5 +1,5 @@
-import { distanceM, type LatLon, type LiveVehicle } from "@orloj/common";
-import { useEffect, useEffectEvent, useState } from "react";
+import { distanceM, type LiveVehicle } from "@orloj/common";
+import { useEffect, useMemo, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { LIVE_POLL_MS } from "../api/transit";
 
@@ -8,38 +8,44 @@ const FRAME_MS = 125;
 const MOST_THAT_GLIDE = 150;
 const LONGEST_GLIDE_M = 1000;
 
+interface Glide {
+  from: LiveVehicle[];
+  to: LiveVehicle[];
+  /** From 0 to 1. */
+  progress: number;
+}
+
 /** Moves each vehicle from where it is drawn to its new position, over the time to the next poll. */
 export function useGliding(vehicles: LiveVehicle[]): LiveVehicle[] {
   const isStill = useReducedMotion() || vehicles.length > MOST_THAT_GLIDE;
-  const [drawn, setDrawn] = useState(vehicles);
-  const drawnPositions = useEffectEvent(
-    () => new Map<string, LatLon>(drawn.map((vehicle) => [vehicle.id, vehicle])),
-  );
+  const [glide, setGlide] = useState<Glide>({ from: [], to: vehicles, progress: 1 });
+  const drawn = useMemo(() => positionsIn(glide), [glide]);
+  if (glide.to !== vehicles)
+    setGlide({ from: drawn, to: vehicles, progress: isStill || drawn.length === 0 ? 1 : 0 });
 
+  const isUnderWay = glide.progress < 1;
   useEffect(() => {
-    if (isStill) return;
-    const origins = drawnPositions();
-    const glides = vehicles.map((to) => {
-      const from = origins.get(to.id) ?? to;
-      return { from: distanceM(from, to) > LONGEST_GLIDE_M ? to : from, to };
-    });
-    const anyMoves = glides.some(({ from, to }) => distanceM(from, to) > 0);
-
-    let frame = 0;
-    const timer = setInterval(() => {
-      const progress = anyMoves ? Math.min(1, (++frame * FRAME_MS) / LIVE_POLL_MS) : 1;
-      const between = (from: number, to: number) => to - (to - from) * (1 - progress);
-      setDrawn(
-        glides.map(({ from, to }) => ({
-          ...to,
-          lat: between(from.lat, to.lat),
-          lon: between(from.lon, to.lon),
-        })),
-      );
-      if (progress === 1) clearInterval(timer);
-    }, FRAME_MS);
+    if (!isUnderWay) return;
+    const timer = setInterval(
+      () => setGlide((last) => ({ ...last, progress: last.progress + FRAME_MS / LIVE_POLL_MS })),
+      FRAME_MS,
+    );
     return () => clearInterval(timer);
-  }, [vehicles, isStill]);
+  }, [isUnderWay]);
 
-  return isStill ? vehicles : drawn;
+  return drawn;
+}
+
+function positionsIn({ from, to, progress }: Glide): LiveVehicle[] {
+  if (progress >= 1) return to;
+  const starts = new Map(from.map((vehicle) => [vehicle.id, vehicle]));
+  return to.map((end) => {
+    const start = starts.get(end.id);
+    if (!start || distanceM(start, end) > LONGEST_GLIDE_M) return end;
+    return {
+      ...end,
+      lat: start.lat + (end.lat - start.lat) * progress,
+      lon: start.lon + (end.lon - start.lon) * progress,
+    };
+  });
 }
