@@ -16,6 +16,8 @@ export const REFRESH_TIMETABLE: JobKind<object> = {
   timeLimitSec: 20 * 60,
   retries: 4,
   retryDelaySec: 30 * 60,
+  // Each process that starts without a timetable asks for one, and an import takes much memory.
+  batchSize: 1,
 };
 
 // Prague's daily feed lacks the trips of the night before it, so this waits for them to end.

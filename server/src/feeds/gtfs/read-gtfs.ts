@@ -37,7 +37,10 @@ export async function readGtfs(
 
 const damaged = (subject: string) => (error: unknown) => {
   if (error instanceof OperatorError) throw error;
-  throw new OperatorError(`${subject} can't be unzipped: ${messageOf(error)}`, { cause: error });
+  const advice = "Download it again, or unpack it and zip it afresh.";
+  throw new OperatorError(`${subject} can't be unzipped: ${messageOf(error)}\n${advice}`, {
+    cause: error,
+  });
 };
 
 async function findEntries(zip: ZipFile, tables: Table[]): Promise<Map<Table, Entry>> {
