@@ -16,6 +16,10 @@ export default defineConfig({
       unit: "{common,server,mobile}/src/**/*.test.ts",
       api: "server/test/api/**/*.test.ts",
       city: "server/test/city/**/*.test.ts",
-    }).map(([name, files]) => ({ extends: true, test: { name, include: [files] } })),
+    }).map(([name, files]) => ({
+      extends: true,
+      // Loading the server's code outlasts most files' tests, and each file starts its own instance.
+      test: { name, include: [files], isolate: name !== "api" },
+    })),
   },
 });

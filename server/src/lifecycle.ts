@@ -33,6 +33,7 @@ export async function startWork({ cradle, datasets, startJobs }: Container): Pro
 export async function close({ cradle }: Container): Promise<void> {
   await cradle.ticker.stop();
   await cradle.jobQueue.close();
+  await cradle.documentPress.close();
   cradle.mailGateway.close();
   await cradle.pool.end();
 }

@@ -33,4 +33,8 @@ export class DocumentPress {
     const { buffer, byteOffset, byteLength } = await this.#pool.run(input, { name, signal });
     return Buffer.from(buffer, byteOffset, byteLength);
   }
+
+  close(): Promise<void> {
+    return this.#pool.destroy();
+  }
 }
