@@ -191,6 +191,17 @@ describe("a saved card", () => {
     expect(await driver.start()).toMatchObject({ status: 404, body: { field: "cardId" } });
   });
 
+  test("is either deleted or paid with when both are asked at once", async () => {
+    for (let round = 0; round < 3; round++) {
+      const driver = await registerDriver(backend);
+      const answers = await Promise.all([
+        driver.start(),
+        driver.delete(`/cards/${driver.card.id}`),
+      ]);
+      expect(["201,409", "404,204"]).toContain(answers.map(({ status }) => status).join());
+    }
+  });
+
   test("is revoked at the gateway once deleted", async () => {
     const { card, ...driver } = await registerDriver(backend);
     const isHeld = () => backend.standIns.money.bank.holdsCard(card.providerRef);

@@ -323,6 +323,16 @@ describe("ending", () => {
     expect(await moved(driver)).toHaveLength(4);
   });
 
+  test("refunds by the tariff that was paid, though the zone is gone", async () => {
+    const driver = await registerDriver(backend);
+    const session = await driver.park();
+    spyOn("zoneService", "find").mockReturnValue(undefined);
+    await backend.clock.advance(20);
+
+    expect(await driver.start()).toMatchObject(refusal(404, "ZONE_NOT_FOUND"));
+    expect((await driver.end(session)).body.refundedMinor).toBe(2000);
+  });
+
   test("on a clock that is behind the start refunds what was paid and no more", async () => {
     const driver = await registerDriver(backend);
     const session = await driver.park();

@@ -11,7 +11,7 @@ export const PASSWORD = "correct horse battery";
 
 /** The whole server and its stand-ins, on a database of their own. */
 export async function startTestBackend(options = {}) {
-  const database = await createThrowawayDatabase();
+  const database = options.database ?? (await createThrowawayDatabase());
   const backend = await startBackend({
     databaseUrl: database.url,
     now: MONDAY_MORNING,
