@@ -26,7 +26,7 @@ const BEAT_MS = 100;
 const SETTLING_LIMIT_MS = MINUTE_MS;
 
 // The servers run on the real clock, so a deadline is brought forward and not waited out.
-const PASS_DEADLINE = "update payments set deadline_at = now() where outcome = 'open'";
+const PASS_DEADLINE = "update payments set deadline_at = created_at where outcome = 'open'";
 const DROP_CONNECTIONS = `select pg_terminate_backend(pid) from pg_stat_activity
   where datname = current_database() and application_name = 'orloj'`;
 
