@@ -5,6 +5,7 @@ import { backendForFile } from "../support/backend-for-file";
 import { tablesHolding } from "../support/database-search";
 import { registerDriver } from "../support/driver";
 import { requestLink } from "../support/links";
+import { copyInvoice } from "../support/many-invoices";
 import { smallPhotoUpload } from "../support/picture";
 
 const backend = await backendForFile();
@@ -37,6 +38,16 @@ test("the export holds all of the user's records and photos, and nobody else's",
     sessions: [{ id: session.id, payments: [{ amountMinor: 4000 }] }],
     invoices: [{ amountMinor: 4000 }],
   });
+});
+
+test("the export of a long history holds each record once", async () => {
+  const driver = await registerDriver(backend);
+  await driver.park();
+  await copyInvoice(backend.db, (await driver.get("/invoices")).body[0].id, 449);
+
+  const files = unzipSync((await driver.get("/me/export")).body);
+  const ids = JSON.parse(strFromU8(files["orloj.json"])).invoices.map(({ id }) => id);
+  expect([ids.length, new Set(ids).size]).toEqual([450, 450]);
 });
 
 describe("deleting an account", () => {
