@@ -1,4 +1,5 @@
 import type { LineDirection, LineStop } from "@orloj/common";
+import { onceEach } from "../search/once-each";
 import { entryOf } from "./map-entry";
 import type { ServiceDay } from "./service-day";
 import { pathBetween } from "./shape";
@@ -65,6 +66,12 @@ function preferring<Item>(items: Item[], isPreferred: (item: Item) => boolean): 
   return preferred.length > 0 ? preferred : items;
 }
 
+const patternsByLine = onceEach(({ lines, patterns }: Timetable) => {
+  const byLine = lines.map((): Pattern[] => []);
+  for (const pattern of patterns) byLine[pattern.line]!.push(pattern);
+  return byLine;
+});
+
 /** The line as it runs on the day, diversions included, or as it usually does if it rests then. */
 export function lineDirections(
   timetable: Timetable,
@@ -72,9 +79,7 @@ export function lineDirections(
   day: ServiceDay,
 ): LineDirection[] {
   const byDirection: TripIndex[][] = [[], []];
-  for (const pattern of timetable.patterns) {
-    if (pattern.line !== line) continue;
-    const { direction, firstTrip, tripCount } = pattern;
+  for (const { direction, firstTrip, tripCount } of patternsByLine(timetable)[line]!) {
     for (let place = 0; place < tripCount; place++) byDirection[direction]!.push(firstTrip + place);
   }
   return byDirection

@@ -1,19 +1,29 @@
 import { searchWords } from "@orloj/common";
+import { entryOf } from "./map-entry";
 import type { StopGroup } from "./timetable-data";
+
+interface Entry {
+  group: StopGroup;
+  joined: string;
+  /** Each word follows a space. */
+  text: string;
+}
 
 /** Finds stops by the beginnings of their words, in any order and without diacritics. */
 export class StopSearch {
-  readonly #entries;
+  /** By the first letter, and the first two, of each word. The busiest come first. */
+  readonly #byInitials = new Map<string, Entry[]>();
 
   constructor(groups: StopGroup[]) {
-    this.#entries = groups
-      .toSorted((a, b) => b.callCount - a.callCount)
-      .map((group) => {
-        const words = searchWords(group.name);
-        const joined = words.join("");
-        // The joined form lets "ip" find "I. P. Pavlova".
-        return { group, joined, text: ` ${[...words, joined].join(" ")}` };
-      });
+    for (const group of groups.toSorted((a, b) => b.callCount - a.callCount)) {
+      const words = searchWords(group.name);
+      const joined = words.join("");
+      // The joined form lets "ip" find "I. P. Pavlova".
+      words.push(joined);
+      const entry = { group, joined, text: ` ${words.join(" ")}` };
+      for (const initials of new Set(words.flatMap((word) => [word.slice(0, 1), word.slice(0, 2)])))
+        entryOf(this.#byInitials, initials, () => []).push(entry);
+    }
   }
 
   /** The very name first, then the busiest. */
@@ -22,7 +32,7 @@ export class StopSearch {
     if (words.length === 0) return [];
     const starts = words.map((word) => ` ${word}`);
     const whole = words.join("");
-    return this.#entries
+    return (this.#byInitials.get(words[0]!.slice(0, 2)) ?? [])
       .filter(({ text }) => starts.every((start) => text.includes(start)))
       .sort((a, b) => Number(b.joined === whole) - Number(a.joined === whole))
       .slice(0, limit)
