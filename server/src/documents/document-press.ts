@@ -19,6 +19,8 @@ export class DocumentPress {
       name: "invoicePdf" satisfies keyof typeof Tasks,
       minThreads: 0,
       maxThreads: Math.min(MAX_THREADS, Math.ceil(availableParallelism() / 2)),
+      // Where cores are short, requests go first. Only Linux can tell threads apart.
+      niceIncrement: process.platform === "linux" ? 10 : 0,
       idleTimeout: HOUR_MS,
     });
     // Unheard, a thread's failure would end the process, and payments with it.
