@@ -7,10 +7,10 @@ import { backendForFile } from "../support/backend-for-file";
 
 const backend = await backendForFile();
 
-const postRaw = (body) =>
+const postRaw = (body, type = "application/json") =>
   fetch(`${backend.url}/api/v1/auth/register`, {
     method: "POST",
-    headers: { "Content-Type": "application/json" },
+    headers: { "Content-Type": type },
     body,
   });
 
@@ -32,8 +32,13 @@ test("refuses malformed JSON without echoing it", async () => {
   expect(await response.text()).not.toContain("hunter2");
 });
 
+test("reads a body as JSON whatever type it is sent as, rather than drop it", async () => {
+  const account = JSON.stringify({ email: "curl@example.test", password: "long enough" });
+  expect((await postRaw(account, "application/x-www-form-urlencoded")).status).toBe(201);
+});
+
 test("refuses a body over the size limit", async () => {
-  const response = await postRaw(JSON.stringify({ email: "x".repeat(4_000_000) }));
+  const response = await postRaw(JSON.stringify({ email: "x".repeat(20_000) }));
   expect([response.status, (await response.json()).code]).toEqual([413, "TOO_LARGE"]);
 });
 
