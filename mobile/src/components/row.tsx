@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { corner, space } from "@/constants/metrics";
 import type { Tone } from "@/constants/palette";
@@ -10,7 +10,7 @@ import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
 export interface RowProps extends TouchableProps {
-  title: string;
+  title: string | ReactElement;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -26,7 +26,11 @@ export function Row({ title, subtitle, icon, tone, leading, trailing, style, ...
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} size={36} />)}
       <Stack gap="none" grow>
-        <Text colour={tone === "danger" ? tone : "text"}>{title}</Text>
+        {typeof title === "string" ? (
+          <Text colour={tone === "danger" ? tone : "text"}>{title}</Text>
+        ) : (
+          title
+        )}
         {subtitle ? (
           <Text variant="caption" colour="muted">
             {subtitle}

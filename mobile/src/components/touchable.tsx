@@ -41,7 +41,8 @@ export function SpringTouchable({ style, onPressIn, onPressOut, ...props }: Touc
         scale.set(withSpring(1, SPRING));
         onPressOut?.(event);
       }}
-      style={[style, props.disabled && styles.disabled, scaled]}
+      // A busy button takes no press either, but its label still has to be read.
+      style={[style, props.disabled && !props["aria-busy"] && styles.disabled, scaled]}
       {...props}
     />
   );

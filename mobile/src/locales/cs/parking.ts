@@ -53,7 +53,7 @@ export const parking = {
   payment: {
     offline: "Bez připojení – platba není dostupná",
     sending: "Probíhá platba…",
-    starting: "Platí se… parkování ještě neběží",
+    starting: "Platí se… zatím neběží",
     checking: "Ověřujeme platbu…",
     chargedOnce: "Dvakrát platit nebudete.",
     awaitingApproval: "Potvrďte platbu ve své bance",
@@ -79,7 +79,7 @@ export const parking = {
   },
   failure: {
     declined: "Platba zamítnuta",
-    registryRefused: "Městský registr parkování odmítl",
+    registryRefused: "Zamítnuto městským registrem",
     timedOut: "Platbu se nepodařilo včas potvrdit",
     cancelled: "Platba byla zrušena",
   },

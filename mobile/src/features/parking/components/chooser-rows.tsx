@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { NumberPlate } from "@/components/number-plate";
 import { Row, type RowProps } from "@/components/row";
+import { Inline } from "@/components/stack";
+import { Text } from "@/components/text";
 import { CardIcon, maskedNumber } from "@/features/cards";
 import type { Chooser } from "../hooks/use-chooser";
 import { ChoiceSheet } from "./choice-sheet";
@@ -17,8 +19,12 @@ export function VehicleRow(props: Props<Vehicle>) {
     <ChooserRow
       subject="vehicle"
       rowOf={({ plate, description }) => ({
-        leading: <NumberPlate plate={plate} />,
-        title: description ?? "",
+        title: (
+          <Inline wrap>
+            <NumberPlate plate={plate} />
+            {description ? <Text>{description}</Text> : null}
+          </Inline>
+        ),
       })}
       {...props}
     />

@@ -60,7 +60,7 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
           {format.money(session.amountMinor - session.refundedMinor)}
         </Text>
       </Touchable>
-      <Inline spread wrap gap="none" style={styles.foot}>
+      <Inline wrap gap="none" style={styles.foot}>
         <Text variant="label" colour="soft" tabular>
           {session.plateSnapshot}
         </Text>
@@ -69,6 +69,7 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
             label={t("parkAgain")}
             variant="quiet"
             compact
+            style={styles.again}
             onPress={() => openZoneSheetLike(session)}
           />
         )}
@@ -87,8 +88,10 @@ const styles = StyleSheet.create({
   },
   foot: {
     minHeight: TOUCH_SIZE,
+    alignContent: "center",
     paddingLeft: space.lg + TILE_SIZE + space.md,
     paddingRight: space.xs,
   },
-  badges: { marginTop: space.xs },
+  badges: { marginVertical: space.xs },
+  again: { marginLeft: "auto" },
 });
