@@ -59,7 +59,10 @@ test("a closed station says so, and an old count isn't shown as current", async 
 }) => {
   await page.clock.install();
   await openApp({ as: "guest", layers: { bikes: true, cars: true } });
-  const close = () => page.getByRole("button", { name: "Close" }).click();
+  async function close() {
+    await page.getByRole("button", { name: "Close" }).click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+  }
   const shared = (matches) => find(backend, "/shared", matches);
 
   const car = await shared(({ kind }) => kind === "car");

@@ -2,7 +2,7 @@ import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
-import { drawnOn, tapMap, waitForMap } from "./support/map";
+import { drawnOn, tapMap } from "./support/map";
 import { chooseDestination, typePlace } from "./support/search";
 
 const button = (scope, name) => scope.getByRole("button", { name });
@@ -60,9 +60,8 @@ test("by car, options are compared for a stay, on a list and a map, above park a
   await folded.click();
   await button(page.getByRole("dialog", { name: code }), "Close").click();
 
-  await waitForMap(page, "option-pins");
-  const pins = await drawnOn(page, "option-pins");
-  expect(new Set(pins.map(({ number }) => number)).size).toBe(await options.count());
+  const pinNumbers = async () => (await drawnOn(page, "option-pins")).map(({ number }) => number);
+  await expect.poll(async () => new Set(await pinNumbers()).size).toBe(await options.count());
   await tapMap(page, SAMPLE_ZONES.centralMall);
   await expect(page.getByRole("dialog", { name: "Palladium" })).toBeVisible();
 });

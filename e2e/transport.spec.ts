@@ -1,10 +1,14 @@
-import { CITY_CENTRE } from "@orloj/common";
+import { addMinutes, CITY_CENTRE } from "@orloj/common";
 import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
+import { showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { drawnOn, moveMap, tapMap, waitForMap } from "./support/map";
-import { parkHere, showTab } from "./support/parking";
+import { parkHere } from "./support/parking";
+
+const SKIPPED = 1;
+const CANCELLED = 3;
 
 const button = (scope, name) => scope.getByRole("button", { name });
 
@@ -19,6 +23,8 @@ async function openStop(page, typed, name) {
 
 const departures = (page, line = "(Metro|Tram) \\w+") =>
   button(page, new RegExp(`^${line} .*\\d\\d:\\d\\d`));
+
+test.afterEach(({ backend }) => backend.standIns.transitFeeds.publish());
 
 test("trams move on the map, tell their line and delay, and hide when updates stop", async ({
   page,
@@ -55,6 +61,68 @@ test("trams move on the map, tell their line and delay, and hide when updates st
     await page.clock.fastForward(61_000);
     expect(await drawnOn(page, "vehicle-icons")).toEqual([]);
   }).toPass();
+});
+
+test("a vehicle glides between two reports", async ({ page, backend, openApp }) => {
+  const { lat, lon } = CITY_CENTRE;
+  const STEP = 0.001;
+  async function report(latitude) {
+    const vehicle = {
+      trip: { tripId: "extra", routeId: "L23" },
+      position: { latitude, longitude: lon },
+    };
+    await backend.standIns.transitFeeds.publish({ positions: [{ id: "1", vehicle }] });
+    await page.clock.fastForward(5000);
+  }
+  async function percentOfTheWay() {
+    const tram = (await drawnOn(page, "vehicle-icons")).find(({ id }) => id.includes("extra"));
+    return tram && Math.round((100 * Math.abs(tram.lat - lat)) / STEP);
+  }
+
+  await page.emulateMedia({ reducedMotion: "no-preference" });
+  await page.clock.install();
+  await openApp({ as: "guest", layers: { vehicles: true } });
+  await report(lat);
+  await expect.poll(percentOfTheWay).toBe(0);
+  let reports = 0;
+  await expect(async () => {
+    await report(lat + (++reports % 2) * STEP);
+    await expect
+      .poll(async () => (await percentOfTheWay()) % 100, { timeout: 5000 })
+      .toBeGreaterThan(0);
+  }).toPass({ timeout: 30_000 });
+});
+
+test("a board counts down to a late tram, and marks one cancelled and one passing by", async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  await openApp({ as: "guest" });
+  const [stop] = (await backend.guest.get("/stops?q=klamovka")).body;
+  const { body: day } = await backend.guest.get(`/stops/${stop.id}/timetable`);
+  const [late, cancelled, passing] = day.departures.filter(
+    ({ departAt }) => new Date(departAt) > backend.clock.now(),
+  );
+  const update = ({ tripId }, news, trip) => ({
+    id: tripId,
+    tripUpdate: { trip: { tripId, ...trip }, ...news },
+  });
+  await backend.clock.moveTo(addMinutes(late.departAt, 1.5));
+  await backend.standIns.transitFeeds.publish({
+    updates: [
+      update(late, { delay: 6 * 60 }),
+      update(cancelled, {}, { scheduleRelationship: CANCELLED }),
+      update(passing, {
+        stopTimeUpdate: [{ stopId: passing.stopId, scheduleRelationship: SKIPPED }],
+      }),
+    ],
+  });
+
+  await openStop(page, "klamovka", "Klamovka");
+  await expect(departures(page).nth(0)).toContainText(/4\smin.*6 min late/);
+  await expect(departures(page).nth(1)).toContainText("Cancelled");
+  await expect(departures(page).nth(2)).toContainText("Won't stop here");
 });
 
 test("a line leads to a stop's board, its other days and the favourites", async ({
@@ -124,6 +192,7 @@ test("in airplane mode a timetable viewed earlier opens with its age, and Pay is
   await expect(departures(page).first()).toContainText(/12:0\d.*No live data/);
   await button(page, "Back").click();
   await showTab(page, "Map");
+  await waitForMap(page, "zone-fills");
   await tapMap(page, zone);
   await expect(page.getByText("No connection — payment unavailable")).toBeVisible();
   await expect(pay).toBeDisabled();

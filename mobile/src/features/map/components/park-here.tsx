@@ -1,5 +1,5 @@
 import { bboxAround, SECOND_MS } from "@orloj/common";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "@/components/button";
@@ -17,7 +17,7 @@ import { themed } from "@/hooks/use-theme";
 import type { Fix } from "@/lib/position";
 import { useClockOffset } from "@/lib/server-clock";
 import { useZonesIn } from "../hooks/use-zones-in";
-import { chooseByFix, FIX_REACH_M, type Candidate } from "../lib/zone-choice";
+import { chooseByFix, FIX_REACH_M, type Candidate, type ZoneChoice } from "../lib/zone-choice";
 import { FloatingCard } from "./floating-card";
 
 const MAX_NEIGHBOURS = 4;
@@ -34,14 +34,26 @@ export function ParkHere(props: Props) {
 }
 
 function Offer({ fix, onDoubt }: Props & { fix: Fix }) {
-  const { t } = useTranslation("map");
-  const styles = useStyles();
   const deviceNow = useNow(5 * SECOND_MS) - useClockOffset(({ offsetMs }) => offsetMs);
   const { streetZones, carParks, isComplete } = useZonesIn(bboxAround(fix, FIX_REACH_M));
-  const { certain, candidates } = chooseByFix([...streetZones, ...carParks], fix, deviceNow);
+  const choice = chooseByFix([...streetZones, ...carParks], fix, deviceNow);
   // A cell that is still missing may hold the right zone.
-  if (!isComplete || candidates.length === 0) return null;
+  if (!isComplete || choice.candidates.length === 0) return null;
+  return <OfferCard {...choice} onDoubt={onDoubt} />;
+}
 
+const gistOf = ({ certain, candidates }: ZoneChoice): string =>
+  [
+    certain?.code,
+    ...candidates.map(({ code, distanceM }) => [code, Math.round(distanceM / 10)]),
+  ].join();
+
+// A fix comes every other second, and seldom changes the offer.
+const OfferCard = memo(Card, (before, after) => gistOf(before) === gistOf(after));
+
+function Card({ certain, candidates, onDoubt }: Props & ZoneChoice) {
+  const { t } = useTranslation("map");
+  const styles = useStyles();
   const neighbours = candidates.filter((zone) => zone !== certain).slice(0, MAX_NEIGHBOURS);
   return (
     <FloatingCard role="region" aria-label={t("parkHere.label")}>

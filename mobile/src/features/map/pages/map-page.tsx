@@ -76,7 +76,7 @@ export function MapPage() {
       </MapView>
 
       <View style={[styles.controls, { paddingTop: top + space.md }]}>
-        <Stack gap="xs" style={styles.passThrough}>
+        <Stack gap="xs" style={styles.cards}>
           <SearchPill />
           <LayerChips />
           <MapNotice
@@ -101,11 +101,13 @@ export function MapPage() {
               onPress={locate}
             />
           </Stack>
-          {location.obstacle && (
-            <LocationBanner cause={location.obstacle} onDismiss={location.dismiss} />
-          )}
-          <ParkHere onDoubt={setCandidates} />
-          <RunningSessionPill />
+          <Stack gap="sm" style={styles.cards}>
+            {location.obstacle && (
+              <LocationBanner cause={location.obstacle} onDismiss={location.dismiss} />
+            )}
+            <ParkHere onDoubt={setCandidates} />
+            <RunningSessionPill />
+          </Stack>
         </Stack>
       </View>
 
@@ -120,14 +122,13 @@ export function MapPage() {
 
 const styles = StyleSheet.create({
   controls: {
-    ...column,
     flex: 1,
-    maxWidth: 560,
     justifyContent: "space-between",
     paddingHorizontal: space.lg,
     paddingBottom: CREDIT_STRIP_HEIGHT,
     pointerEvents: "box-none",
   },
   passThrough: { pointerEvents: "box-none" },
+  cards: { ...column, maxWidth: 528, pointerEvents: "box-none" },
   buttons: { alignSelf: "flex-end" },
 });

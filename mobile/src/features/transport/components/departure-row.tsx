@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "@orloj/common";
+import { MINUTE_MS } from "@orloj/common";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,7 +6,7 @@ import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
 import { useFormat } from "@/hooks/use-format";
-import { useNow } from "@/hooks/use-now";
+import { useByClock } from "@/hooks/use-now";
 import { expectedAt, type BoardRow } from "../lib/board";
 import { DelayLabel } from "./delay-label";
 import { LineBadge } from "./line-badge";
@@ -69,7 +69,7 @@ export const DepartureRow = memo(function DepartureRow({ row, soon }: Props) {
 function MinutesToGo({ until }: { until: number }): string {
   const { t } = useTranslation("transport");
   const format = useFormat();
-  const minutes = Math.round((until - useNow(5 * SECOND_MS)) / MINUTE_MS);
+  const minutes = useByClock((now) => Math.round((until - now) / MINUTE_MS));
   return minutes > 0 ? format.duration(minutes) : t("now");
 }
 

@@ -1,6 +1,6 @@
-import { SECOND_MS, VEHICLE_HIDES_AFTER_MS, type LiveQuery } from "@orloj/common";
+import { VEHICLE_HIDES_AFTER_MS, type LiveQuery } from "@orloj/common";
 import { useMemo, useState } from "react";
-import { useNow } from "@/hooks/use-now";
+import { useByClock } from "@/hooks/use-now";
 import { useLiveVehicles } from "../api/transit";
 import { VehicleSheet } from "./vehicle-sheet";
 import { VehicleSource } from "./vehicle-source";
@@ -32,10 +32,13 @@ export function LiveVehicles(query: LiveQuery) {
 
 function useFreshVehicles(query: LiveQuery) {
   const { data } = useLiveVehicles(query);
-  const oldestShown = useNow(SECOND_MS) - VEHICLE_HIDES_AFTER_MS;
-  // Unlike the time itself, this changes only when a vehicle goes stale, and the list with it.
-  const newestStale = Math.max(
-    ...(data ?? []).map(({ updatedAt }) => Date.parse(updatedAt)).filter((at) => at <= oldestShown),
+  // Unlike the time itself, this changes only when a vehicle goes stale.
+  const newestStale = useByClock((now) =>
+    Math.max(
+      ...(data ?? [])
+        .map(({ updatedAt }) => Date.parse(updatedAt))
+        .filter((at) => now - at >= VEHICLE_HIDES_AFTER_MS),
+    ),
   );
   return useMemo(
     () => (data ?? []).filter(({ updatedAt }) => Date.parse(updatedAt) > newestStale),

@@ -26,10 +26,13 @@ export function useGliding(vehicles: LiveVehicle[]): LiveVehicle[] {
   const isUnderWay = glide.progress < 1;
   useEffect(() => {
     if (!isUnderWay) return;
-    const timer = setInterval(
-      () => setGlide((last) => ({ ...last, progress: last.progress + FRAME_MS / LIVE_POLL_MS })),
-      FRAME_MS,
-    );
+    let lastFrameAt = performance.now();
+    const timer = setInterval(() => {
+      // A busy phone skips frames, and its vehicles shouldn't fall behind.
+      const step = (performance.now() - lastFrameAt) / LIVE_POLL_MS;
+      lastFrameAt = performance.now();
+      setGlide((last) => ({ ...last, progress: last.progress + step }));
+    }, FRAME_MS);
     return () => clearInterval(timer);
   }, [isUnderWay]);
 
