@@ -46,7 +46,7 @@ test("trams move on the map, tell their line and delay, and hide when updates st
   const hasMoved = (tram) => before.some(({ id, lat }) => id === tram.id && lat !== tram.lat);
   await expect.poll(async () => (await trams()).some(hasMoved)).toBe(true);
 
-  const sheet = page.getByRole("dialog", { name: /^(Tram|Metro) \w+$/ });
+  const sheet = page.getByRole("dialog", { name: /^(Tram|Metro|Bus) \w+$/ });
   await expect(async () => {
     const [tram] = await trams();
     await moveMap(page, tram, 14.5);
@@ -64,7 +64,8 @@ test("trams move on the map, tell their line and delay, and hide when updates st
 });
 
 test("a vehicle glides between two reports", async ({ page, backend, openApp }) => {
-  const { lat, lon } = CITY_CENTRE;
+  // Far from the tests in the centre, since the server remembers a vehicle for a minute.
+  const { lat, lon } = SAMPLE_ZONES.dayParkAndRide;
   const STEP = 0.001;
   async function report(latitude) {
     const vehicle = {
@@ -82,6 +83,7 @@ test("a vehicle glides between two reports", async ({ page, backend, openApp }) 
   await page.emulateMedia({ reducedMotion: "no-preference" });
   await page.clock.install();
   await openApp({ as: "guest", layers: { vehicles: true } });
+  await moveMap(page, { lat, lon });
   await report(lat);
   await expect.poll(percentOfTheWay).toBe(0);
   let reports = 0;

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import type { SampleFiles } from "../sample-files";
 import { AVENUES, districtAt, DISTRICTS, STREETS, type NamedPath } from "../streets/geography";
-import { beside, edgesOf, path, toLatLon, type Point } from "../streets/plane";
+import { beside, edgesOf, toLatLon, type Point } from "../streets/plane";
 import { LANDMARKS } from "./landmarks";
 
 const COLUMNS = ["name", "name_en", "kind", "lat", "lon", "district", "min_zoom"];

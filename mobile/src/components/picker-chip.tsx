@@ -9,13 +9,15 @@ interface Props {
   title: string;
   mode: "date" | "time";
   value: Date;
+  /** Opens the picker as the chip appears. */
+  opensAtOnce?: boolean;
   onPick: (picked: Date) => void;
 }
 
 /** A chip that opens the system's picker of a date or a time. */
-export function PickerChip({ label, chosen, onPick, ...picker }: Props) {
+export function PickerChip({ label, chosen, opensAtOnce = false, onPick, ...picker }: Props) {
   const { DateTimePicker } = useRuntime();
-  const [isPicking, setPicking] = useState(false);
+  const [isPicking, setPicking] = useState(opensAtOnce);
   return (
     <>
       <Chip

@@ -1,4 +1,5 @@
 import { isRide, type Journey } from "@orloj/common";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { Inline, Stack } from "@/components/stack";
@@ -8,14 +9,18 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
 import { useJourneyWording } from "../hooks/use-journey-wording";
 import type { JourneyEnds } from "../lib/journey-ends";
-import { LeavesIn } from "./leaves-in";
+import { JourneyGist } from "./journey-gist";
 import { SectionStrip } from "./section-strip";
 
-export function JourneyCard({ journey, origin, destination }: JourneyEnds & { journey: Journey }) {
+export const JourneyCard = memo(function JourneyCard({
+  journey,
+  origin,
+  destination,
+}: JourneyEnds & { journey: Journey }) {
   const { t } = useTranslation("journeys");
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { times, duration, effort } = useJourneyWording(journey);
+  const { times, duration } = useJourneyWording(journey);
   const firstRide = journey.sections.find(isRide);
 
   return (
@@ -41,13 +46,8 @@ export function JourneyCard({ journey, origin, destination }: JourneyEnds & { jo
             {firstRide.delaySec !== undefined && <DelayLabel delaySec={firstRide.delaySec} />}
           </Inline>
         )}
-        <Inline spread wrap gap="xs">
-          <Text variant="caption" colour="muted">
-            {effort}
-          </Text>
-          <LeavesIn departAt={journey.departAt} />
-        </Inline>
+        <JourneyGist journey={journey} />
       </Stack>
     </Card>
   );
-}
+});

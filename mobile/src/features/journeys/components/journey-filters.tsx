@@ -1,8 +1,8 @@
 import { addMinutes, inPrague, pragueDate, type When } from "@orloj/common";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip } from "@/components/chip";
+import { PickerChip } from "@/components/picker-chip";
 import { Inline } from "@/components/stack";
 import { space } from "@/constants/metrics";
 import { useFormat } from "@/hooks/use-format";
@@ -23,17 +23,13 @@ interface Props {
 export function JourneyFilters({ time, onChange }: Props) {
   const { t } = useTranslation("journeys");
   const format = useFormat();
-  const { clock, DateTimePicker } = useRuntime();
+  const { clock } = useRuntime();
   const { stepFree } = useJourneyPreferences();
-  const [picking, setPicking] = useState<"date" | "time">();
 
   const at = time.arriveBy ?? time.departAt;
   const set = (field: Field, when: When) =>
     onChange({ [field]: inPrague(when).startOf("minute").toISOString() });
-  const choose = (field: Field) => {
-    set(field, at ?? addMinutes(clock.now(), SUGGESTED_MIN[field]));
-    if (!at) setPicking("time");
-  };
+  const move = (to: Date) => set(time.arriveBy ? "arriveBy" : "departAt", to);
 
   return (
     <Inline wrap gap="none" style={styles.chips}>
@@ -44,22 +40,25 @@ export function JourneyFilters({ time, onChange }: Props) {
           role="radio"
           label={t(`time.${field}`)}
           chosen={time[field] !== undefined}
-          onPress={() => choose(field)}
+          onPress={() => set(field, at ?? addMinutes(clock.now(), SUGGESTED_MIN[field]))}
         />
       ))}
       {at && (
         <Inline>
-          <Chip
-            icon="calendar-outline"
+          <PickerChip
+            mode="date"
             label={format.day(pragueDate(at))}
-            accessibilityHint={t("time.choose.date")}
-            onPress={() => setPicking("date")}
+            title={t("time.choose.date")}
+            value={new Date(at)}
+            onPick={move}
           />
-          <Chip
-            icon="time-outline"
+          <PickerChip
+            mode="time"
+            opensAtOnce
             label={format.clockTime(at)}
-            accessibilityHint={t("time.choose.time")}
-            onPress={() => setPicking("time")}
+            title={t("time.choose.time")}
+            value={new Date(at)}
+            onPick={move}
           />
         </Inline>
       )}
@@ -69,18 +68,6 @@ export function JourneyFilters({ time, onChange }: Props) {
         chosen={stepFree}
         onPress={() => useJourneyPreferences.setState({ stepFree: !stepFree })}
       />
-      {at && picking && (
-        <DateTimePicker
-          title={t(`time.choose.${picking}`)}
-          mode={picking}
-          value={new Date(at)}
-          onPick={(picked) => {
-            setPicking(undefined);
-            set(time.arriveBy ? "arriveBy" : "departAt", picked);
-          }}
-          onDismiss={() => setPicking(undefined)}
-        />
-      )}
     </Inline>
   );
 }

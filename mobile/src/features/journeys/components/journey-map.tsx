@@ -7,6 +7,7 @@ import { RouteMap } from "@/components/map/route-map";
 import { themedLayers } from "@/components/map/themed-layers";
 import { featureCollection, lineFeature, pointFeature } from "@/lib/map/features";
 import { mapIcon } from "@/lib/map/layers";
+import { pinPaint } from "@/lib/map/pins";
 
 const pathOf = (ride: RideSection) => decode(ride.path).map(([lat, lon]) => ({ lat, lon }));
 
@@ -67,12 +68,7 @@ const useEndLayers = themedLayers((colours, palette) => [
   {
     id: "journey-ends",
     type: "circle",
-    paint: {
-      "circle-color": palette.accentFill,
-      "circle-radius": 10,
-      "circle-stroke-color": colours.onPin,
-      "circle-stroke-width": 2,
-    },
+    paint: pinPaint(palette.accentFill, colours, 10),
   },
   {
     id: "journey-end-icons",

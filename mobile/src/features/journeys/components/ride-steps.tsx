@@ -45,13 +45,10 @@ export function RideSteps({ ride, above, below }: Props) {
             <Text variant="small">{t("towards", { headsign })}</Text>
           </Inline>
           <Inline>
-            {ride.disruption ? (
-              <Text variant="label" colour="danger">
-                {t(`disruption.${ride.disruption}`)}
-              </Text>
-            ) : (
-              <DelayLabel delaySec={ride.delaySec ?? ride.arrivalDelaySec} />
-            )}
+            <DelayLabel
+              delaySec={ride.delaySec ?? ride.arrivalDelaySec}
+              disruption={ride.disruption}
+            />
             {ride.lowFloor && <WheelchairMark label={t("lowFloor")} />}
           </Inline>
         </TimelineRow>

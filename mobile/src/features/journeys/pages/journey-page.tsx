@@ -2,15 +2,15 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Banner } from "@/components/banner";
 import { Page, usePageContentStyle } from "@/components/page";
-import { Inline, Stack } from "@/components/stack";
+import { Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
 import { useLineName } from "@/features/transport";
 import { useOnline } from "@/hooks/use-online";
 import type { PageProps } from "@/lib/navigation";
 import { useDiscardPlans, useLiveJourney } from "../api/journey-queries";
+import { JourneyGist } from "../components/journey-gist";
 import { JourneyMap } from "../components/journey-map";
-import { LeavesIn } from "../components/leaves-in";
 import { Timeline } from "../components/timeline";
 import { useJourneyWording } from "../hooks/use-journey-wording";
 import { findTrouble } from "../lib/live-journey";
@@ -20,7 +20,7 @@ export function JourneyPage({ route: { params }, navigation }: PageProps<"Journe
   const lineName = useLineName();
   const isOnline = useOnline();
   const journey = useLiveJourney(params.journey);
-  const { times, duration, effort } = useJourneyWording(journey);
+  const { times, duration } = useJourneyWording(journey);
   const trouble = findTrouble(journey);
   const discardPlans = useDiscardPlans();
   const findAnother = () => {
@@ -39,12 +39,7 @@ export function JourneyPage({ route: { params }, navigation }: PageProps<"Journe
         <JourneyMap journey={params.journey} />
       </Stack>
       <ScrollView tabIndex={0} contentContainerStyle={[usePageContentStyle(), styles.content]}>
-        <Inline spread wrap gap="xs">
-          <Text variant="caption" colour="muted">
-            {effort}
-          </Text>
-          <LeavesIn departAt={journey.departAt} />
-        </Inline>
+        <JourneyGist journey={journey} />
         {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={t("offline")} />}
         {trouble && (
           <Banner

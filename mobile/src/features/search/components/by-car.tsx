@@ -16,6 +16,8 @@ export function ByCar({ origin, destination }: { origin: Place; destination: Pla
   const { lat, lon } = destination;
   const nearby = useNearbyZones({ lat, lon, radiusM: NEARBY_RADIUS_M });
   const openZone = (zoneCode: string) => openZoneSheet({ zoneCode, minutes: choice.stayMin });
+  // Park and ride would only repeat the same complaint.
+  if (nearby.isLoadingError) return <QueryView query={nearby} />;
 
   return (
     <>

@@ -16,7 +16,6 @@ import {
 } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useRuntime } from "@/hooks/use-runtime";
-import type { Api } from "@/lib/api/api";
 import { keptOnPhone } from "@/lib/query-cache";
 import { packTimetable, type PackedTimetable } from "../lib/packed-timetable";
 
@@ -116,6 +115,7 @@ export const useNextDepartures = (id: string, limit?: number) => useQuery(useBoa
 /** A stop's name and lines. They come with its board, or with no signal from a saved timetable. */
 export function useStop(id: string): StopSummary | undefined {
   const queryClient = useQueryClient();
+  // Only listens: the board does the polling.
   const { data } = useQuery({ ...useBoardQuery(id), select: ({ stop }) => stop, enabled: false });
   return data ?? savedTimetableOf(queryClient, id)?.stop;
 }
