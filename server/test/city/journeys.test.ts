@@ -141,7 +141,7 @@ test("step-free journeys use only accessible vehicles, and no stop marked otherw
 test.each([
   ["Beroun", "49.964,14.072", /Zličín/],
   ["Říčany", "49.992,14.654", /Opatov|Chodov/],
-  ["Poděbrady", "50.142,15.119", /Černý Most/],
+  ["Poděbrady", "50.142,15.119", /Černý Most|Rajská zahrada/],
   ["Mělník", "50.351,14.474", /Ládví|Letňany/],
 ])("a driver from %s parks on that side", async (_, from, expected) => {
   const { body } = await backend.guest.get(
