@@ -16,8 +16,9 @@ export interface MailGateway {
   close(): void;
 }
 
-// RFC 3463's codes for a bad recipient. Other refusals, such as "relay denied", can be mended.
-const NO_SUCH_MAILBOX = /\b5\d\d[ -]5\.1\.[1236]\b/;
+// RFC 3463's codes for a bad recipient and for too large a message. Other refusals, such as
+// "relay denied", can be mended.
+const UNDELIVERABLE = /\b5\d\d[ -]5\.(1\.[1236]|2\.3|3\.4)\b/;
 
 export class SmtpMailGateway implements MailGateway {
   readonly #transport;
@@ -40,8 +41,8 @@ export class SmtpMailGateway implements MailGateway {
     await this.#transport
       .sendMail({ ...mail, to: { name: "", address: to } })
       .catch((cause: unknown) => {
-        throw NO_SUCH_MAILBOX.test(messageOf(cause))
-          ? new FinalFailure("No such mailbox", { cause })
+        throw UNDELIVERABLE.test(messageOf(cause))
+          ? new FinalFailure("The mail can't be delivered", { cause })
           : cause;
       });
   }
