@@ -3,9 +3,10 @@ import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { mailWith, openPack, pdfText } from "../server/test/support/documents";
 import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
+import { button, showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
-const press = (page, name) => page.getByRole("button", { name }).click();
+const press = (page, name) => button(page, name).click();
 
 async function download(page, buttonName) {
   const started = page.waitForEvent("download");
@@ -20,17 +21,17 @@ test("a business card's invoice goes to its own address, and can be opened and r
 }) => {
   const driver = await registerDriver(backend);
   await openApp({ as: driver, at: SAMPLE_ZONES.roundTheClock });
-  await page.getByRole("tab", { name: "Account" }).click();
+  await showTab(page, "Account");
   await press(page, "Cards");
   await press(page, /^CCS/);
-  await page.getByRole("tab", { name: "Business" }).click();
+  await showTab(page, "Business");
   await page.getByRole("switch", { name: "Same as account e-mail" }).click();
   await page.getByLabel("Invoice e-mail").fill("acc@example.test");
   await press(page, "Save");
   await expect(page.getByRole("heading", { name: "Payment cards" })).toBeVisible();
   await press(page, "Back");
 
-  await page.getByRole("tab", { name: "Map" }).click();
+  await showTab(page, "Map");
   await press(page, /^Park here/);
   await press(page, /^Pay 40/);
   await press(page, /^Invoices/);
@@ -64,7 +65,7 @@ test.describe("in Czech", () => {
     await driver.end(await driver.park());
 
     await openApp({ as: driver });
-    await page.getByRole("tab", { name: "Účet" }).click();
+    await showTab(page, "Účet");
     await press(page, "Faktury");
     await expect(page.getByRole("button", { name: /^Faktura/ })).toHaveCount(3);
     await expect(page.getByRole("button", { name: /^Dobropis/ })).toHaveCount(1);

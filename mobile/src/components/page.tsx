@@ -1,7 +1,14 @@
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { column, space, TOUCH_SIZE } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -78,6 +85,7 @@ export function Page({ title, overline, action, footer, unscrolled, children }: 
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.select({ ios: "on-drag" })}
           contentContainerStyle={[styles.content, contentStyle]}
         >
           {children}

@@ -72,7 +72,8 @@ export function ZonePayFooter({ offer }: { offer: ZoneOffer }) {
 
   return (
     <>
-      <PayFooter attempt={offer.attempt} next={nextStep()} />
+      {/* A refreshed list can change the default plate, so the key restarts the pause before a tap. */}
+      <PayFooter key={vehicle.chosen?.id} attempt={offer.attempt} next={nextStep()} />
       {!signedIn && (
         <Text variant="caption" colour="muted" centred>
           {t("pay.signInFirst")}
