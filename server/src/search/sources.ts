@@ -7,6 +7,9 @@ const CAR_PARK_PROMINENCE = 1.5;
 const ZONE_CODE_POINTS = 20;
 const CHARACTERS_PER_HOUSE = 30;
 
+// A map names a quarter from far out, yet whoever types "Palmovka" means its metro station.
+const mostProminence = (kind: string): number => (kind === "macrohood" ? 3.4 : 4.9);
+
 export function listedSource({ places, streets }: PlaceList): PlaceSource {
   const houseCounts = new Map<string, number>();
   for (const { street, houses } of streets) {
@@ -20,7 +23,7 @@ export function listedSource({ places, streets }: PlaceList): PlaceSource {
       prominence:
         minZoom === null
           ? 1.6 + 0.7 * Math.log10(1 + (houseCounts.get(name) ?? 0))
-          : 0.7 * Math.min(7, 18 - minZoom),
+          : Math.min(0.7 * (18 - minZoom), mostProminence(kind)),
     })),
   );
 }

@@ -87,6 +87,14 @@ test("a stop stands for its station, ahead of a nearer but lesser place", () => 
   expect(find("andel")).toMatchObject([{ kind: "stop", stopId: "A" }, { kind: "hotel" }]);
 });
 
+test("a stop with a metro's traffic comes before the quarter of its name", () => {
+  const quarter = { name: "Palmovka", ...CITY_CENTRE, kind: "macrohood", minZoom: 11 };
+  const stop = { ...quarter, id: "P", lines: [], callCount: 1000 };
+  const both = [listedSource({ places: [quarter], streets: [] }), stopSource({ groups: [stop] })];
+  const found = suggest(both, { typed: "palmovka", near: CITY_CENTRE, limit: 10 });
+  expect(found.map(({ kind }) => kind)).toEqual(["stop", "macrohood"]);
+});
+
 test("of two equal places the nearer comes first, unless a district is named", () => {
   expect(find("vecerka")[0].district).toBe("Praha 1");
   expect(find("vecerka", { lat: 50.03, lon: 14.5 })[0].district).toBe("Praha 11");
