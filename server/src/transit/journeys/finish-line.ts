@@ -1,5 +1,6 @@
 import type { CallIndex, Seconds } from "../timetable-data";
 import type { Boarding } from "./itinerary";
+import type { Tighten } from "./possible-ends";
 import { ROUNDS } from "./round-labels";
 import type { SearchTime } from "./search-time";
 
@@ -17,16 +18,18 @@ export interface Finish {
 export class FinishLine {
   /** By round. Nothing beats the entry after the last round, which ends the search. */
   readonly toBeat = new Int32Array(ROUNDS + 1);
+  readonly #tighten;
   #finishes: Finish[] = [];
 
-  constructor(limit: SearchTime) {
-    this.toBeat.fill(limit, 0, ROUNDS);
+  constructor(limit: SearchTime, tighten: Tighten) {
+    this.#tighten = tighten;
+    this.toBeat.fill(tighten(limit), 0, ROUNDS);
   }
 
   cross(finish: Finish): void {
     const limitFor = (round: number) => finish.end + (round < finish.round ? PATIENCE_SEC : 0);
     for (let round = 0; round < ROUNDS; round++) {
-      this.toBeat[round] = Math.min(this.toBeat[round]!, limitFor(round));
+      this.toBeat[round] = this.#tighten(Math.min(this.toBeat[round]!, limitFor(round)));
     }
     this.#finishes = [...this.#finishes.filter(({ end, round }) => end < limitFor(round)), finish];
   }

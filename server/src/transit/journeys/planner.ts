@@ -11,9 +11,10 @@ import type { Timetable } from "../timetable";
 import { easeChanges } from "./ease-changes";
 import { JourneyWriter } from "./journey-writer";
 import { deriveNetwork } from "./network";
+import { byPossibleEnds } from "./possible-ends";
 import { rideStatus } from "./ride-status";
 import type { SearchSpace } from "./search-space";
-import { BACKWARD, FORWARD } from "./search-time";
+import { BACKWARD, FORWARD, HORIZON, type Direction } from "./search-time";
 import { shortlist, type Breadth } from "./shortlist";
 import { Traffic } from "./traffic";
 import { walkingSec, type Terminus } from "./walking";
@@ -62,8 +63,12 @@ export class Planner {
     const atMs = (arriveBy ? Math.floor : Math.ceil)(request.atMs / SECOND_MS) * SECOND_MS;
     const walking = this.#network.walking(stepFree);
     const live = this.#network.live(request.live);
-    const { boards, throughTripsOn, graphs } = this.#network.facing(direction);
-    const { onward, lowerBounds, bestCase } = graphs(stepFree);
+    const { onward, lowerBounds, bestCase } = this.#network.facing(direction).graphs(stepFree);
+    const trafficFrom = (atMs: number, direction: Direction) => {
+      const { boards, throughTripsOn } = this.#network.facing(direction);
+      return new Traffic({ timetable, boards, live, throughTripsOn, direction, stepFree, atMs });
+    };
+    const horizonMs = atMs + direction * HORIZON * SECOND_MS;
 
     const entries = walking.approaches(origin, "fromStreet");
     const exits = walking.approaches(destination, "toStreet");
@@ -71,13 +76,14 @@ export class Planner {
     lowerBounds.measure(bestCase(live), starts, goals);
 
     return {
-      traffic: new Traffic({ timetable, boards, live, throughTripsOn, direction, stepFree, atMs }),
+      traffic: trafficFrom(atMs, direction),
       walking,
       changes: this.#network.changes(stepFree),
       onward,
       starts,
       goals,
       lowerBounds,
+      tighten: byPossibleEnds(goals, () => trafficFrom(horizonMs, arriveBy ? FORWARD : BACKWARD)),
       workspace: this.#workspace,
     };
   }

@@ -36,7 +36,7 @@ export class Rounds {
     this.#onward = space.onward;
     this.#remaining = space.lowerBounds.secs;
     this.#workspace = workspace;
-    this.#finishLine = new FinishLine(limit);
+    this.#finishLine = new FinishLine(limit, space.tighten);
     const runCount = traffic.days.length * traffic.timetable.trips.ids.length;
     workspace.reset(runCount, space.starts, space.goals);
   }

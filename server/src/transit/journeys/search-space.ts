@@ -1,6 +1,7 @@
 import type { Changes } from "./changes";
 import type { LowerBounds } from "./lower-bounds";
 import type { OnwardChanges } from "./onward-changes";
+import type { Tighten } from "./possible-ends";
 import type { Traffic } from "./traffic";
 import type { Approach, Walking } from "./walking";
 import type { Workspace } from "./workspace";
@@ -14,5 +15,6 @@ export interface SearchSpace {
   starts: Approach[];
   goals: Approach[];
   lowerBounds: LowerBounds;
+  tighten: Tighten;
   workspace: Workspace;
 }
