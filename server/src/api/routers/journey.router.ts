@@ -16,6 +16,7 @@ export const journeyRouter = ({
       422: "A place is far from every stop, or the timetable doesn't cover the day",
     },
     query: journeyQuery,
+    heavy: true,
     handle: journeyController.find,
   }),
   route("GET /journeys/ride", {
@@ -27,6 +28,7 @@ export const journeyRouter = ({
     summary: "List the best P+R on the driver's way, with the price and the journey onward",
     otherStatuses: UNKNOWN_PLACE,
     query: parkAndRideQuery,
+    heavy: true,
     handle: journeyController.parkAndRide,
   }),
 ];
