@@ -110,7 +110,7 @@ export const LINES: SampleLine[] = [
     "23",
     `Malostranská, Čechův most, Právnická fakulta, Pařížská, Staroměstské náměstí, Celetná,
     Náměstí Republiky`,
-    2,
+    1,
     ROUND_THE_CLOCK,
   ),
   tram("26", `${LETNA}, Dlouhá třída, Náměstí Republiky, Masarykovo nádraží, ${ZIZKOV}`),

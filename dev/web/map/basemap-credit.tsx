@@ -1,9 +1,10 @@
-import { useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "@/components/text";
 import { corner, space } from "@/constants/metrics";
 import { withOpacity } from "@/constants/palette";
 import { useFormat } from "@/hooks/use-format";
+import { useOnline } from "@/hooks/use-online";
 import { themed } from "@/hooks/use-theme";
 
 const REAL_CITY = "© OpenStreetMap, ČÚZK";
@@ -15,11 +16,16 @@ const SAMPLE_CITY = {
 export function BasemapCredit({ serverUrl }: { serverUrl: string }) {
   const styles = useStyles();
   const { locale } = useFormat();
-  const { data: city } = useQuery({
-    queryKey: ["city", serverUrl],
-    queryFn: async () =>
-      (await fetch(`${serverUrl}/city.json`)).json() as Promise<{ isSample?: boolean }>,
-  });
+  const isOnline = useOnline();
+  const [city, setCity] = useState<{ isSample?: boolean }>();
+  useEffect(() => {
+    if (!isOnline) return;
+    // A server that doesn't answer sends no base map to credit either.
+    fetch(`${serverUrl}/city.json`)
+      .then((response) => response.json())
+      .then(setCity, () => undefined);
+  }, [serverUrl, isOnline]);
+
   if (city?.isSample === undefined) return null;
   return (
     <Text variant="caption" colour={city.isSample ? "warning" : "muted"} style={styles.credit}>

@@ -4,4 +4,3 @@ export { JourneyCard } from "./components/journey-card";
 export { JourneyOptions } from "./components/journey-options";
 export { ParkAndRide } from "./components/park-and-ride";
 export { journeysFeature } from "./feature";
-export type { JourneyEnd } from "./lib/journey-ends";
