@@ -1,27 +1,23 @@
 import { SERVER_TIME_HEADER, splitRouteKey, type Clock, type Method } from "@orloj/common";
 import { Router } from "express";
-import type pg from "pg";
 import type { AccessTokenService } from "../services/access-token.service";
 import { bearerToken } from "./middleware/bearer-token";
 import { bodyReader } from "./middleware/read-body";
-import { takingTurns } from "./middleware/take-turns";
 import { validateRequest } from "./middleware/validate-request";
 import type { Route } from "./route";
 import { sendAnswer } from "./send-answer";
 
 export interface MountDependencies {
   clock: Clock;
-  pool: pg.Pool;
   accessTokenService: AccessTokenService;
 }
 
 /** Gives every route the same steps: identify the caller, validate, handle, answer. */
 export function mountRoutes(
   routes: Route[],
-  { clock, pool, accessTokenService }: MountDependencies,
+  { clock, accessTokenService }: MountDependencies,
 ): Router {
   const router = Router();
-  const inTurn = takingTurns(() => pool.idleCount < pool.totalCount);
   for (const route of routes) {
     const { method, path } = splitRouteKey(route.key);
     const readBody = route.body && bodyReader(route.maxBodySize);
@@ -31,8 +27,7 @@ export function mountRoutes(
       if (readBody) await readBody(request, response);
       const input = { ...validateRequest(route, request), ...caller };
       response.status(route.status ?? 200);
-      const handle = () => route.handle(input, { request, response });
-      const answer = await (route.heavy ? inTurn(handle) : handle());
+      const answer = await route.handle(input, { request, response });
 
       if (route.cacheSec) {
         response.setHeader("Cache-Control", `public, max-age=${route.cacheSec}`);

@@ -46,8 +46,6 @@ interface RouteFacts {
   cacheSec?: number;
   /** Where a body may be larger than a form, such as "3mb". */
   maxBodySize?: string;
-  /** It computes for milliseconds on end, so such calls take turns. */
-  heavy?: boolean;
 }
 
 export interface Route extends RouteFacts, Partial<Record<RequestPart, Joi.Schema>> {

@@ -18,12 +18,14 @@ import type { Timetable } from "../transit/timetable";
 import type { PlaceService } from "./place.service";
 import type { TimetableService } from "./timetable.service";
 import type { TripUpdateService } from "./trip-update.service";
+import type { TurnService } from "./turn.service";
 
 interface Dependencies {
   clock: Clock;
   placeService: PlaceService;
   timetableService: TimetableService;
   tripUpdateService: TripUpdateService;
+  turnService: TurnService;
 }
 
 const USUAL_ORIGIN: Terminus = { name: "Staroměstské náměstí", ...CITY_CENTRE };
@@ -39,19 +41,27 @@ export class JourneyService {
   readonly #places;
   readonly #timetables;
   readonly #tripUpdates;
+  readonly #turns;
 
-  constructor({ clock, placeService, timetableService, tripUpdateService }: Dependencies) {
+  constructor({
+    clock,
+    placeService,
+    timetableService,
+    tripUpdateService,
+    turnService,
+  }: Dependencies) {
     this.#clock = clock;
     this.#places = placeService;
     this.#timetables = timetableService;
     this.#tripUpdates = tripUpdateService;
+    this.#turns = turnService;
   }
 
-  find({ departAt, arriveBy, stepFree, ...places }: JourneyQuery): Journey[] {
+  async find({ departAt, arriveBy, stepFree, ...places }: JourneyQuery): Promise<Journey[]> {
     const { origin, destination } = this.locate(places);
     const at = arriveBy ?? departAt;
     const atMs = at ? Date.parse(at) : this.#clock.now().getTime();
-    const journeys = this.plan({ origin, destination, atMs, arriveBy: !!arriveBy, stepFree });
+    const journeys = await this.plan({ origin, destination, atMs, arriveBy: !!arriveBy, stepFree });
     if (journeys.some(({ sections }) => sections.some(isRide))) return journeys;
 
     // Without these, a gap in what we know would pass for a gap in the service.
@@ -65,8 +75,9 @@ export class JourneyService {
     return [];
   }
 
-  plan(request: Omit<JourneyRequest, "live">, breadth?: Breadth): Journey[] {
-    return this.#planner?.plan({ ...request, live: this.#tripUpdates.current }, breadth) ?? [];
+  async plan(request: Omit<JourneyRequest, "live">, breadth?: Breadth): Promise<Journey[]> {
+    const search = this.#planner?.plan({ ...request, live: this.#tripUpdates.current }, breadth);
+    return search ? this.#turns.run(search) : [];
   }
 
   locate({ from, fromStopId, to, toStopId }: JourneyQuery) {

@@ -51,18 +51,18 @@ export class ParkAndRideService {
     this.#zones = zoneService;
   }
 
-  find({
+  async find({
     departAt,
     minutes = USUAL_PARK_AND_RIDE_MIN,
     ...places
-  }: ParkAndRideQuery): ParkAndRideOption[] {
+  }: ParkAndRideQuery): Promise<ParkAndRideOption[]> {
     const { origin: driver, destination } = this.#journeys.locate(places);
     const atMs = departAt ? Date.parse(departAt) : this.#clock.now().getTime();
 
-    const options = this.#onTheWay(driver, destination, minutes)
-      .flatMap(({ code, name, lat, lon, tariff }) => {
-        const [journey] = this.#journeys
-          .plan({ origin: { name, lat, lon }, destination, atMs }, NEXT_FEW)
+    const tries = this.#onTheWay(driver, destination, minutes).map(
+      async ({ code, name, lat, lon, tariff }) => {
+        const request = { origin: { name, lat, lon }, destination, atMs };
+        const [journey] = (await this.#journeys.plan(request, NEXT_FEW))
           .filter(({ sections }) => sections.some(isRide))
           .sort((a, b) => effortOfRiding(a) - effortOfRiding(b));
         if (!journey) return [];
@@ -75,7 +75,10 @@ export class ParkAndRideService {
           amountMinor: price(tariff, atMs, addMinutes(atMs, minutes)),
           journey,
         };
-      })
+      },
+    );
+    const options = (await Promise.all(tries))
+      .flat()
       .sort((a, b) => effortOf(a) - effortOf(b))
       .slice(0, OFFERED);
     const leastEffort = Math.min(...options.map(effortOf));

@@ -149,3 +149,18 @@ test.each([
   );
   expect(body[0].zoneCode).toMatch(expected);
 });
+
+test("long searches across the region find the same together as one at a time", async () => {
+  const regional = feed.stops.filter((stop) => /^[1-6]$/.test(stop.zone_id));
+  const anywhere = () => Object.values(positionOf(pick(regional))).join();
+  const paths = Array.from({ length: 30 }, () => {
+    const departAt = pragueInstant(addDays(validFrom, 2), `${between(5, 20)}:00`).toISOString();
+    return `/journeys?from=${anywhere()}&to=${anywhere()}&departAt=${departAt}`;
+  });
+  const ask = async (path) => (await backend.guest.get(path)).body;
+
+  const alone = [];
+  for (const path of paths) alone.push(await ask(path));
+  expect(alone.flat().length).toBeGreaterThan(60);
+  expect(await Promise.all(paths.map(ask))).toEqual(alone);
+});

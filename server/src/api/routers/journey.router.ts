@@ -16,7 +16,6 @@ export const journeyRouter = ({
       422: "A place is far from every stop, or the timetable doesn't cover the day",
     },
     query: journeyQuery,
-    heavy: true,
     handle: journeyController.find,
   }),
   route("GET /journeys/ride", {
@@ -28,7 +27,6 @@ export const journeyRouter = ({
     summary: "List the best P+R on the driver's way, with the price and the journey onward",
     otherStatuses: UNKNOWN_PLACE,
     query: parkAndRideQuery,
-    heavy: true,
     handle: journeyController.parkAndRide,
   }),
 ];

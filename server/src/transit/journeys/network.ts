@@ -12,6 +12,7 @@ import { onwardChanges } from "./onward-changes";
 import type { Direction } from "./search-time";
 import { throughTripsOn } from "./through-trips";
 import { Walking } from "./walking";
+import type { Workspace } from "./workspace";
 
 function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
   const made = new Map<Key, Value>();
@@ -35,7 +36,7 @@ export function deriveNetwork(timetable: Timetable) {
       const scheduled = bestCaseGraph(hops(timetable), changes(stepFree), direction);
       return {
         onward: onwardChanges(changes(stepFree), direction),
-        lowerBounds: new LowerBounds(scheduled),
+        lowerBoundsIn: onceEach((_workspace: Workspace) => new LowerBounds(scheduled)),
         bestCase: onceEach((tables: LiveTables) =>
           withLiveHops(scheduled, timetable, tables, direction),
         ),

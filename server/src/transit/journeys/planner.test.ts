@@ -1,5 +1,6 @@
 import { inPrague, isRide, METRES_PER_DEGREE_LAT, pragueInstant } from "@orloj/common";
 import { describe, expect, test } from "vitest";
+import { finish } from "../../../test/support/steps";
 import { serviceOn, tinyTimetable } from "../../../test/support/tiny-feed";
 import { LiveState } from "../live/live-state";
 import { Planner } from "./planner";
@@ -33,13 +34,15 @@ function plan(feed, { from = 0, to = 8, date = FRIDAY, at = "08:00", news = {}, 
       return { date, trip: timetable.findTrips(id)[0], cancelled: false, ...facts };
     }),
   );
-  return new Planner(timetable).plan({
-    origin: { name: "Here", ...north(from) },
-    destination: { name: "There", ...north(to) },
-    atMs: pragueInstant(date, at).getTime(),
-    live,
-    ...wishes,
-  });
+  return finish(
+    new Planner(timetable).plan({
+      origin: { name: "Here", ...north(from) },
+      destination: { name: "There", ...north(to) },
+      atMs: pragueInstant(date, at).getTime(),
+      live,
+      ...wishes,
+    }),
+  );
 }
 
 const clock = (instant) => inPrague(instant).format("HH:mm");

@@ -16,6 +16,7 @@ import { rideStatus } from "./ride-status";
 import type { SearchSpace } from "./search-space";
 import { BACKWARD, FORWARD, HORIZON, type Direction } from "./search-time";
 import { shortlist, type Breadth } from "./shortlist";
+import type { Steps } from "./steps";
 import { Traffic } from "./traffic";
 import { walkingSec, type Terminus } from "./walking";
 import { Workspace } from "./workspace";
@@ -36,34 +37,39 @@ export interface JourneyRequest {
 /** Plans door-to-door journeys over one timetable, which must have stops. */
 export class Planner {
   readonly #network;
-  readonly #workspace;
+  readonly #idleWorkspaces: Workspace[] = [];
   readonly #preparation = this.#prepare();
 
   constructor(readonly timetable: Timetable) {
     this.#network = deriveNetwork(timetable);
-    this.#workspace = new Workspace(timetable.stops.length);
   }
 
   /** The journeys worth taking, by departure. */
-  plan(request: JourneyRequest, breadth = USUAL_BREADTH): Journey[] {
+  *plan(request: JourneyRequest, breadth = USUAL_BREADTH): Steps<Journey[]> {
     const { origin, destination, arriveBy } = request;
-    const space = this.searchSpace(request);
-    const itineraries = shortlist(space, walkingSec(distanceM(origin, destination)), breadth);
+    const workspace = this.#idleWorkspaces.pop() ?? new Workspace(this.timetable.stops.length);
+    const space = this.searchSpace(request, workspace);
+    const itineraries = yield* shortlist(
+      space,
+      walkingSec(distanceM(origin, destination)),
+      breadth,
+    );
+    this.#idleWorkspaces.push(workspace);
     if (arriveBy) itineraries.sort((a, b) => b.end - a.end || b.start - a.start);
 
     const writer = new JourneyWriter(space, origin, destination);
     return itineraries.map((one) => writer.write({ ...one, rides: easeChanges(one.rides, space) }));
   }
 
-  /** It holds until the next one is made, since they share their memory. */
-  searchSpace(request: JourneyRequest): SearchSpace {
+  /** It holds until the next one is made in the same workspace. */
+  searchSpace(request: JourneyRequest, workspace: Workspace): SearchSpace {
     const { origin, destination, arriveBy = false, stepFree = false } = request;
     const { timetable } = this;
     const direction = arriveBy ? BACKWARD : FORWARD;
     const atMs = (arriveBy ? Math.floor : Math.ceil)(request.atMs / SECOND_MS) * SECOND_MS;
     const walking = this.#network.walking(stepFree);
     const live = this.#network.live(request.live);
-    const { onward, lowerBounds, bestCase } = this.#network.facing(direction).graphs(stepFree);
+    const { onward, lowerBoundsIn, bestCase } = this.#network.facing(direction).graphs(stepFree);
     const trafficFrom = (atMs: number, direction: Direction) => {
       const { boards, throughTripsOn } = this.#network.facing(direction);
       return new Traffic({ timetable, boards, live, throughTripsOn, direction, stepFree, atMs });
@@ -73,6 +79,7 @@ export class Planner {
     const entries = walking.approaches(origin, "fromStreet");
     const exits = walking.approaches(destination, "toStreet");
     const [starts, goals] = arriveBy ? [exits, entries] : [entries, exits];
+    const lowerBounds = lowerBoundsIn(workspace);
     lowerBounds.measure(bestCase(live), starts, goals);
 
     return {
@@ -84,7 +91,7 @@ export class Planner {
       goals,
       lowerBounds,
       tighten: byPossibleEnds(goals, () => trafficFrom(horizonMs, arriveBy ? FORWARD : BACKWARD)),
-      workspace: this.#workspace,
+      workspace,
     };
   }
 

@@ -2,10 +2,12 @@ import { distanceM, isRide } from "@orloj/common";
 import { describe, expect, test } from "vitest";
 import { everyJourney, rulesOf, unbeaten } from "../../../test/support/brute-force-journeys";
 import { randomNetwork } from "../../../test/support/random-network";
+import { finish } from "../../../test/support/steps";
 import { tinyTimetable } from "../../../test/support/tiny-feed";
 import { LiveState } from "../live/live-state";
 import { Planner } from "./planner";
 import { searchRange } from "./range-search";
+import { Workspace } from "./workspace";
 
 const NETWORKS = Number(process.env.RANDOM_NETWORKS ?? 300);
 
@@ -44,14 +46,16 @@ describe.each([
 
   test("finds exactly the journeys that trying everything finds", () => {
     for (const { name, planner, request, best } of own) {
-      const space = planner.searchSpace(request);
+      const space = planner.searchSpace(request, new Workspace(planner.timetable.stops.length));
       for (const [from, until] of [
         [0, 1800],
         [1801, 3600],
         [3601, 86_400],
       ]) {
         const expected = best.filter(({ start }) => start >= from && start <= until);
-        expect(listed(searchRange(space, from, until).itineraries), name).toEqual(listed(expected));
+        expect(listed(finish(searchRange(space, from, until)).itineraries), name).toEqual(
+          listed(expected),
+        );
       }
     }
     const withChanges = own.filter(({ best }) => best.some(({ transfers }) => transfers > 0));
@@ -61,11 +65,9 @@ describe.each([
   test("always offers the one that ends soonest, or the walk that beats it", () => {
     for (const { name, planner, request, best } of own) {
       const walkSec = Math.ceil(distanceM(request.origin, request.destination));
-      const ends = planner
-        .plan(request)
-        .map((one) =>
-          Math.abs(secondsOf(arriveBy ? one.departAt : one.arriveAt) - request.atMs / 1000),
-        );
+      const ends = finish(planner.plan(request)).map((one) =>
+        Math.abs(secondsOf(arriveBy ? one.departAt : one.arriveAt) - request.atMs / 1000),
+      );
       const soonest = Math.min(walkSec <= 3000 ? walkSec : Infinity, ...best.map(({ end }) => end));
       expect(Math.min(...ends), name).toBe(soonest);
     }
@@ -73,7 +75,7 @@ describe.each([
 
   test("offers only rides that run, and walks and changes that can be made", () => {
     for (const { name, planner, request, rules } of own) {
-      for (const journey of planner.plan(request)) {
+      for (const journey of finish(planner.plan(request))) {
         const rides = journey.sections.filter(isRide).map((section) => {
           const departure = secondsOf(section.departAt, section.delaySec);
           const arrival = secondsOf(section.arriveAt, section.arrivalDelaySec);

@@ -4,6 +4,7 @@ import { ridesUpTo, type Itinerary } from "./itinerary";
 import { Rounds } from "./rounds";
 import type { SearchSpace } from "./search-space";
 import { HORIZON, NEVER, type SearchTime } from "./search-time";
+import type { Steps } from "./steps";
 import type { Run } from "./traffic";
 
 /** By day, waiting seldom adds more than this to a journey's best case. */
@@ -27,8 +28,12 @@ interface Range {
  * The journeys that start from `from` to `until` and that no other beats. One beats another when
  * it starts no sooner and ends no later, by `PATIENCE_SEC` at least if it has more transfers.
  */
-export function searchRange(space: SearchSpace, from: SearchTime, until: SearchTime): Range {
-  const { rounds, laterEnd } = searchLater(space, until + 1);
+export function* searchRange(
+  space: SearchSpace,
+  from: SearchTime,
+  until: SearchTime,
+): Steps<Range> {
+  const { rounds, laterEnd } = yield* searchLater(space, until + 1);
   const departures = firstDepartures(space, rounds, from, until);
   const itineraries: Itinerary[] = [];
 
@@ -39,7 +44,7 @@ export function searchRange(space: SearchSpace, from: SearchTime, until: SearchT
       const time = start + space.workspace.startSecs[first.stop]!;
       if (time < rounds.tooLateAt(first.stop)) rounds.boardFirst(first.day, first.trip, first.call);
     }
-    for (const { end, round, boarding, exit } of rounds.run(start)) {
+    for (const { end, round, boarding, exit } of yield* rounds.run(start)) {
       const rides = ridesUpTo(boarding, exit, space.traffic.direction);
       itineraries.push({ start, end, transfers: round, rides });
     }
@@ -51,7 +56,7 @@ export function searchRange(space: SearchSpace, from: SearchTime, until: SearchT
  * Sets the times to beat by what starts after the range. With nothing to beat yet, this search
  * would flood the whole region, so it is given a guess that is widened until it proves enough.
  */
-function searchLater(space: SearchSpace, start: SearchTime) {
+function* searchLater(space: SearchSpace, start: SearchTime) {
   for (let spareSec = USUAL_WAITING_SEC + PATIENCE_SEC; ;) {
     const bestCase = start + space.lowerBounds.journeySec;
     const limit = Math.min(HORIZON, bestCase + spareSec);
@@ -61,7 +66,8 @@ function searchLater(space: SearchSpace, start: SearchTime) {
         rounds.boardFirst(day, trip, call),
       );
     }
-    const laterEnd = Math.min(NEVER, ...rounds.run(start).map(({ end }) => end));
+    const finishes = yield* rounds.run(start);
+    const laterEnd = Math.min(NEVER, ...finishes.map(({ end }) => end));
     if (limit === HORIZON || laterEnd + PATIENCE_SEC <= limit) return { rounds, laterEnd };
     spareSec = laterEnd === NEVER ? 2 * spareSec : laterEnd + PATIENCE_SEC - bestCase;
   }

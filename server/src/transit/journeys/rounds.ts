@@ -11,7 +11,11 @@ import type { Boarding } from "./itinerary";
 import type { RuledChange } from "./onward-changes";
 import type { SearchSpace } from "./search-space";
 import { FORWARD, NEVER, signed, type SearchTime } from "./search-time";
+import type { Steps } from "./steps";
 import { liveRowOf, type TrafficDay } from "./traffic";
+
+/** A round with fewer vehicles than this is over in microseconds. */
+const WORTH_A_PAUSE = 20;
 
 /**
  * RAPTOR's rounds: follow the vehicles that were boarded, walk on from the stops that they reach
@@ -51,13 +55,14 @@ export class Rounds {
   }
 
   /** Follows the first vehicles of journeys that leave at `start`, and returns any new bests. */
-  run(start: SearchTime): Finish[] {
+  *run(start: SearchTime): Steps<Finish[]> {
     for (let round = 0; this.#boardings.length > 0; round++) {
       const boardings = this.#boardings;
       this.#boardings = [];
       for (const boarding of boardings) this.#follow(boarding, round);
       this.#walkOn(round, start);
       this.#boardNext(round);
+      if (boardings.length >= WORTH_A_PAUSE) yield;
     }
     return this.#finishLine.collect();
   }

@@ -4,6 +4,7 @@ import { durationOf, findPointless } from "./pointless";
 import { searchRange } from "./range-search";
 import type { SearchSpace } from "./search-space";
 import { HORIZON, NEVER } from "./search-time";
+import type { Steps } from "./steps";
 import type { Traffic } from "./traffic";
 
 const LONGEST_WALK_SEC: Seconds = 50 * 60;
@@ -19,17 +20,17 @@ export interface Breadth {
 }
 
 /** The itineraries to offer, by their start. The one that ends soonest is always among them. */
-export function shortlist(
+export function* shortlist(
   space: SearchSpace,
   walkSec: Seconds,
   { windowSec, atLeast }: Breadth,
-): Itinerary[] {
+): Steps<Itinerary[]> {
   const onFootSec = walkSec <= LONGEST_WALK_SEC ? walkSec : Infinity;
   const walk: Itinerary = { start: 0, end: walkSec, transfers: 0, rides: [] };
   const found: Itinerary[] = [];
 
   for (let from = 0, until = windowSec; ; from = until + 1, until = Math.min(HORIZON, 2 * until)) {
-    const { itineraries, laterEnd } = searchRange(space, from, until);
+    const { itineraries, laterEnd } = yield* searchRange(space, from, until);
     found.push(...itineraries.filter((itinerary) => durationOf(itinerary) < onFootSec));
 
     const soonestEnd = Math.min(onFootSec, laterEnd, ...found.map(({ end }) => end));

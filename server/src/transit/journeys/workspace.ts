@@ -33,7 +33,7 @@ class ImprovedStops {
   }
 }
 
-/** The memory of a search. Searches run one at a time, so all share it and none allocates it. */
+/** The memory of a search. It is handed on from one search to the next, so few allocate it. */
 export class Workspace {
   /** By stop: when one can step off a vehicle there. */
   readonly arrivals;

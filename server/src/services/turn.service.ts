@@ -1,0 +1,50 @@
+import { setImmediate as letOthersIn, setTimeout as sleep } from "node:timers/promises";
+import pLimit from "p-limit";
+import type pg from "pg";
+import { TooManyRequests } from "../error/app.error";
+import type { Steps } from "../transit/journeys/steps";
+
+const SLICE_MS = 5;
+// Each search that has begun holds megabytes of labels.
+const MOST_BEGUN = 4;
+const MOST_WAITING = 500;
+
+/**
+ * A journey search wants the event loop for milliseconds, or in the countryside for hundreds, while
+ * a payment needs some thirty short turns of it. So searches take turns a slice at a time, and
+ * after each slice, those who are busy with the database get as long again.
+ */
+export class TurnService {
+  readonly #pool;
+  readonly #admit = pLimit(MOST_BEGUN);
+  readonly #inTurn = pLimit(1);
+  #giveWayUntil = 0;
+
+  constructor({ pool }: { pool: pg.Pool }) {
+    this.#pool = pool;
+  }
+
+  async run<Result>(steps: Steps<Result>): Promise<Result> {
+    if (this.#admit.pendingCount >= MOST_WAITING) throw new TooManyRequests();
+    return this.#admit(async () => {
+      for (;;) {
+        const step = await this.#inTurn(() => this.#slice(steps));
+        if (step.done) return step.value;
+      }
+    });
+  }
+
+  async #slice<Result>(steps: Steps<Result>): Promise<IteratorResult<undefined, Result>> {
+    await letOthersIn();
+    while (this.#pool.idleCount < this.#pool.totalCount && performance.now() < this.#giveWayUntil) {
+      await sleep(1);
+    }
+
+    const startedAt = performance.now();
+    let step = steps.next();
+    while (!step.done && performance.now() - startedAt < SLICE_MS) step = steps.next();
+    const endedAt = performance.now();
+    this.#giveWayUntil = endedAt + (endedAt - startedAt);
+    return step;
+  }
+}
