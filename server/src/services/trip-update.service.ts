@@ -24,7 +24,6 @@ export class TripUpdateService {
   readonly #clock;
   readonly #timetables;
   readonly #feeds;
-  #version = 0;
   #nothingKnown?: LiveState;
   #news?: { readAtMs: number; stateFor: (timetable: Timetable) => LiveState };
 
@@ -38,7 +37,7 @@ export class TripUpdateService {
   /** Numbered as the current timetable is, and empty once the feed has gone quiet. */
   get current(): LiveState {
     if (!this.#news || Math.abs(this.#clock.now().getTime() - this.#news.readAtMs) >= KEPT_MS) {
-      return (this.#nothingKnown ??= new LiveState([], ++this.#version));
+      return (this.#nothingKnown ??= new LiveState());
     }
     this.#nothingKnown = undefined;
     return this.#news.stateFor(this.#timetables.current);
@@ -55,8 +54,7 @@ export class TripUpdateService {
 
   #take(reports: TripReport[], readAtMs: number): void {
     const stateFor = onceEach(
-      (timetable: Timetable) =>
-        new LiveState(liveTripsOf(timetable, reports, readAtMs), ++this.#version),
+      (timetable: Timetable) => new LiveState(liveTripsOf(timetable, reports, readAtMs)),
     );
     // Joined now, so that no request has to wait for it.
     stateFor(this.#timetables.current);

@@ -16,11 +16,7 @@ export interface LiveTrip {
 export class LiveState {
   readonly #byDate = new Map<CalendarDate, Map<TripIndex, LiveTrip>>();
 
-  constructor(
-    readonly trips: readonly LiveTrip[] = [],
-    /** Rises with each change. */
-    readonly version = 0,
-  ) {
+  constructor(readonly trips: readonly LiveTrip[] = []) {
     for (const live of trips) {
       const ofDay = this.#byDate.get(live.date) ?? new Map<TripIndex, LiveTrip>();
       this.#byDate.set(live.date, ofDay.set(live.trip, live));
