@@ -1,10 +1,8 @@
-import { onceEach } from "../../search/once-each";
 import type { MobilityService } from "../../services/mobility.service";
+import { jsonListWriter } from "../json-list";
 import { JsonText, type Handler } from "../route";
 
-// A place changes once in a poll, and is asked for many times in between.
-const placeJson = onceEach((place: object) => JSON.stringify(place));
-const listOf = (places: object[]) => new JsonText(`[${places.map(placeJson).join()}]`);
+const writePlaces = jsonListWriter();
 
 export class MobilityController {
   readonly #mobility;
@@ -14,7 +12,8 @@ export class MobilityController {
   }
 
   sharedVehicles: Handler<"GET /shared"> = ({ query }) =>
-    listOf(this.#mobility.sharedVehicles(query));
+    new JsonText(writePlaces(this.#mobility.sharedVehicles(query)));
 
-  chargers: Handler<"GET /chargers"> = ({ query }) => listOf(this.#mobility.chargers(query));
+  chargers: Handler<"GET /chargers"> = ({ query }) =>
+    new JsonText(writePlaces(this.#mobility.chargers(query)));
 }

@@ -4,6 +4,7 @@ import type { LineService } from "../../services/line.service";
 import type { LiveVehicleService } from "../../services/live-vehicle.service";
 import type { StopService } from "../../services/stop.service";
 import { boardJson } from "../../transit/board-json";
+import { jsonListWriter } from "../json-list";
 import { JsonText, type Handler } from "../route";
 
 interface Dependencies {
@@ -13,6 +14,7 @@ interface Dependencies {
 }
 
 const linesJson = onceEach((lines: Line[]) => Buffer.from(JSON.stringify(lines)));
+const writeVehicles = jsonListWriter();
 
 export class TransitController {
   readonly #lines;
@@ -37,5 +39,6 @@ export class TransitController {
   getNextDepartures: Handler<"GET /stops/:id/departures"> = ({ params, query }) =>
     new JsonText(boardJson(this.#stops.nextDepartures({ ...params, ...query })));
 
-  listVehicles: Handler<"GET /live"> = ({ query }) => this.#vehicles.list(query);
+  listVehicles: Handler<"GET /live"> = ({ query }) =>
+    new JsonText(writeVehicles(this.#vehicles.list(query)));
 }

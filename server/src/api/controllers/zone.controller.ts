@@ -1,6 +1,7 @@
 import type { NearbyZone, Zone, ZoneFeature } from "@orloj/common";
 import { onceEach } from "../../search/once-each";
 import type { ZoneService } from "../../services/zone.service";
+import { jsonListWriter } from "../json-list";
 import { JsonText, type Handler } from "../route";
 
 export class ZoneController {
@@ -11,8 +12,9 @@ export class ZoneController {
   }
 
   inArea: Handler<"GET /zones"> = ({ query }) => {
-    const features = this.#zones.inArea(query).map(featureJson);
-    return new JsonText(`{"type":"FeatureCollection","features":[${features.join()}]}`);
+    const features = writeFeatures(this.#zones.inArea(query));
+    const opening = Buffer.from('{"type":"FeatureCollection","features":');
+    return new JsonText(Buffer.concat([opening, features, Buffer.from("}")]));
   };
 
   get: Handler<"GET /zones/:code"> = ({ params }) => this.#zones.get(params.code);
@@ -28,15 +30,15 @@ export class ZoneController {
   };
 }
 
-// An answer holds hundreds of zones, so each is written out only once.
-const featureJson = onceEach(({ code, type, name, tariff, polygon }: Zone) =>
-  JSON.stringify({
+const writeFeatures = jsonListWriter(
+  ({ code, type, name, tariff, polygon }: Zone): ZoneFeature => ({
     type: "Feature",
     properties: { code, type, name, priced: tariff !== null },
     geometry: polygon,
-  } satisfies ZoneFeature),
+  }),
 );
 
+// An answer holds hundreds of zones, so all but a zone's distance is written out only once.
 const rowJson = onceEach((zone: Zone) => {
   const { polygon, currency, hours, operatorId, tariffPerHourMinor, ...summary } = zone;
   const row: Omit<NearbyZone, "distanceM"> = { ...summary, pricePerHourMinor: tariffPerHourMinor };

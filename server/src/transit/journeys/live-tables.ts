@@ -2,6 +2,7 @@ import type { CalendarDate } from "@orloj/common";
 import { LiveState, type LiveTrip } from "../live/live-state";
 import type { Timetable } from "../timetable";
 import type { Seconds, TripIndex } from "../timetable-data";
+import { NEVER } from "./search-time";
 
 /** In place of a row, for a trip that doesn't run. */
 export const CANCELLED = -1;
@@ -16,6 +17,9 @@ export class LiveTables {
   /** By stop: how far from its schedule anything that calls there is. */
   readonly mostLate;
   readonly mostEarly;
+  /** By stop: the service times between which anything that is off schedule is expected there. */
+  readonly unsettledFrom;
+  readonly unsettledUntil;
   /** The trips with news that still run. */
   readonly running: LiveTrip[] = [];
 
@@ -35,6 +39,8 @@ export class LiveTables {
     this.skipped = new Uint8Array(size);
     this.mostLate = new Int32Array(timetable.stops.length);
     this.mostEarly = new Int32Array(timetable.stops.length);
+    this.unsettledFrom = new Int32Array(timetable.stops.length).fill(NEVER);
+    this.unsettledUntil = new Int32Array(timetable.stops.length).fill(-NEVER);
 
     for (const live of trips) {
       const rows = this.rowsOn(live.date) ?? new Int32Array(timetable.trips.ids.length);
@@ -73,6 +79,9 @@ export class LiveTables {
       this.departureDelays[row + call] = onDeparture;
       this.mostLate[stop] = Math.max(this.mostLate[stop]!, onArrival, onDeparture);
       this.mostEarly[stop] = Math.max(this.mostEarly[stop]!, -onArrival, -onDeparture);
+      const arrival = arrivals[first + call]! + onArrival;
+      this.unsettledFrom[stop] = Math.min(this.unsettledFrom[stop]!, arrival);
+      this.unsettledUntil[stop] = Math.max(this.unsettledUntil[stop]!, expected);
     }
   }
 

@@ -127,8 +127,9 @@ export class Traffic {
     for (const day of this.days) {
       const shift = signed(this.direction, day.shiftSec);
       // A board is in scheduled order, so look as far to each side as anything is off schedule.
-      const first = from - shift - (day.liveRows ? this.#mostBehind[stop]! : 0);
-      const last = until - shift + (day.liveRows ? this.#mostAhead[stop]! : 0);
+      const isUnsettled = day.liveRows && this.#isUnsettled(stop, from - shift, until - shift);
+      const first = from - shift - (isUnsettled ? this.#mostBehind[stop]! : 0);
+      const last = until - shift + (isUnsettled ? this.#mostAhead[stop]! : 0);
       if (!boards.spans(stop, first, last)) continue;
       for (let entry = boards.firstFrom(stop, first); boards.time(entry) < last; entry++) {
         const trip = boards.trip(entry);
@@ -139,5 +140,13 @@ export class Traffic {
         if (time >= from && time < until && !this.live.skipped[news]) visit(day, trip, call, time);
       }
     }
+  }
+
+  #isUnsettled(stop: StopIndex, from: number, until: number): boolean {
+    const isForward = this.direction === FORWARD;
+    return (
+      (isForward ? from : -until) <= this.live.unsettledUntil[stop]! &&
+      (isForward ? until : -from) >= this.live.unsettledFrom[stop]!
+    );
   }
 }

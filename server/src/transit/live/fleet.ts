@@ -25,6 +25,7 @@ interface Sighting {
   run?: Run;
   fix: { lat: number; lon: number; bearing?: number; atMs: number };
   listedAtMs: number;
+  view?: { of: LiveState; vehicle: LiveVehicle };
 }
 
 interface Moment {
@@ -84,6 +85,18 @@ function progressOf({ run, tripId }: Sighting, { timetable, nowMs }: Moment, liv
   };
 }
 
+/** The same object until a feed brings news, so that its JSON is written only once. */
+function viewOf(sighting: Sighting, moment: Moment, liveState: LiveState): LiveVehicle {
+  if (sighting.view?.of === liveState) return sighting.view.vehicle;
+  const { id, tripId, line, fix, listedAtMs } = sighting;
+  const { lat, lon, bearing } = fix;
+  const updatedAt = instantText(listedAtMs);
+  const progress = progressOf(sighting, moment, liveState);
+  const vehicle = { id, tripId, lat, lon, bearing, updatedAt, ...line, ...progress };
+  sighting.view = { of: liveState, vehicle };
+  return vehicle;
+}
+
 const isShown = ({ listedAtMs }: Sighting, nowMs: number): boolean =>
   Math.abs(nowMs - listedAtMs) < VEHICLE_HIDES_AFTER_MS;
 
@@ -122,26 +135,9 @@ export class Fleet {
   list({ bbox, lineId }: LiveQuery, moment: Moment, liveState: LiveState): LiveVehicle[] {
     const vehicles: LiveVehicle[] = [];
     for (const sighting of this.#sightings.values()) {
-      const { id, tripId, line, fix } = sighting;
+      const { line, fix } = sighting;
       if ((bbox && !isInBbox(fix, bbox)) || (lineId && line.lineId !== lineId)) continue;
-      if (!isShown(sighting, moment.nowMs)) continue;
-      const { headsign, lowFloor, delaySec } = progressOf(sighting, moment, liveState);
-      // Spelt out, as spreading would take most of the call's time.
-      vehicles.push({
-        id,
-        tripId,
-        lineId: line.lineId,
-        lineCode: line.lineCode,
-        mode: line.mode,
-        colour: line.colour,
-        headsign,
-        lat: fix.lat,
-        lon: fix.lon,
-        bearing: fix.bearing,
-        delaySec,
-        lowFloor,
-        updatedAt: instantText(sighting.listedAtMs),
-      });
+      if (isShown(sighting, moment.nowMs)) vehicles.push(viewOf(sighting, moment, liveState));
     }
     return vehicles;
   }
