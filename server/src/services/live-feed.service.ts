@@ -4,11 +4,13 @@ import { OperatorError } from "../error/operator.error";
 import type { FeedGateway } from "../gateways/feed.gateway";
 import type { LiveFeed } from "../transit/live/reports";
 import type { FeedHealthService } from "./feed-health.service";
+import type { TurnService } from "./turn.service";
 
 interface Dependencies {
   clock: Clock;
   feedGateway: FeedGateway;
   feedHealthService: FeedHealthService;
+  turnService: TurnService;
 }
 
 interface NamedFeed {
@@ -30,23 +32,25 @@ export class LiveFeedService {
   readonly #clock;
   readonly #feeds;
   readonly #health;
+  readonly #turns;
   readonly #newest = new Map<string, Edition>();
 
-  constructor({ clock, feedGateway, feedHealthService }: Dependencies) {
+  constructor({ clock, feedGateway, feedHealthService, turnService }: Dependencies) {
     this.#clock = clock;
     this.#feeds = feedGateway;
     this.#health = feedHealthService;
+    this.#turns = turnService;
   }
 
   async poll({
     name,
     source,
     take,
-  }: NamedFeed & { take: (bytes: Buffer, nowMs: number) => void }): Promise<void> {
+  }: NamedFeed & { take: (bytes: Buffer, nowMs: number) => unknown }): Promise<void> {
     if (!source) return;
     await this.#health.track(name, async () => {
       const { bytes } = await this.#feeds.read(source, LIMITS);
-      take(bytes, this.#clock.now().getTime());
+      await take(bytes, this.#clock.now().getTime());
     });
   }
 
@@ -61,18 +65,18 @@ export class LiveFeedService {
   }): Promise<void> {
     return this.poll({
       ...feed,
-      take: (bytes, nowMs) => {
+      take: async (bytes, nowMs) => {
         const kept = this.#newest.get(feed.name);
         // After the clock is set back, what was read "later" is no yardstick.
         const newest = kept && kept.readAtMs <= nowMs ? kept : undefined;
         if (newest?.bytes.equals(bytes)) return refuseIfStale(newest.madeAtMs, nowMs);
 
-        const news = decode(bytes);
+        const news = await this.#turns.runWhole(() => decode(bytes));
         const madeAtMs = Math.min(news.madeAtMs ?? nowMs, nowMs);
         refuseIfStale(madeAtMs, nowMs);
         if (newest && madeAtMs < newest.madeAtMs) return;
         this.#newest.set(feed.name, { bytes, madeAtMs, readAtMs: nowMs });
-        take(news, nowMs);
+        await this.#turns.runWhole(() => take(news, nowMs));
       },
     });
   }

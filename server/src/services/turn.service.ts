@@ -10,8 +10,8 @@ const MOST_BEGUN = 4;
 const MOST_WAITING = 500;
 
 /**
- * A journey search wants the event loop for milliseconds, or in the countryside for hundreds, while
- * a payment needs some thirty short turns of it. So searches take turns a slice at a time, and
+ * A journey search or a live feed wants the event loop for up to hundreds of milliseconds, while a
+ * payment needs some thirty short turns of it. So such work takes turns a slice at a time, and
  * after each slice, those who are busy with the database get as long again.
  */
 export class TurnService {
@@ -28,23 +28,34 @@ export class TurnService {
     if (this.#admit.pendingCount >= MOST_WAITING) throw new TooManyRequests();
     return this.#admit(async () => {
       for (;;) {
-        const step = await this.#inTurn(() => this.#slice(steps));
+        const step = await this.runWhole(() => slice(steps));
         if (step.done) return step.value;
       }
     });
   }
 
-  async #slice<Result>(steps: Steps<Result>): Promise<IteratorResult<undefined, Result>> {
-    await letOthersIn();
-    while (this.#pool.idleCount < this.#pool.totalCount && performance.now() < this.#giveWayUntil) {
-      await sleep(1);
-    }
-
-    const startedAt = performance.now();
-    let step = steps.next();
-    while (!step.done && performance.now() - startedAt < SLICE_MS) step = steps.next();
-    const endedAt = performance.now();
-    this.#giveWayUntil = endedAt + (endedAt - startedAt);
-    return step;
+  /** For work that can't be paused. */
+  runWhole<Result>(work: () => Result): Promise<Result> {
+    return this.#inTurn(async () => {
+      await letOthersIn();
+      while (
+        this.#pool.idleCount < this.#pool.totalCount &&
+        performance.now() < this.#giveWayUntil
+      ) {
+        await sleep(1);
+      }
+      const startedAt = performance.now();
+      const result = work();
+      const endedAt = performance.now();
+      this.#giveWayUntil = endedAt + (endedAt - startedAt);
+      return result;
+    });
   }
+}
+
+function slice<Result>(steps: Steps<Result>): IteratorResult<undefined, Result> {
+  const until = performance.now() + SLICE_MS;
+  let step = steps.next();
+  while (!step.done && performance.now() < until) step = steps.next();
+  return step;
 }

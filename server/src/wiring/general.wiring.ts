@@ -11,6 +11,7 @@ import { AttemptService } from "../services/attempt.service";
 import { DatasetService } from "../services/dataset.service";
 import { FeedHealthService } from "../services/feed-health.service";
 import { MailService, SEND_MAIL } from "../services/mail.service";
+import { TurnService } from "../services/turn.service";
 
 export const general = {
   classes: {
@@ -23,6 +24,7 @@ export const general = {
     datasetService: DatasetService,
     feedHealthService: FeedHealthService,
     mailService: MailService,
+    turnService: TurnService,
     healthController: HealthController,
   },
   routers: [healthRouter],
