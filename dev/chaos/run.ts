@@ -93,7 +93,10 @@ export async function runChaos(
     };
     for (const kind of ["zones", "car-parks"]) {
       const file = join(cityFolder, String(CITY_FILES[kind]));
-      await execute(process.execPath, ["cli.js", "import", kind, file], { cwd: build, env });
+      await execute(process.execPath, ["import.js", kind, file], {
+        cwd: build,
+        env: { DATABASE_URL: env.DATABASE_URL },
+      });
     }
     const servers = [new ServerProcess(build, env), new ServerProcess(build, env)];
     cleanUps.push(() => Promise.all(servers.map((server) => server.kill())));

@@ -13,7 +13,13 @@ export async function buildServer(outdir: string, otherEntries: string[] = []): 
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: SERVER,
-    entryPoints: ["src/main.ts", "src/cli.ts", "src/**/*.worker.ts", ...otherEntries],
+    entryPoints: [
+      "src/main.ts",
+      "src/cli.ts",
+      "src/import.ts",
+      "src/**/*.worker.ts",
+      ...otherEntries,
+    ],
     entryNames: "[name]",
     outdir,
     bundle: true,

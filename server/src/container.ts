@@ -84,10 +84,10 @@ export interface Container {
   startJobs: () => Promise<void>;
 }
 
-export function wire(surroundings: Surroundings): Container {
+/** A class is built when it is first asked for. */
+function assemble(given: Partial<Surroundings>) {
   const container = createContainer<Cradle>({ strict: true });
-  for (const [name, value] of Object.entries(surroundings))
-    container.register(name, asValue(value));
+  for (const [name, value] of Object.entries(given)) container.register(name, asValue(value));
   for (const [name, Class] of Object.entries<Area["classes"][string]>(classes)) {
     container.register(name, asClass(Class).singleton());
   }
@@ -95,7 +95,19 @@ export function wire(surroundings: Surroundings): Container {
   const { cradle } = container;
   const make = <Thing>(pick: (area: Area) => Made<Thing>[] | undefined): Thing[] =>
     areas.flatMap((area) => pick(area) ?? []).map((factory) => factory(cradle));
+  return { cradle, make };
+}
 
+/** Only what an import needs, so that it can run where no key or secret is set. */
+export function wireImports(
+  given: Pick<Surroundings, "clock" | "logger" | "pool" | "feedGateway">,
+) {
+  const { cradle, make } = assemble(given);
+  return { datasetService: cradle.datasetService, datasets: make((area) => area.datasets) };
+}
+
+export function wire(surroundings: Surroundings): Container {
+  const { cradle, make } = assemble(surroundings);
   return {
     cradle,
     routes: make((area) => area.routers).flat(),

@@ -1,4 +1,3 @@
-import { importCommand } from "./commands/import.command";
 import type { Surroundings } from "./container";
 import { OperatorError } from "./error/operator.error";
 import { close, open } from "./lifecycle";
@@ -10,8 +9,7 @@ export async function runCommand(
 ): Promise<void> {
   const container = await open(surroundings);
   try {
-    const { cradle, datasets } = container;
-    const commands = [importCommand(cradle.datasetService, datasets), ...container.commands];
+    const { commands } = container;
     const command = commands.find((candidate) => candidate.name === name);
     if (command?.takes.length !== args.length) {
       const usage = commands.map(

@@ -3,10 +3,13 @@ import { OperatorError } from "../error/operator.error";
 import { feedSettings, type FeedSettings } from "./feed.settings";
 import { sellerSettings, type SellerSettings } from "./seller.settings";
 
-/** `.env.example` describes each setting. */
-export interface Settings extends FeedSettings, SellerSettings {
+export interface DatabaseSettings {
   DATABASE_URL: string;
   DATABASE_POOL_SIZE: number;
+}
+
+/** `.env.example` describes each setting. */
+export interface Settings extends DatabaseSettings, FeedSettings, SellerSettings {
   HOST: string;
   PORT: number;
   PUBLIC_URL: string;
@@ -40,9 +43,13 @@ const secret = Joi.string()
       : helpers.message({ custom: "{#label} is too easy to guess: use `openssl rand -hex 32`" }),
   );
 
-export const settingRules: Record<keyof Settings, Joi.Schema> = {
+const databaseRules = {
   DATABASE_URL: Joi.string().required(),
-  DATABASE_POOL_SIZE: count.default(20),
+  DATABASE_POOL_SIZE: count.min(2).default(20),
+};
+
+export const settingRules: Record<keyof Settings, Joi.Schema> = {
+  ...databaseRules,
   HOST: Joi.string().default("127.0.0.1"),
   PORT: Joi.number().port().default(3000),
   PUBLIC_URL: webAddress.required(),
@@ -65,9 +72,16 @@ export const settingRules: Record<keyof Settings, Joi.Schema> = {
   ...feedSettings,
 };
 
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+type Environment = Record<string, string | undefined>;
+
+export const readSettings = (environment: Environment) => read<Settings>(settingRules, environment);
+
+export const readDatabaseSettings = (environment: Environment) =>
+  read<DatabaseSettings>(databaseRules, environment);
+
+function read<Read>(rules: Record<keyof Read, Joi.Schema>, environment: Environment): Read {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = Joi.object<Settings>(settingRules).validate(given, {
+  const result = Joi.object<Read>(rules).validate(given, {
     abortEarly: false,
     stripUnknown: true,
     errors: { wrap: { label: false } },

@@ -1,9 +1,9 @@
 import pg from "pg";
 import type { Logger } from "../config/logger";
-import type { Settings } from "../config/settings";
+import type { DatabaseSettings } from "../config/settings";
 import { codeOf, messageOf } from "../error/operator.error";
 
-export function createPool(settings: Settings, logger: Logger): pg.Pool {
+export function createPool(settings: DatabaseSettings, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   // As a Date, a calendar day would become midnight in the server's own time zone.
