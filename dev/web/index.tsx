@@ -3,6 +3,7 @@ import { maybeCompleteAuthSession } from "expo-web-browser";
 import { startDevApp } from "../stand-ins/device/dev-app";
 import { BrowserDateTimePicker } from "./browser-date-time-picker";
 import { createBrowserGeofences } from "./browser-geofences";
+import { BrowserList } from "./browser-list";
 import { browserFiles, browserSecrets } from "./browser-storage";
 import { createBrowserMap } from "./map";
 
@@ -18,6 +19,7 @@ async function start(): Promise<void> {
     openSettings: () =>
       alert("In a browser, permissions are in the site settings beside the address."),
     DateTimePicker: BrowserDateTimePicker,
+    RecyclingList: BrowserList,
     reportError: console.error,
   });
 }

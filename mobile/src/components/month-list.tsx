@@ -1,5 +1,4 @@
 import type { When } from "@orloj/common";
-import { FlashList } from "@shopify/flash-list";
 import { useQueryClient, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,12 +6,9 @@ import { space } from "@/constants/metrics";
 import { useFormat } from "@/hooks/use-format";
 import { refreshOwnData } from "@/lib/query-cache";
 import { ErrorState } from "./error-state";
-import { usePageContentStyle } from "./page";
+import { List } from "./list";
 import { Section } from "./section";
 import { Skeleton } from "./skeleton";
-
-// By default the list holds its rows still, and a new one would appear out of sight above them.
-const STAY_AT_TOP = { disabled: true };
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -58,7 +54,7 @@ export function MonthList<Item extends { id: string }>({
   );
 
   return (
-    <FlashList
+    <List
       data={entries}
       renderItem={({ item }) =>
         typeof item === "string" ? (
@@ -74,7 +70,6 @@ export function MonthList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={data && whenEmpty}
       ListFooterComponent={!data || hasNextPage ? stillToCome : null}
-      maintainVisibleContentPosition={STAY_AT_TOP}
       onEndReachedThreshold={1}
       onEndReached={() => {
         if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
@@ -84,8 +79,6 @@ export function MonthList<Item extends { id: string }>({
         setPulled(true);
         void refreshOwnData(client).then(() => setPulled(false));
       }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={usePageContentStyle()}
     />
   );
 }

@@ -24,7 +24,7 @@ interface Props {
   action?: ReactNode;
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
-  /** For content that scrolls itself: a list takes `usePageContentStyle()` for its padding. */
+  /** For content that scrolls itself: a `List`, or a view padded by `usePageContentStyle()`. */
   unscrolled?: boolean;
   children: ReactNode;
 }

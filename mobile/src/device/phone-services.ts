@@ -1,4 +1,5 @@
 import { systemClock } from "@orloj/common";
+import { FlashList } from "@shopify/flash-list";
 import { openSettings } from "expo-linking";
 import { Linking, Platform } from "react-native";
 import type { Services } from "@/lib/services";
@@ -31,5 +32,6 @@ export function phoneServices(): Services {
     openSettings: () => void openSettings(),
     ...(Platform.OS === "android" && Platform.Version >= ANDROID_14 && { openAlarmSettings }),
     DateTimePicker,
+    RecyclingList: FlashList,
   };
 }

@@ -1,5 +1,6 @@
 import type { Clock } from "@orloj/common";
-import type { ComponentType } from "react";
+import type { FlashListProps } from "@shopify/flash-list";
+import type { ComponentType, ReactNode } from "react";
 import type { Geofences } from "./geofences";
 import type { MapEngine } from "./map/map-engine";
 import type { PushGateway } from "./push-gateway";
@@ -46,5 +47,6 @@ export interface Services {
   /** Only on a system that delays alerts until the user allows them to be exact. */
   openAlarmSettings?: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  RecyclingList: <Item>(props: FlashListProps<Item>) => ReactNode;
   reportError: (error: unknown) => void;
 }

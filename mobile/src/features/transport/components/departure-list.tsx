@@ -1,8 +1,7 @@
 import { pragueDate } from "@orloj/common";
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePageContentStyle } from "@/components/page";
+import { List } from "@/components/list";
 import { Section } from "@/components/section";
 import { Touchable } from "@/components/touchable";
 import { space } from "@/constants/metrics";
@@ -21,42 +20,43 @@ interface Props {
 }
 
 export function DepartureList({ rows, now, header, whenEmpty }: Props) {
-  const styles = useStyles();
-  const format = useFormat();
-  const navigation = useAppNavigation();
-
   return (
-    <FlashList
+    <List
       data={rows}
-      contentContainerStyle={usePageContentStyle()}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={whenEmpty}
-      renderItem={({ item: row, index }) => {
-        const before = rows[index - 1];
-        const day = pragueDate(expectedAt(row));
-        const opensDay = now !== undefined && day > pragueDate(before ? expectedAt(before) : now);
-        return (
-          <>
-            {opensDay && (
-              <View style={styles.day}>
-                <Section title={format.day(day)} />
-              </View>
-            )}
-            <Touchable
-              style={styles.row}
-              onPress={() =>
-                navigation.push("Line", { lineId: row.lineId, headsign: row.headsign })
-              }
-            >
-              <DepartureRow row={row} soon={now !== undefined && leavesSoon(row, now)} />
-            </Touchable>
-          </>
-        );
-      }}
+      renderItem={({ item, index }) => <Entry row={item} before={rows[index - 1]} now={now} />}
     />
   );
 }
+
+interface EntryProps extends Pick<Props, "now"> {
+  row: BoardRow;
+  before: BoardRow | undefined;
+}
+
+const Entry = memo(function Entry({ row, before, now }: EntryProps) {
+  const styles = useStyles();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const day = pragueDate(expectedAt(row));
+  const opensDay = now !== undefined && day > pragueDate(before ? expectedAt(before) : now);
+  return (
+    <>
+      {opensDay && (
+        <View style={styles.day}>
+          <Section title={format.day(day)} />
+        </View>
+      )}
+      <Touchable
+        style={styles.row}
+        onPress={() => navigation.push("Line", { lineId: row.lineId, headsign: row.headsign })}
+      >
+        <DepartureRow row={row} soon={now !== undefined && leavesSoon(row, now)} />
+      </Touchable>
+    </>
+  );
+});
 
 const useStyles = themed((palette) =>
   StyleSheet.create({

@@ -1,10 +1,9 @@
 import { TRANSIT_MODES, type Line, type TransitMode } from "@orloj/common";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { EmptyState } from "@/components/empty-state";
-import { usePageContentStyle } from "@/components/page";
+import { List } from "@/components/list";
 import { Section } from "@/components/section";
 import { Inline } from "@/components/stack";
 import { Touchable } from "@/components/touchable";
@@ -40,12 +39,9 @@ export function LineGrid({ lines, header }: { lines: Line[]; header: ReactElemen
   const items = useMemo(() => headingsAndRows(lines, columns), [lines, columns]);
 
   return (
-    <FlashList
+    <List
       data={items}
       getItemType={(item) => (Array.isArray(item) ? "lines" : "heading")}
-      contentContainerStyle={usePageContentStyle()}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState icon="train-outline" title={t("noLines")} hint={t("noLinesHint")} />

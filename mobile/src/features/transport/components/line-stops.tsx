@@ -1,9 +1,8 @@
 import type { LineStop } from "@orloj/common";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { usePageContentStyle } from "@/components/page";
+import { List } from "@/components/list";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
@@ -27,10 +26,8 @@ export function LineStops({ stops, colour, header, onOpenStop }: Props) {
   const drawn = { backgroundColor: colour };
 
   return (
-    <FlashList
+    <List
       data={stops}
-      contentContainerStyle={usePageContentStyle()}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       renderItem={({ item: stop, index }) => {
         const [isFirst, isLast] = [index === 0, index === stops.length - 1];

@@ -1,0 +1,19 @@
+import type { FlashListProps } from "@shopify/flash-list";
+import { useRuntime } from "@/hooks/use-runtime";
+import { usePageContentStyle } from "./page";
+
+// By default the list holds its rows still, and a new one would appear out of sight above them.
+const STAY_AT_TOP = { disabled: true };
+
+/** The scrolling content of an `unscrolled` page. It renders only the rows near the screen. */
+export function List<Item>(props: FlashListProps<Item>) {
+  const { RecyclingList } = useRuntime();
+  return (
+    <RecyclingList
+      contentContainerStyle={usePageContentStyle()}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
