@@ -46,19 +46,22 @@ export function MapView({ ref, camera, onViewportChange, style, ...props }: Prop
   const engine = useRef<EngineHandle>(null);
   const inView = useRef<Viewport>(undefined);
   const [zoom, setZoom] = useState<number>(ZOOM.street);
+  const [initialCamera, setInitialCamera] = useState(camera);
+  // An engine is slow to start, and the page around it shouldn't wait for that.
+  const hasEngine = useHasPainted();
 
   const flyTo = useCallback(
     (to: MapCamera) => {
       // A flight to somewhere out of view is a blur that loads every street on the way.
       const isFar =
         !inView.current || ("centre" in to && !isInBbox(to.centre, inView.current.bbox));
-      engine.current?.moveTo(to, isFar ? 0 : flightMs);
+      if (engine.current) engine.current.moveTo(to, isFar ? 0 : flightMs);
+      else setInitialCamera(to);
     },
     [flightMs],
   );
   useImperativeHandle(ref, () => ({ flyTo }), [flyTo]);
 
-  const [initialCamera] = useState(camera);
   const followed = useRef(camera);
   useEffect(() => {
     if (JSON.stringify(camera) !== JSON.stringify(followed.current)) flyTo(camera);
@@ -82,21 +85,33 @@ export function MapView({ ref, camera, onViewportChange, style, ...props }: Prop
       ]}
     >
       <MapContext value={context}>
-        <Engine.View
-          ref={engine}
-          scheme={scheme}
-          initialCamera={initialCamera}
-          inFront={inFront}
-          onViewportChange={(viewport) => {
-            inView.current = viewport;
-            setZoom(viewport.zoom);
-            onViewportChange?.(viewport);
-          }}
-          {...props}
-        />
+        {hasEngine && (
+          <Engine.View
+            ref={engine}
+            scheme={scheme}
+            initialCamera={initialCamera}
+            inFront={inFront}
+            onViewportChange={(viewport) => {
+              inView.current = viewport;
+              setZoom(viewport.zoom);
+              onViewportChange?.(viewport);
+            }}
+            {...props}
+          />
+        )}
       </MapContext>
     </View>
   );
+}
+
+function useHasPainted(): boolean {
+  const [hasPainted, setPainted] = useState(false);
+  useEffect(() => {
+    // A timer that is set during a frame fires after it.
+    const frame = requestAnimationFrame(() => setTimeout(() => setPainted(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return hasPainted;
 }
 
 const useStyles = themed((palette) =>
