@@ -1,12 +1,11 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useAppearance } from "@/lib/appearance";
 import { createFormat, type Format } from "@/lib/format";
+import { i18n } from "@/lib/i18n";
 import { useRuntime } from "./use-runtime";
 
 export function useFormat(): Format {
-  const { t } = useTranslation();
   const { clock } = useRuntime();
   const language = useAppearance((appearance) => appearance.language);
-  return useMemo(() => createFormat(language, t, clock), [language, t, clock]);
+  return useMemo(() => createFormat(language, i18n.getFixedT(language), clock), [language, clock]);
 }

@@ -1,12 +1,21 @@
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
+import { create } from "zustand";
 import { palettes, type Palette, type Scheme } from "@/constants/palette";
 import { useAppearance } from "@/lib/appearance";
 
-export function useScheme(): Scheme {
-  const system = useColorScheme() === "dark" ? "dark" : "light";
-  const chosen = useAppearance((appearance) => appearance.theme);
-  return chosen === "system" ? system : chosen;
+function currentScheme(): Scheme {
+  const { theme } = useAppearance.getState();
+  if (theme !== "system") return theme;
+  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
 }
+
+/** Every text and icon asks for this, so they share one listener to the system. */
+export const useScheme = create<Scheme>((set) => {
+  const update = () => set(currentScheme());
+  Appearance.addChangeListener(update);
+  useAppearance.subscribe(update);
+  return currentScheme();
+});
 
 export const usePalette = (): Palette => palettes[useScheme()];
 
