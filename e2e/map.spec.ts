@@ -2,6 +2,7 @@ import { CITY_CENTRE, distanceM } from "@orloj/common";
 import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
+import { showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { cameraOf, drawnOn, moveMap, tapMap, waitForMap } from "./support/map";
 
@@ -125,4 +126,36 @@ test("with no server, the app starts on the zones that it saved", async ({ page,
 
   await moveMap(page, dayParkAndRide);
   await expect(page.getByText("Offline — zones may be missing here")).toBeVisible();
+});
+
+test("fixes are precise on the map, and spare the battery on other tabs", async ({
+  page,
+  context,
+  openApp,
+}) => {
+  const [BALANCED, HIGHEST] = [3, 5];
+  await page.addInitScript(() => {
+    const { watchPosition, clearWatch } = Geolocation.prototype;
+    window.watchers = new Map();
+    Geolocation.prototype.watchPosition = function (receive, fail, options) {
+      const id = watchPosition.call(this, receive, fail, options);
+      window.watchers.set(id, options.accuracy);
+      return id;
+    };
+    Geolocation.prototype.clearWatch = function (id) {
+      window.watchers.delete(id);
+      clearWatch.call(this, id);
+    };
+  });
+  const accuracies = () => page.evaluate(() => [...window.watchers.values()]);
+  await openApp({ as: "guest", at: unpriced });
+  await expect.poll(accuracies).toEqual([HIGHEST]);
+
+  await showTab(page, "Account");
+  await expect.poll(accuracies).toEqual([BALANCED]);
+
+  await showTab(page, "Map");
+  await expect.poll(accuracies).toEqual([HIGHEST]);
+  await context.setGeolocation({ latitude: purple.lat, longitude: purple.lon, accuracy: 5 });
+  await expectCentredOn(page, purple);
 });

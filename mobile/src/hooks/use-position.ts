@@ -1,6 +1,13 @@
 import type { LatLon } from "@orloj/common";
+import { useFocusEffect } from "@react-navigation/native";
 import { useEffect } from "react";
-import { followPosition, useWhereabouts, type Fix, type LocationAccess } from "@/lib/position";
+import {
+  claimPrecision,
+  followPosition,
+  useWhereabouts,
+  type Fix,
+  type LocationAccess,
+} from "@/lib/position";
 import { useRuntime } from "./use-runtime";
 
 function useFollowed<Key extends "access" | "fix" | "position">(key: Key) {
@@ -14,5 +21,8 @@ export const usePosition = (): LatLon | undefined => useFollowed("position");
 
 /** The latest fix. It changes about every second, so call it in a leaf. */
 export const useFix = (): Fix | undefined => useFollowed("fix");
+
+/** Has fixes tell one kerb from the next, for as long as the caller's page is in front. */
+export const usePreciseFixes = (): void => useFocusEffect(claimPrecision);
 
 export const useLocationAccess = (): LocationAccess => useFollowed("access");

@@ -1,7 +1,7 @@
 import { distanceM, MINUTE_MS, SECOND_MS, type Clock, type LatLon } from "@orloj/common";
 import * as Location from "expo-location";
 import { AppState } from "react-native";
-import { create } from "zustand";
+import { create, createStore } from "zustand";
 
 export interface Fix extends LatLon {
   /** The radius within which the phone probably was. */
@@ -36,6 +36,17 @@ const PRECISELY = {
   // Browsers otherwise repeat their first fix.
   maximumAge: 0,
 };
+
+// Wi-Fi and masts give this with the satellite receiver off.
+const ROUGHLY = { ...PRECISELY, accuracy: Location.Accuracy.Balanced, timeInterval: SILENCE_MS };
+
+const precisionClaims = createStore(() => 0);
+
+/** Fixes are precise until its result is called. With no such claim they spare the battery. */
+export function claimPrecision(): () => void {
+  precisionClaims.setState((count) => count + 1);
+  return () => precisionClaims.setState((count) => count - 1);
+}
 
 export const useWhereabouts = create<Whereabouts>(() => ({ access: "checking" }));
 
@@ -77,7 +88,7 @@ export const askForLocation = (): Promise<LocationAccess> =>
   learnAccess(Location.requestForegroundPermissionsAsync());
 
 /** Takes fixes until its result is called. One that fails only leaves the last fix to age. */
-function takeFixes(): () => void {
+function takeFixes(options: Location.LocationOptions): () => void {
   let isStopped = false;
   let silence: ReturnType<typeof setTimeout> | undefined;
 
@@ -87,7 +98,7 @@ function takeFixes(): () => void {
     record(location);
     clearTimeout(silence);
     silence = setTimeout(() => {
-      Location.getCurrentPositionAsync(PRECISELY).then(receive, () => receive(null));
+      Location.getCurrentPositionAsync(options).then(receive, () => receive(null));
     }, SILENCE_MS);
   }
 
@@ -95,7 +106,7 @@ function takeFixes(): () => void {
     (location) => receive(useWhereabouts.getState().fix ? null : location),
     () => receive(null),
   );
-  const watching = Location.watchPositionAsync(PRECISELY, receive).catch(() => undefined);
+  const watching = Location.watchPositionAsync(options, receive).catch(() => undefined);
 
   return () => {
     isStopped = true;
@@ -107,12 +118,17 @@ function takeFixes(): () => void {
 /** Takes fixes for as long as the app is in front and is allowed to. */
 function follow(deviceClock: Clock): () => void {
   let stopFixes: (() => void) | undefined;
+  let inForce: Location.LocationOptions | undefined;
 
   function startOrStop() {
     const isWanted =
       useWhereabouts.getState().access === "granted" && AppState.currentState !== "background";
-    if (!isWanted) stopFixes?.();
-    stopFixes = isWanted ? (stopFixes ?? takeFixes()) : undefined;
+    const manner = precisionClaims.getState() > 0 ? PRECISELY : ROUGHLY;
+    const wanted = isWanted ? manner : undefined;
+    if (wanted === inForce) return;
+    inForce = wanted;
+    stopFixes?.();
+    stopFixes = wanted && takeFixes(wanted);
   }
 
   function review() {
@@ -124,11 +140,13 @@ function follow(deviceClock: Clock): () => void {
   }
 
   const unsubscribe = useWhereabouts.subscribe(startOrStop);
+  const ignoreClaims = precisionClaims.subscribe(startOrStop);
   const waking = AppState.addEventListener("change", review);
   review();
 
   return () => {
     unsubscribe();
+    ignoreClaims();
     waking.remove();
     stopFixes?.();
   };

@@ -10,6 +10,7 @@ import { column, space } from "@/constants/metrics";
 import { MobilityPins } from "@/features/mobility";
 import { openZoneSheet, RunningSessionPill, ZoneSheet } from "@/features/parking";
 import { LiveVehicles } from "@/features/transport";
+import { usePreciseFixes } from "@/hooks/use-position";
 import { ZOOM } from "@/lib/map/camera";
 import { CREDIT_STRIP_HEIGHT, type MapHandle } from "@/lib/map/map-engine";
 import { CarParkPins } from "../components/car-park-pins";
@@ -38,6 +39,7 @@ export function MapPage() {
   const { vehicles, ...mobility } = useMapLayers();
   const [candidates, setCandidates] = useState<Candidate[]>([]);
   const [isLegendOpen, setLegendOpen] = useState(false);
+  usePreciseFixes();
 
   const isTooFarOut = viewport !== undefined && viewport.zoom < ZONES_MIN_ZOOM;
   const zones = useZonesIn(isTooFarOut ? undefined : viewport?.bbox);

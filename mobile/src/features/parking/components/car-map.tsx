@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { MapSource } from "@/components/map/map-source";
 import { MapView } from "@/components/map/map-view";
 import { themedLayers } from "@/components/map/themed-layers";
-import { usePosition } from "@/hooks/use-position";
+import { usePosition, usePreciseFixes } from "@/hooks/use-position";
 import { ZOOM, type MapCamera } from "@/lib/map/camera";
 import { featureCollection, lineFeature, pointFeature } from "@/lib/map/features";
 import { mapIcon } from "@/lib/map/layers";
@@ -17,6 +17,7 @@ const FITS_STREET_ZOOM_M = 120;
 export function CarMap({ car, lastSeen }: { car: LatLon; lastSeen: LatLon | undefined }) {
   const { t } = useTranslation("parking");
   const driver = usePosition() ?? lastSeen;
+  usePreciseFixes();
   const camera: MapCamera =
     lastSeen && distanceM(car, lastSeen) > FITS_STREET_ZOOM_M
       ? { bounds: bboxOf([car, lastSeen]) }

@@ -6,6 +6,7 @@ import { Sheet } from "@/components/sheet";
 import { Inline } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useZone, useZoneWording, ZoneBadge } from "@/features/zones";
+import { usePreciseFixes } from "@/hooks/use-position";
 import { useZoneOffer } from "../hooks/use-zone-offer";
 import { closeZoneSheet, useZoneDraft, type ZoneDraft } from "../lib/zone-draft";
 import { NothingToPay } from "./nothing-to-pay";
@@ -27,6 +28,8 @@ function OpenZoneSheet({ draft }: { draft: ZoneDraft }) {
   const zone = query.data;
   const { offer, now } = useZoneOffer(draft, zone);
   const title = zone ? wording.title(zone) : draft.zoneCode;
+  // Paying notes where the car stands.
+  usePreciseFixes();
 
   function footer() {
     if (offer) return <ZonePayFooter offer={offer} />;
