@@ -148,3 +148,10 @@ test("an account is exported and deleted", async ({ page, openApp, backend }) =>
   await expect(button(page, "Continue as guest")).toBeVisible();
   expect((await user.get("/me")).status).toBe(401);
 });
+
+test("the smallest phone shows the ways in without scrolling", async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp();
+  await expect(button(page, "Continue as guest")).toBeInViewport({ ratio: 1 });
+  await expect(button(page, "Sign in")).toBeInViewport({ ratio: 1 });
+});
