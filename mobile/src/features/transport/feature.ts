@@ -1,4 +1,5 @@
 import type { Feature } from "@/lib/navigation";
+import { LinesPrefetch } from "./components/lines-prefetch";
 import { LinePage } from "./pages/line-page";
 import { StopPage } from "./pages/stop-page";
 
@@ -10,4 +11,7 @@ declare module "@/lib/navigation" {
   }
 }
 
-export const transportFeature: Feature = { pages: { Line: LinePage, Stop: StopPage } };
+export const transportFeature: Feature = {
+  pages: { Line: LinePage, Stop: StopPage },
+  Background: LinesPrefetch,
+};

@@ -1,5 +1,6 @@
 import { SECOND_MS, type ParkingSession, type SessionQuery } from "@orloj/common";
 import {
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
@@ -8,8 +9,10 @@ import {
   type InfiniteData,
   type QueryClient,
 } from "@tanstack/react-query";
+import { usePrefetch } from "@/hooks/use-prefetch";
 import { useRuntime } from "@/hooks/use-runtime";
-import { useSignedIn } from "@/hooks/use-signed-in";
+import { useSignedIn, useUserId } from "@/hooks/use-signed-in";
+import type { Api } from "@/lib/api/api";
 import { joinPages, keptOnPhone, PERSONAL, refreshOwnData } from "@/lib/query-cache";
 import { isLive, openPurchase } from "../lib/session-facts";
 
@@ -60,9 +63,8 @@ export function useLiveSessions() {
   });
 }
 
-export function useHistory(filter: HistoryFilter) {
-  const { api, clock } = useRuntime();
-  return useInfiniteQuery({
+const historyQuery = (api: Api, filter: HistoryFilter) =>
+  infiniteQueryOptions({
     ...(!filter.plate && !filter.date && keptOnPhone),
     queryKey: [...HISTORY_KEY, filter],
     queryFn: ({ pageParam, signal }) =>
@@ -72,6 +74,21 @@ export function useHistory(filter: HistoryFilter) {
       }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page[HISTORY_PAGE_SIZE - 1]?.id,
+  });
+
+/** Gets the history onto a phone that has none, before its tab is opened. */
+export function usePrefetchHistory(): void {
+  const { api } = useRuntime();
+  const userId = useUserId();
+  usePrefetch([userId], (client) =>
+    userId ? client.infiniteQuery({ ...historyQuery(api, {}), staleTime: "static" }) : undefined,
+  );
+}
+
+export function useHistory(filter: HistoryFilter) {
+  const { api, clock } = useRuntime();
+  return useInfiniteQuery({
+    ...historyQuery(api, filter),
     select: joinPages<ParkingSession>,
     enabled: useSignedIn(),
     placeholderData: filter.plate || filter.date ? keepPreviousData : undefined,

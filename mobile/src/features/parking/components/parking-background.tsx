@@ -6,7 +6,7 @@ import { useMe } from "@/features/auth";
 import { usePosition } from "@/hooks/use-position";
 import { useRuntime } from "@/hooks/use-runtime";
 import { replanRidesBack } from "../api/rides-back";
-import { useLiveSessions } from "../api/sessions";
+import { useLiveSessions, usePrefetchHistory } from "../api/sessions";
 import { usePaymentFollowUp } from "../hooks/use-payment-follow-up";
 import { useStillRunning } from "../hooks/use-running-sessions";
 import { useWaysBack } from "../hooks/use-ways-back";
@@ -29,6 +29,7 @@ export function ParkingBackground() {
   const leaveAt = useEarlyDepartures(running ?? []);
   useEffect(() => replanRidesBack(client), [client, lastSeen]);
 
+  usePrefetchHistory();
   usePaymentFollowUp();
   useAlertTaps(openZoneSheet);
   useSessionAlerts({

@@ -6,7 +6,7 @@ import { JourneyOptions } from "@/features/journeys";
 import { ZoneSheet } from "@/features/parking";
 import type { PageProps } from "@/lib/navigation";
 import { createStoredState } from "@/lib/stored-state";
-import { ByCar } from "../components/by-car";
+import { ByCar, usePrefetchParking } from "../components/by-car";
 import { OriginBar } from "../components/origin-bar";
 import { useHere } from "../hooks/use-here";
 
@@ -20,6 +20,7 @@ export function ResultsPage({ route: { params: trip }, navigation }: PageProps<"
   const here = useHere();
   const origin = trip.origin === "here" ? here : trip.origin;
   const destination = trip.destination === "here" ? here : trip.destination;
+  usePrefetchParking(destination);
 
   return (
     <Page title={destination.name} overline={destination.district}>

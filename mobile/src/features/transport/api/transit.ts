@@ -16,6 +16,7 @@ import {
 } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useRuntime } from "@/hooks/use-runtime";
+import type { Api } from "@/lib/api/api";
 import { keptOnPhone } from "@/lib/query-cache";
 import { packTimetable, type PackedTimetable } from "../lib/packed-timetable";
 
@@ -31,15 +32,15 @@ const usePolling = (everyMs: number) => ({
   gcTime: MINUTE_MS,
 });
 
-export function useLines() {
-  const { api } = useRuntime();
-  return useQuery({
+export const linesQuery = (api: Api) =>
+  queryOptions({
     queryKey: ["lines"],
     queryFn: ({ signal }) => api.call("GET /lines", { signal }),
     staleTime: HOUR_MS,
     ...keptOnPhone,
   });
-}
+
+export const useLines = () => useQuery(linesQuery(useRuntime().api));
 
 export function useLine(id: string) {
   const { api } = useRuntime();
