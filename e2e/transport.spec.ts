@@ -207,3 +207,18 @@ test("in airplane mode a timetable viewed earlier opens with its age, and Pay is
   await openStop(page, "andel", "Anděl");
   await expect(departures(page).first()).toContainText(/12:0\d/);
 });
+
+test("the list of lines keeps its place under a line's page", async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 420 });
+  await openApp({ as: "guest" });
+  await showTab(page, "Transport");
+  const tram = button(page, "Tram 22");
+  await tram.evaluate((element) => element.scrollIntoView());
+  await expect(button(page, "Metro A")).not.toBeInViewport();
+
+  await tram.click();
+  await button(page, /^Back$/).click();
+
+  await expect(tram).toBeInViewport();
+  await expect(button(page, "Metro A")).not.toBeInViewport();
+});
