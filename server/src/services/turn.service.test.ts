@@ -34,7 +34,7 @@ test("a failure holds nobody up", async () => {
 test.for([
   { busyUntil: 0, resumesAt: 4 },
   { busyUntil: 6, resumesAt: 6 },
-  { busyUntil: Infinity, resumesAt: 8 },
+  { busyUntil: Infinity, resumesAt: 16 },
 ])(
   "after 4 ms of work, with others busy until $busyUntil, the next starts at $resumesAt",
   async ({ busyUntil, resumesAt }) => {
@@ -42,7 +42,7 @@ test.for([
       idleCount: 0,
       // Each look at the others takes a millisecond of theirs.
       get totalCount() {
-        return now > 0 && now < Math.min(busyUntil, 8) ? ++now : Number(now < busyUntil);
+        return now > 0 && now < Math.min(busyUntil, 16) ? ++now : Number(now < busyUntil);
       },
     };
     const turns = new TurnService({ pool });

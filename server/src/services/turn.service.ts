@@ -5,6 +5,7 @@ import { TooManyRequests } from "../error/app.error";
 import type { Steps } from "../transit/journeys/steps";
 
 const SLICE_MS = 5;
+const OTHERS_SHARE = 3;
 // Each search that has begun holds megabytes of labels.
 const MOST_BEGUN = 4;
 const MOST_WAITING = 500;
@@ -12,7 +13,7 @@ const MOST_WAITING = 500;
 /**
  * A journey search or a live feed wants the event loop for up to hundreds of milliseconds, while a
  * payment needs some thirty short turns of it. So such work takes turns a slice at a time, and
- * after each slice, those who are busy with the database get as long again.
+ * after each slice, those who are busy with the database get three times as long.
  */
 export class TurnService {
   readonly #pool;
@@ -47,7 +48,7 @@ export class TurnService {
       const startedAt = performance.now();
       const result = work();
       const endedAt = performance.now();
-      this.#giveWayUntil = endedAt + (endedAt - startedAt);
+      this.#giveWayUntil = endedAt + OTHERS_SHARE * (endedAt - startedAt);
       return result;
     });
   }
