@@ -29,6 +29,10 @@ const roleIn = (url: string): string => new pg.Client(url).user ?? "";
 const onSameServer = (url: string, name: string): string =>
   Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
+/** Unheard, the loss of an idle connection would end the process, as when a database is dropped. */
+export const openPool = (url: string, options?: pg.PoolConfig): pg.Pool =>
+  new pg.Pool({ connectionString: url, ...options }).on("error", () => undefined);
+
 async function runOnce<Row>(url: string, statement: string): Promise<Row[]> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   try {

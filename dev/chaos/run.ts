@@ -5,12 +5,11 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 import { MINUTE_MS } from "@orloj/common";
-import pg from "pg";
 import { buildServer } from "../../server/build/build-server";
 import { Sql } from "../../server/src/db/database";
 import { CACHE_FOLDER } from "../cache";
 import { CITY_FILES } from "../city";
-import { createThrowawayDatabase } from "../database";
+import { createThrowawayDatabase, openPool } from "../database";
 import { Dice } from "../dice";
 import { sampleCityFolder } from "../sample-city";
 import { ServerProcess } from "../server-process";
@@ -74,7 +73,7 @@ export async function runChaos(
     await buildServer(build);
 
     const { url: databaseUrl, drop } = await createThrowawayDatabase();
-    const pool = new pg.Pool({ connectionString: databaseUrl, max: 2 });
+    const pool = openPool(databaseUrl, { max: 2 });
     const sql = new Sql(pool);
     cleanUps.push(drop, () => pool.end());
 
@@ -95,7 +94,7 @@ export async function runChaos(
       const file = join(cityFolder, String(CITY_FILES[kind]));
       await execute(process.execPath, ["import.js", kind, file], {
         cwd: build,
-        env: { DATABASE_URL: env.DATABASE_URL },
+        env: { DATABASE_URL: databaseUrl, PGPASSWORD: env.PGPASSWORD },
       });
     }
     const servers = [new ServerProcess(build, env), new ServerProcess(build, env)];

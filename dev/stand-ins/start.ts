@@ -1,6 +1,6 @@
 import express from "express";
-import pg from "pg";
 import { Sql } from "../../server/src/db/database";
+import { openPool } from "../database";
 import { listen } from "../listen";
 import { mountControls } from "./controls";
 import { startMailbox } from "./mailbox";
@@ -19,15 +19,12 @@ interface Options {
 
 /** Starts a stand-in for every outside service, on one port with the control page. */
 export async function startStandIns({ databaseUrl, cityFolder, port, lanAddress }: Options) {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
+  const pool = openPool(databaseUrl, {
     application_name: "orloj-stand-ins",
     max: 2,
     // An instant gateway shouldn't wait for the disk.
     options: "-c synchronous_commit=off",
   });
-  // The next query reconnects after a database restart.
-  pool.on("error", () => undefined);
   const sql = new Sql(pool);
 
   const app = express();
