@@ -27,6 +27,11 @@ export function watchLedger(backend) {
 
 /** Lets the same time pass on the server and on a phone whose `page.clock` is installed. */
 export async function passMinutes(page, backend, minutes) {
-  await backend.clock.advance(minutes);
+  // An answer between the two jumps would set the phone's clock wrong, so requests wait for both.
+  let release;
+  const bothMoved = new Promise((resolve) => (release = resolve));
+  await page.route(`${backend.url}/api/**`, (route) => bothMoved.then(() => route.fallback()));
   await page.clock.fastForward(minutes * 60_000);
+  await backend.clock.advance(minutes);
+  release();
 }
