@@ -5,7 +5,7 @@ import { expectAccessible } from "./support/accessibility";
 import { showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { drawnOn, moveMap, tapMap, waitForMap } from "./support/map";
-import { parkHere } from "./support/parking";
+import { parkHere, passMinutes } from "./support/parking";
 
 const SKIPPED = 1;
 const CANCELLED = 3;
@@ -40,9 +40,8 @@ test("trams move on the map, tell their line and delay, and hide when updates st
   const trams = async () =>
     (await drawnOn(page, "vehicle-icons")).filter(({ mode }) => mode === "tram");
   const before = await trams();
-  await backend.clock.advance(0.5);
+  await passMinutes(page, backend, 0.5);
   await backend.standIns.transitFeeds.publish();
-  await page.clock.fastForward(30_000);
   const hasMoved = (tram) => before.some(({ id, lat }) => id === tram.id && lat !== tram.lat);
   await expect.poll(async () => (await trams()).some(hasMoved)).toBe(true);
 
