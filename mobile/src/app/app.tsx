@@ -8,6 +8,7 @@ import { i18n } from "@/lib/i18n";
 import { createQueryClient } from "@/lib/query-cache";
 import { createRuntime, RuntimeContext } from "@/lib/runtime";
 import type { Services } from "@/lib/services";
+import { AppearanceProvider } from "./appearance-provider";
 import { CrashBoundary } from "./crash-boundary";
 import { Navigator } from "./navigator";
 import { SystemChrome } from "./system-chrome";
@@ -32,10 +33,12 @@ export function App({ services }: { services: Services }) {
         <I18nextProvider i18n={i18n}>
           <RuntimeContext value={runtime}>
             <QueryClientProvider client={queryClient}>
-              <SystemChrome />
-              <CrashBoundary onError={handleCrash}>
-                <Navigator onReady={SplashScreen.hide} />
-              </CrashBoundary>
+              <AppearanceProvider>
+                <SystemChrome />
+                <CrashBoundary onError={handleCrash}>
+                  <Navigator onReady={SplashScreen.hide} />
+                </CrashBoundary>
+              </AppearanceProvider>
             </QueryClientProvider>
           </RuntimeContext>
         </I18nextProvider>

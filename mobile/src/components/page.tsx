@@ -1,5 +1,5 @@
-import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
-import { use, type ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
@@ -29,7 +29,7 @@ interface Props {
   children: ReactNode;
 }
 
-const useIsTab = () => use(TabBarLayoutContext) !== undefined;
+const useIsTab = () => useNavigation().getState()?.type === "tab";
 
 function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();

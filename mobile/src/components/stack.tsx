@@ -1,35 +1,43 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { space } from "@/constants/metrics";
+import { stylesFor } from "@/lib/styles";
 
 interface Props extends ViewProps {
-  gap?: keyof typeof space | "none";
+  gap?: keyof typeof gaps;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
 }
 
 /** Children one under another. */
 export function Stack({ gap = "md", grow, style, ...props }: Props) {
-  return (
-    <View style={[gap !== "none" && { gap: space[gap] }, grow && styles.grow, style]} {...props} />
-  );
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...props} />;
 }
 
 /** Children side by side, centred on one line. */
 export function Inline({
   gap = "sm",
+  grow,
   wrap,
   spread,
   style,
   ...props
 }: Props & { wrap?: boolean; spread?: boolean }) {
   return (
-    <Stack
-      gap={gap}
-      style={[styles.inline, wrap && styles.wrap, spread && styles.spread, style]}
+    <View
+      style={[
+        gaps[gap],
+        styles.inline,
+        grow && styles.grow,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
       {...props}
     />
   );
 }
+
+const gaps = { ...stylesFor(space, (gap) => ({ gap })), none: undefined };
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

@@ -1,7 +1,8 @@
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { textStyles } from "@/constants/metrics";
 import type { ColourName } from "@/constants/palette";
-import { usePalette } from "@/hooks/use-theme";
+import { themed } from "@/hooks/use-theme";
+import { stylesFor } from "@/lib/styles";
 
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
@@ -19,14 +20,13 @@ export function Text({
   style,
   ...props
 }: Props) {
-  const palette = usePalette();
+  const colours = useColours();
   return (
     <NativeText
       maxFontSizeMultiplier={textStyles[variant].fontSize > 20 ? 1.4 : 2}
       style={[
-        styles.text,
-        textStyles[variant],
-        { color: palette[colour] },
+        variants[variant],
+        colours[colour],
         centred && styles.centred,
         tabular && styles.tabular,
         style,
@@ -36,8 +36,10 @@ export function Text({
   );
 }
 
+const variants = stylesFor(textStyles, (style) => ({ ...style, flexShrink: 1 }));
+const useColours = themed((palette) => stylesFor(palette, (color) => ({ color })));
+
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
   centred: { textAlign: "center" },
   tabular: { fontVariant: ["tabular-nums"] },
 });

@@ -1,21 +1,9 @@
-import { Appearance } from "react-native";
-import { create } from "zustand";
+import { createContext, use } from "react";
 import { palettes, type Palette, type Scheme } from "@/constants/palette";
-import { useAppearance } from "@/lib/appearance";
 
-function currentScheme(): Scheme {
-  const { theme } = useAppearance.getState();
-  if (theme !== "system") return theme;
-  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
-}
+export const SchemeContext = createContext<Scheme>("light");
 
-/** Every text and icon asks for this, so they share one listener to the system. */
-export const useScheme = create<Scheme>((set) => {
-  const update = () => set(currentScheme());
-  Appearance.addChangeListener(update);
-  useAppearance.subscribe(update);
-  return currentScheme();
-});
+export const useScheme = (): Scheme => use(SchemeContext);
 
 export const usePalette = (): Palette => palettes[useScheme()];
 

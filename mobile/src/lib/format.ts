@@ -13,6 +13,8 @@ import {
 import type { TFunction } from "i18next";
 
 const NBSP = "\u00a0";
+const tenthsIn = (locale: Locale) => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+const TENTHS = { cs: tenthsIn("cs"), en: tenthsIn("en") };
 
 export type Format = ReturnType<typeof createFormat>;
 
@@ -76,7 +78,7 @@ export function createFormat(locale: Locale, t: TFunction, clock: Clock) {
     distance(metres: number): string {
       if (metres < 995)
         return `${metres < 100 ? Math.round(metres) : Math.round(metres / 10) * 10}${NBSP}m`;
-      return `${(metres / 1000).toLocaleString(locale, { maximumFractionDigits: 1 })}${NBSP}km`;
+      return `${TENTHS[locale].format(metres / 1000)}${NBSP}km`;
     },
 
     /** "just now" or "5 min ago". */

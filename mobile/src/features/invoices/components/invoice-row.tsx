@@ -1,12 +1,12 @@
 import type { Invoice } from "@orloj/common";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/card";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 import { InvoiceIcon } from "./invoice-icon";
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export const InvoiceRow = memo(function InvoiceRow({ invoice, onOpen }: Props) {
-  const { t } = useTranslation("invoices");
+  const t = useRowTranslation("invoices");
   const format = useFormat();
   const isRefund = invoice.kind === "creditNote";
   return (

@@ -1,12 +1,12 @@
 import { isRide, type Journey } from "@orloj/common";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Card } from "@/components/card";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { DelayLabel } from "@/features/transport";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 import { useJourneyWording } from "../hooks/use-journey-wording";
 import type { JourneyEnds } from "../lib/journey-ends";
 import { JourneyGist } from "./journey-gist";
@@ -17,7 +17,7 @@ export const JourneyCard = memo(function JourneyCard({
   origin,
   destination,
 }: JourneyEnds & { journey: Journey }) {
-  const { t } = useTranslation("journeys");
+  const t = useRowTranslation("journeys");
   const format = useFormat();
   const navigation = useAppNavigation();
   const { times, duration } = useJourneyWording(journey);

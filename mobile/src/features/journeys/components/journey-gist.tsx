@@ -1,8 +1,8 @@
 import { addMinutes, MINUTE_MS, pragueDate, type Instant, type Journey } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { Inline } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 import { useByClock } from "@/hooks/use-now";
 import { useJourneyWording } from "../hooks/use-journey-wording";
 
@@ -22,7 +22,7 @@ export function JourneyGist({ journey }: { journey: Journey }) {
 
 /** Counts down to a journey that is near, names another day's, and owns up to one that has gone. */
 function LeavesIn({ departAt }: { departAt: Instant }) {
-  const { t } = useTranslation("journeys");
+  const t = useRowTranslation("journeys");
   const format = useFormat();
   const minutes = useByClock((now) => Math.trunc((Date.parse(departAt) - now) / MINUTE_MS));
   const day = pragueDate(departAt);

@@ -1,9 +1,9 @@
 import { isRide, type Journey } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/icon";
 import { Inline } from "@/components/stack";
 import { Text } from "@/components/text";
 import { LineBadge, ModeIcon } from "@/features/transport";
+import { useRowTranslation } from "@/hooks/use-language";
 import { sectionMinutes } from "../lib/live-journey";
 
 /** Shorter walks between two rides are just part of the change. */
@@ -11,7 +11,7 @@ const NOTABLE_CHANGE_MIN = 5;
 
 /** A journey at a glance: its lines in order, with the minutes on foot. */
 export function SectionStrip({ journey: { sections } }: { journey: Journey }) {
-  const { t } = useTranslation("journeys");
+  const t = useRowTranslation("journeys");
   const shown = sections.filter(
     (section, index) =>
       isRide(section) ||

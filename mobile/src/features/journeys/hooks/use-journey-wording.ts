@@ -1,6 +1,6 @@
 import { isRide, type Journey } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 
 export function useJourneyWording({
   departAt,
@@ -9,7 +9,7 @@ export function useJourneyWording({
   transfers,
   sections,
 }: Journey) {
-  const { t } = useTranslation("journeys");
+  const t = useRowTranslation("journeys");
   const format = useFormat();
   const walkedM = sections.reduce((sum, one) => sum + (isRide(one) ? 0 : one.distanceM), 0);
   const changes = transfers === 0 ? t("direct") : t("transfers", { count: transfers });

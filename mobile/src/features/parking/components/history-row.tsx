@@ -1,6 +1,5 @@
 import { inPrague, pragueDate, type ParkingSession } from "@orloj/common";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Badge } from "@/components/badge";
 import { Button } from "@/components/button";
@@ -12,6 +11,7 @@ import { space, TOUCH_SIZE } from "@/constants/metrics";
 import { ZoneTile } from "@/features/zones";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 import { awaitedRefundMinor, placeOf } from "../lib/session-facts";
 import { openZoneSheetLike } from "../lib/zone-draft";
 import { StateBadge } from "./state-badge";
@@ -19,7 +19,7 @@ import { StateBadge } from "./state-badge";
 const TILE_SIZE = 36;
 
 export const HistoryRow = memo(function HistoryRow({ session }: { session: ParkingSession }) {
-  const { t } = useTranslation("parking");
+  const t = useRowTranslation("parking");
   const format = useFormat();
   const navigation = useAppNavigation();
   const { id: sessionId, state, startAt, note } = session;

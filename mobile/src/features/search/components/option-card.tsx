@@ -1,5 +1,4 @@
 import { isCarPark } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Badge } from "@/components/badge";
 import { Card } from "@/components/card";
@@ -10,6 +9,7 @@ import { space } from "@/constants/metrics";
 import { DriveButton } from "@/features/journeys";
 import { useZoneWording, ZoneTile } from "@/features/zones";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 import { useWalkText } from "../hooks/use-walk-text";
 import type { ParkingOption } from "../lib/parking-options";
 import { AlikeZones } from "./alike-zones";
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function OptionCard({ option, number, now, onOpenZone }: Props) {
-  const { t } = useTranslation("search");
+  const t = useRowTranslation("search");
   const format = useFormat();
   const wording = useZoneWording();
   const walkText = useWalkText();

@@ -1,14 +1,14 @@
 import { isCarPark, type Place } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { Row } from "@/components/row";
 import { useZoneWording, ZoneTile } from "@/features/zones";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 import { groupOf } from "../lib/place-groups";
 
 const MOST_LINES_NAMED = 5;
 
 export function PlaceRow({ place, onPick }: { place: Place; onPick: (place: Place) => void }) {
-  const { t } = useTranslation("search");
+  const t = useRowTranslation("search");
   const { locale } = useFormat();
   const wording = useZoneWording();
   const { name, nameEn, district, zone, lineCodes = [] } = place;

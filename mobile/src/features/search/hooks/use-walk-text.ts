@@ -1,10 +1,10 @@
 import { walkingMinutes } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 
 /** "120 m · 2 min walk". */
 export function useWalkText(): (metres: number) => string {
-  const { t } = useTranslation("search");
+  const t = useRowTranslation("search");
   const format = useFormat();
   return (metres) =>
     metres === 0

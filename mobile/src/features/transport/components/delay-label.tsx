@@ -1,12 +1,12 @@
 import type { Departure } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { Text } from "@/components/text";
 import type { Tone } from "@/constants/palette";
+import { useRowTranslation } from "@/hooks/use-language";
 
 const SERIOUS_DELAY_MIN = 5;
 
 export function useDelayWording(delaySec: number | undefined): { label: string; tone: Tone } {
-  const { t } = useTranslation("transport");
+  const t = useRowTranslation("transport");
   if (delaySec === undefined) return { label: t("delay.unknown"), tone: "muted" };
   const minutes = Math.trunc(delaySec / 60);
   if (minutes === 0) return { label: t("delay.none"), tone: "success" };
@@ -19,7 +19,7 @@ export function useDelayWording(delaySec: number | undefined): { label: string; 
 
 /** How a trip is running: late, on time, or not at all. */
 export function DelayLabel({ delaySec, disruption }: Pick<Departure, "delaySec" | "disruption">) {
-  const { t } = useTranslation("transport");
+  const t = useRowTranslation("transport");
   const { label, tone } = useDelayWording(delaySec);
   return disruption ? (
     <Text variant="label" colour="danger">

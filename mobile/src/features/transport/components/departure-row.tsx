@@ -1,11 +1,11 @@
 import { MINUTE_MS } from "@orloj/common";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
 import { useFormat } from "@/hooks/use-format";
+import { useRowTranslation } from "@/hooks/use-language";
 import { useByClock } from "@/hooks/use-now";
 import { expectedAt, type BoardRow } from "../lib/board";
 import { DelayLabel } from "./delay-label";
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const DepartureRow = memo(function DepartureRow({ row, soon }: Props) {
-  const { t } = useTranslation("transport");
+  const t = useRowTranslation("transport");
   const format = useFormat();
   const time = format.clockTime(row.at);
   const countsDown = soon && !row.disruption;
@@ -67,7 +67,7 @@ export const DepartureRow = memo(function DepartureRow({ row, soon }: Props) {
 });
 
 function MinutesToGo({ until }: { until: number }): string {
-  const { t } = useTranslation("transport");
+  const t = useRowTranslation("transport");
   const format = useFormat();
   const minutes = useByClock((now) => Math.round((until - now) / MINUTE_MS));
   return minutes > 0 ? format.duration(minutes) : t("now");

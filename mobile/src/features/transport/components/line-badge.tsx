@@ -1,10 +1,10 @@
 import type { LineMark, TransitMode } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/icon";
 import { Text } from "@/components/text";
 import { corner, space, TOUCH_SIZE } from "@/constants/metrics";
 import { withOpacity } from "@/constants/palette";
+import { useRowTranslation } from "@/hooks/use-language";
 import { themed } from "@/hooks/use-theme";
 import { readableOn } from "@/lib/contrast";
 
@@ -27,7 +27,7 @@ type Mark = Omit<LineMark, "lineId">;
 
 /** "Tram 22". */
 export function useLineName(): (line: Pick<Mark, "mode" | "lineCode">) => string {
-  const { t } = useTranslation("transport");
+  const t = useRowTranslation("transport");
   return ({ mode, lineCode }) => `${t(`mode.${mode}`)} ${lineCode}`;
 }
 

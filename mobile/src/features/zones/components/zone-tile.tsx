@@ -1,9 +1,9 @@
 import type { ZoneType } from "@orloj/common";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/text";
 import { corner } from "@/constants/metrics";
 import { tinted } from "@/constants/palette";
+import { useRowTranslation } from "@/hooks/use-language";
 import { usePalette } from "@/hooks/use-theme";
 import { ZONE_TONES } from "../lib/zone-tones";
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** A zone's colour with its letter. Decoration only: the text beside it names the type. */
 export function ZoneTile({ type, size = 36, mark }: Props) {
-  const { t } = useTranslation("zones");
+  const t = useRowTranslation("zones");
   const palette = usePalette();
   const tone = ZONE_TONES[type];
   const text = mark ?? t(`letters.${type}`);
