@@ -1,11 +1,5 @@
 import type { LatLon } from "@orloj/common";
-import {
-  Map as MapLibre,
-  type GeoJSONSource,
-  type LayerSpecification,
-  type LngLat,
-  type MapMouseEvent,
-} from "maplibre-gl";
+import type { GeoJSONSource, LayerSpecification, LngLat, MapMouseEvent } from "maplibre-gl";
 import { createContext } from "react";
 import { mapColours } from "@/constants/map-colours";
 import { TOUCH_SIZE } from "@/constants/metrics";
@@ -16,6 +10,7 @@ import { ceilingOf, MAP_LEVELS, type MapLayer } from "@/lib/map/layers";
 import type { EngineSourceProps, EngineViewProps } from "@/lib/map/map-engine";
 import { BASEMAP, basemapLayers, basemapStyle, BOLD_FONT } from "./basemap-style";
 import { addIcon } from "./icons";
+import { PacedMap } from "./paced-map";
 
 const BASEMAP_RETRY_MS = 5000;
 
@@ -48,7 +43,7 @@ export class MapSurface {
 
   constructor(options: Options) {
     const { container, basemapUrl, scheme, label, camera, onReady } = options;
-    const map = new MapLibre({
+    const map = new PacedMap({
       container,
       style: basemapStyle(basemapUrl, mapColours[scheme]),
       locale: { "Map.Title": label },
