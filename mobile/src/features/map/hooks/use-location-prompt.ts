@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useLocationAccess } from "@/hooks/use-position";
 import { useIdentity } from "@/lib/identity";
 import { askForLocation } from "@/lib/position";
@@ -10,14 +10,15 @@ const useBanner = createStoredState("location-banner", { isDismissed: false });
 /** Asks for the location once the map is seen, and tells what stands in the way of having it. */
 export function useLocationPrompt() {
   const access = useLocationAccess();
-  const isInFront = useIsFocused();
   // For a newcomer the map is in front for a moment, before the sign-in page covers it.
   const isPastSignIn = useIdentity(({ userId, isGuest }) => userId !== null || isGuest);
   const { isDismissed } = useBanner();
 
-  useEffect(() => {
-    if (access === "unasked" && isInFront && isPastSignIn) void askForLocation();
-  }, [access, isInFront, isPastSignIn]);
+  useFocusEffect(
+    useCallback(() => {
+      if (access === "unasked" && isPastSignIn) void askForLocation();
+    }, [access, isPastSignIn]),
+  );
 
   return {
     obstacle: !isDismissed && (access === "denied" || access === "off") ? access : undefined,

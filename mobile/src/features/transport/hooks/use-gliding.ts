@@ -1,6 +1,7 @@
 import { distanceM, type LiveVehicle } from "@orloj/common";
 import { useEffect, useMemo, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { useEnclosingMap } from "@/components/map/map-context";
 import { LIVE_POLL_MS } from "../api/transit";
 
 const FRAME_MS = 125;
@@ -23,7 +24,7 @@ export function useGliding(vehicles: LiveVehicle[]): LiveVehicle[] {
   if (glide.to !== vehicles)
     setGlide({ from: drawn, to: vehicles, progress: isStill || drawn.length === 0 ? 1 : 0 });
 
-  const isUnderWay = glide.progress < 1;
+  const isUnderWay = useEnclosingMap().inFront && glide.progress < 1;
   useEffect(() => {
     if (!isUnderWay) return;
     let lastFrameAt = performance.now();
