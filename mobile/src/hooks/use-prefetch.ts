@@ -4,13 +4,20 @@ import { useEffect, useEffectEvent } from "react";
 // What is on screen gets the connection first.
 const HEAD_START_MS = 400;
 
-/** Loads what a next tap will show, anew when `key` changes. The page that shows it reports failures. */
-export function usePrefetch(
-  key: QueryKey,
-  load: (client: QueryClient) => Promise<unknown> | undefined,
-): void {
+type Load<Args extends unknown[] = []> = (
+  client: QueryClient,
+  ...args: Args
+) => Promise<unknown> | undefined;
+
+/** Gives a page's data a head start, as from `onPressIn`. The page that shows it reports failures. */
+export function useLoadAhead<Args extends unknown[]>(load: Load<Args>): (...args: Args) => void {
   const client = useQueryClient();
-  const start = useEffectEvent(() => void load(client)?.catch(() => undefined));
+  return (...args) => void load(client, ...args)?.catch(() => undefined);
+}
+
+/** Loads what a next tap will show, anew when `key` changes. */
+export function usePrefetch(key: QueryKey, load: Load): void {
+  const start = useEffectEvent(useLoadAhead(load));
   const hash = hashKey(key);
   useEffect(() => {
     const timer = setTimeout(() => start(), HEAD_START_MS);

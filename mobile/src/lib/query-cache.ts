@@ -1,7 +1,12 @@
 import { DAY_MS, SECOND_MS } from "@orloj/common";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient, type InfiniteData } from "@tanstack/react-query";
+import {
+  notifyManager,
+  QueryClient,
+  type InfiniteData,
+  type QueryCacheNotifyEvent,
+} from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -27,6 +32,9 @@ export const refreshOwnData = (client: QueryClient): Promise<void> =>
 
 export const joinPages = <Item>({ pages }: InfiniteData<Item[]>): Item[] => pages.flat();
 
+// By default an answer reaches its page by a timer, which costs a frame.
+notifyManager.setScheduler(queueMicrotask);
+
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
     defaultOptions: {
@@ -42,30 +50,49 @@ export const createQueryClient = (): QueryClient =>
     },
   });
 
+type KeptQuery = PersistedClient["clientState"]["queries"][number];
+
+/** By each query's hash, so that a save serialises only the answers that are new. */
+let lastSaved = new Map<string, KeptQuery & { text: string }>();
+
+function savedTextOf({
+  queryHash,
+  state,
+}: Pick<KeptQuery, "queryHash" | "state">): string | undefined {
+  const saved = lastSaved.get(queryHash);
+  const isSame =
+    saved?.state.dataUpdatedAt === state.dataUpdatedAt && saved.state.data === state.data;
+  return isSame ? saved.text : undefined;
+}
+
+const serialise = (query: KeptQuery): string =>
+  JSON.stringify({
+    ...query,
+    state: {
+      ...query.state,
+      status: "success",
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  });
+
 /** Keeps the user's own data first, then the most recent answers that fit. */
-function serialiseWithinLimit(client: PersistedClient): string {
-  const isPersonal = ({ queryKey }: { queryKey: readonly unknown[] }) =>
-    Number(queryKey[0] === PERSONAL);
+function serialiseWithinLimit({ buster, timestamp, clientState }: PersistedClient): string {
+  const isPersonal = ({ queryKey }: KeptQuery) => Number(queryKey[0] === PERSONAL);
+  const queries = clientState.queries
+    .map((query) => ({ ...query, text: savedTextOf(query) ?? serialise(query) }))
+    .sort((a, b) => isPersonal(b) - isPersonal(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  lastSaved = new Map(queries.map((query) => [query.queryHash, query]));
+
   let room = MAX_KEPT_CHARACTERS;
-  const queries = client.clientState.queries
-    .map((query) => ({
-      ...query,
-      state: {
-        ...query.state,
-        status: "success",
-        error: null,
-        fetchFailureReason: null,
-        isInvalidated: true,
-      },
-    }))
-    .sort((a, b) => isPersonal(b) - isPersonal(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
-      const size = JSON.stringify(query).length;
-      if (size > room) return false;
-      room -= size;
-      return true;
-    });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const texts = queries.flatMap(({ text }) => {
+    if (text.length > room) return [];
+    room -= text.length;
+    return text;
+  });
+  const state = `{"mutations":[],"queries":[${texts.join()}]}`;
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${state}}`;
 }
 
 const persistence: Omit<PersistQueryClientOptions, "queryClient"> = {
@@ -83,6 +110,19 @@ const persistence: Omit<PersistQueryClientOptions, "queryClient"> = {
   hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_FOR_MS } } },
 };
 
+function needsSaving(event: QueryCacheNotifyEvent): boolean {
+  const { type, query } = event;
+  if (type === "updated") return event.action.type === "success";
+  // An answer that was loaded ahead is kept from the moment that a page shows it.
+  if (type === "observerAdded")
+    return (
+      query.state.data !== undefined &&
+      !query.state.isInvalidated &&
+      savedTextOf(query) === undefined
+    );
+  return type === "removed";
+}
+
 /** Restores the kept answers, then saves them whenever one changes. Live data never causes a save. */
 export async function restoreKeptQueries(queryClient: QueryClient): Promise<void> {
   const options = { ...persistence, queryClient };
@@ -90,9 +130,7 @@ export async function restoreKeptQueries(queryClient: QueryClient): Promise<void
     await persistQueryClientRestore(options);
   } finally {
     queryClient.getQueryCache().subscribe((event) => {
-      const hasChanged =
-        event.type === "removed" || (event.type === "updated" && event.action.type === "success");
-      if (hasChanged && event.query.meta?.kept) void persistQueryClientSave(options);
+      if (event.query.meta?.kept && needsSaving(event)) void persistQueryClientSave(options);
     });
   }
 }

@@ -1,1 +1,2 @@
+export { useLoadInvoicesAhead } from "./api/invoices";
 export { invoicesFeature } from "./feature";

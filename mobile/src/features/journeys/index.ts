@@ -1,4 +1,4 @@
-export { journeysQuery } from "./api/journey-queries";
+export { journeysQuery, useLoadJourneysAhead } from "./api/journey-queries";
 export { DriveButton } from "./components/drive-button";
 export { JourneyCard } from "./components/journey-card";
 export { JourneyOptions } from "./components/journey-options";

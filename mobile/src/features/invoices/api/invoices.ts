@@ -1,22 +1,33 @@
 import { SECOND_MS, type Invoice } from "@orloj/common";
-import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { infiniteQueryOptions, useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { useLoadAhead } from "@/hooks/use-prefetch";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
+import type { Api } from "@/lib/api/api";
 import { joinPages, PERSONAL } from "@/lib/query-cache";
 import { useOutcomeToasts } from "../hooks/use-outcome-toasts";
 
 const PAGE_SIZE = 40;
 const UNSENT_POLL_MS = 5 * SECOND_MS;
 
-/** Newest first, all of them or those of one session. */
-export function useInvoices(sessionId?: string) {
-  const { api } = useRuntime();
-  return useInfiniteQuery({
+const invoicesQuery = (api: Api, sessionId?: string) =>
+  infiniteQueryOptions({
     queryKey: [PERSONAL, "invoices", { sessionId }],
     queryFn: ({ pageParam: before, signal }) =>
       api.callAsUser("GET /invoices", { query: { sessionId, before, limit: PAGE_SIZE }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page[PAGE_SIZE - 1]?.id,
+  });
+
+export function useLoadInvoicesAhead(): () => void {
+  const { api } = useRuntime();
+  return useLoadAhead((client) => client.infiniteQuery(invoicesQuery(api)));
+}
+
+/** Newest first, all of them or those of one session. */
+export function useInvoices(sessionId?: string) {
+  return useInfiniteQuery({
+    ...invoicesQuery(useRuntime().api, sessionId),
     select: joinPages<Invoice>,
     enabled: useSignedIn(),
     // Any payment adds a document, and any edit of a card may change where a resend goes.

@@ -1,7 +1,8 @@
-import { isRide, SECOND_MS, type Journey } from "@orloj/common";
+import { isRide, SECOND_MS, type Journey, type JourneyQuery } from "@orloj/common";
 import { useIsFocused } from "@react-navigation/native";
 import {
   hashKey,
+  infiniteQueryOptions,
   keepPreviousData,
   queryOptions,
   useInfiniteQuery,
@@ -9,6 +10,7 @@ import {
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
+import { useLoadAhead } from "@/hooks/use-prefetch";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { Api } from "@/lib/api/api";
 import { coordinatesOf, type JourneyEnds } from "../lib/journey-ends";
@@ -37,11 +39,15 @@ export function journeysQuery(
   });
 }
 
-export function useJourneyOptions(ends: JourneyEnds, time: JourneyTime) {
-  const { api } = useRuntime();
-  const { from, ...wishes } = { ...placesOf(ends), ...useJourneyPreferences() };
+function optionsQuery(
+  api: Api,
+  ends: JourneyEnds,
+  time: JourneyTime,
+  preferences: Pick<JourneyQuery, "stepFree">,
+) {
+  const { from, ...wishes } = { ...placesOf(ends), ...preferences };
   const errand = hashKey([ends.origin.name, wishes, time]);
-  return useInfiniteQuery({
+  return infiniteQueryOptions({
     queryKey: [PLANS, errand, from],
     queryFn: ({ pageParam, signal }) =>
       api.call("GET /journeys", { query: { from, ...wishes, ...pageParam }, signal }),
@@ -50,6 +56,19 @@ export function useJourneyOptions(ends: JourneyEnds, time: JourneyTime) {
     select: ({ pages }) => joinPages(pages, time),
     // The list shouldn't blink at every few steps of someone who reads it on the way to the stop.
     placeholderData: (data, query) => (query?.queryKey[1] === errand ? data : undefined),
+  });
+}
+
+export function useLoadJourneysAhead(): (ends: JourneyEnds) => void {
+  const { api } = useRuntime();
+  return useLoadAhead((client, ends) =>
+    client.infiniteQuery(optionsQuery(api, ends, {}, useJourneyPreferences.getState())),
+  );
+}
+
+export function useJourneyOptions(ends: JourneyEnds, time: JourneyTime) {
+  return useInfiniteQuery({
+    ...optionsQuery(useRuntime().api, ends, time, useJourneyPreferences()),
     enabled: useIsFocused(),
     refetchInterval: REFRESH_MS,
   });

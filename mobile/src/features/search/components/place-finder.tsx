@@ -1,4 +1,3 @@
-import type { Place } from "@orloj/common";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/empty-state";
@@ -11,18 +10,17 @@ import { usePosition } from "@/hooks/use-position";
 import { useSuggestions } from "../api/suggestions";
 import { useKnownPlaces } from "../lib/known-places";
 import { knownFirst, placeKey } from "../lib/place-lists";
-import { PlaceRow } from "./place-row";
+import { PlaceRow, type PlaceHandlers } from "./place-row";
 import { RecentPlaces } from "./recent-places";
 
-interface Props {
+interface Props extends PlaceHandlers {
   label: string;
-  onPick: (place: Place) => void;
   /** Shown above the recent places until something is typed. */
   children?: ReactNode;
 }
 
 /** A page that suggests places as the user types. */
-export function PlaceFinder({ label, onPick, children }: Props) {
+export function PlaceFinder({ label, children, ...handlers }: Props) {
   const { t } = useTranslation("search");
   const navigation = useAppNavigation();
   const [typed, setTyped] = useState("");
@@ -39,7 +37,7 @@ export function PlaceFinder({ label, onPick, children }: Props) {
     const { data } = isCurrent ? suggestions : await suggestions.refetch({ cancelRefetch: false });
     const [best, next] = knownFirst(text, known, data);
     const isUnfinishedCode = best?.zone && next?.zone;
-    if (best && !isUnfinishedCode && navigation.isFocused()) onPick(best);
+    if (best && !isUnfinishedCode && navigation.isFocused()) handlers.onPick(best);
   }
 
   return (
@@ -57,14 +55,14 @@ export function PlaceFinder({ label, onPick, children }: Props) {
       {text === "" ? (
         <>
           {children}
-          <RecentPlaces onPick={onPick} />
+          <RecentPlaces {...handlers} />
         </>
       ) : (
         <>
           {places.length > 0 && (
             <RowGroup>
               {places.map((place) => (
-                <PlaceRow key={placeKey(place)} place={place} onPick={onPick} />
+                <PlaceRow key={placeKey(place)} place={place} {...handlers} />
               ))}
             </RowGroup>
           )}

@@ -1,4 +1,5 @@
 import { isCarPark, type Place } from "@orloj/common";
+import { memo } from "react";
 import { Row } from "@/components/row";
 import { useZoneWording, ZoneTile } from "@/features/zones";
 import { useFormat } from "@/hooks/use-format";
@@ -7,7 +8,17 @@ import { groupOf } from "../lib/place-groups";
 
 const MOST_LINES_NAMED = 5;
 
-export function PlaceRow({ place, onPick }: { place: Place; onPick: (place: Place) => void }) {
+export interface PlaceHandlers {
+  /** A finger has come down on the place, and will probably pick it. */
+  onTouch?: (place: Place) => void;
+  onPick: (place: Place) => void;
+}
+
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  onTouch,
+  onPick,
+}: PlaceHandlers & { place: Place }) {
   const t = useRowTranslation("search");
   const { locale } = useFormat();
   const wording = useZoneWording();
@@ -30,7 +41,8 @@ export function PlaceRow({ place, onPick }: { place: Place; onPick: (place: Plac
       icon={group.icon}
       tone={place.stopId ? "accent" : "muted"}
       leading={zone && <ZoneTile type={zone.type} />}
+      onPressIn={() => onTouch?.(place)}
       onPress={() => onPick(place)}
     />
   );
-}
+});

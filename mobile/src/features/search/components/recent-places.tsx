@@ -1,4 +1,3 @@
-import type { Place } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { RowGroup } from "@/components/row";
@@ -6,9 +5,9 @@ import { Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { forgetRecents, useKnownPlaces } from "../lib/known-places";
 import { placeKey } from "../lib/place-lists";
-import { PlaceRow } from "./place-row";
+import { PlaceRow, type PlaceHandlers } from "./place-row";
 
-export function RecentPlaces({ onPick }: { onPick: (place: Place) => void }) {
+export function RecentPlaces(handlers: PlaceHandlers) {
   const { t } = useTranslation("search");
   const recents = useKnownPlaces((known) => known.recents);
   if (recents.length === 0) {
@@ -22,7 +21,7 @@ export function RecentPlaces({ onPick }: { onPick: (place: Place) => void }) {
     <Stack gap="xs">
       <RowGroup title={t("recent.title")}>
         {recents.map((place) => (
-          <PlaceRow key={placeKey(place)} place={place} onPick={onPick} />
+          <PlaceRow key={placeKey(place)} place={place} {...handlers} />
         ))}
       </RowGroup>
       <Button compact variant="quiet" label={t("recent.clear")} onPress={forgetRecents} />

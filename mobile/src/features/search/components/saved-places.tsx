@@ -1,4 +1,3 @@
-import type { Place } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/button";
@@ -7,10 +6,11 @@ import { Inline } from "@/components/stack";
 import { space } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { SAVED_NAMES, useKnownPlaces } from "../lib/known-places";
+import type { PlaceHandlers } from "./place-row";
 
 const ICONS = { home: "home-outline", work: "briefcase-outline" } as const;
 
-export function SavedPlaces({ onPick }: { onPick: (place: Place) => void }) {
+export function SavedPlaces({ onTouch, onPick }: PlaceHandlers) {
   const { t } = useTranslation("search");
   const navigation = useAppNavigation();
   const known = useKnownPlaces();
@@ -27,6 +27,7 @@ export function SavedPlaces({ onPick }: { onPick: (place: Place) => void }) {
               title={t(`${savedAs}.name`)}
               subtitle={place?.name ?? t("addAddress")}
               trailing={place ? false : undefined}
+              onPressIn={() => place && onTouch?.(place)}
               onPress={place ? () => onPick(place) : edit}
               style={styles.row}
             />

@@ -15,6 +15,7 @@ import {
   type QueryClient,
 } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { useLoadAhead } from "@/hooks/use-prefetch";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { Api } from "@/lib/api/api";
 import { keptOnPhone } from "@/lib/query-cache";
@@ -24,9 +25,8 @@ export const LIVE_POLL_MS = 5 * SECOND_MS;
 const BOARD_POLL_MS = 15 * SECOND_MS;
 const FULL_BOARD = 200;
 
-/** Polls only while its page is in front, and catches up on returning to it. */
-const usePolling = (everyMs: number) => ({
-  enabled: useIsFocused(),
+/** Enabled only while its page is in front, such a query catches up on returning to it. */
+const polled = (everyMs: number) => ({
   refetchInterval: everyMs,
   staleTime: everyMs,
   gcTime: MINUTE_MS,
@@ -42,13 +42,19 @@ export const linesQuery = (api: Api) =>
 
 export const useLines = () => useQuery(linesQuery(useRuntime().api));
 
-export function useLine(id: string) {
-  const { api } = useRuntime();
-  return useQuery({
+const lineQuery = (api: Api, id: string) =>
+  queryOptions({
     queryKey: ["line", id],
     queryFn: ({ signal }) => api.call("GET /lines/:id", { params: { id }, signal }),
-    ...keptOnPhone,
   });
+
+export const useLine = (id: string) =>
+  useQuery({ ...lineQuery(useRuntime().api, id), ...keptOnPhone });
+
+/** A line that was only brushed while scrolling isn't kept on the phone. */
+export function useLoadLineAhead(): (id: string) => void {
+  const { api } = useRuntime();
+  return useLoadAhead((client, id) => client.query(lineQuery(api, id)));
 }
 
 export function useStopSearch(q: string) {
@@ -101,23 +107,28 @@ export function useDayTimetable(id: string, date: CalendarDate, { enabled = true
   });
 }
 
-function useBoardQuery(id: string, limit = FULL_BOARD) {
-  const { api } = useRuntime();
-  return queryOptions({
+const boardQuery = (api: Api, id: string, limit = FULL_BOARD) =>
+  queryOptions({
     queryKey: ["next departures", id, limit],
     queryFn: ({ signal }) =>
       api.call("GET /stops/:id/departures", { params: { id }, query: { limit }, signal }),
-    ...usePolling(BOARD_POLL_MS),
+    ...polled(BOARD_POLL_MS),
   });
-}
 
-export const useNextDepartures = (id: string, limit?: number) => useQuery(useBoardQuery(id, limit));
+export const useNextDepartures = (id: string, limit?: number) =>
+  useQuery({ ...boardQuery(useRuntime().api, id, limit), enabled: useIsFocused() });
+
+export function useLoadStopAhead(): (id: string) => void {
+  const { api } = useRuntime();
+  return useLoadAhead((client, id) => client.query(boardQuery(api, id)));
+}
 
 /** A stop's name and lines. They come with its board, or with no signal from a saved timetable. */
 export function useStop(id: string): StopSummary | undefined {
+  const { api } = useRuntime();
   const queryClient = useQueryClient();
   // Only listens: the board does the polling.
-  const { data } = useQuery({ ...useBoardQuery(id), select: ({ stop }) => stop, enabled: false });
+  const { data } = useQuery({ ...boardQuery(api, id), select: ({ stop }) => stop, enabled: false });
   return data ?? savedTimetableOf(queryClient, id)?.stop;
 }
 
@@ -127,6 +138,7 @@ export function useLiveVehicles(query: LiveQuery) {
     queryKey: ["live", query],
     queryFn: ({ signal }) => api.call("GET /live", { query, signal }),
     placeholderData: keepPreviousData,
-    ...usePolling(LIVE_POLL_MS),
+    enabled: useIsFocused(),
+    ...polled(LIVE_POLL_MS),
   });
 }

@@ -9,6 +9,7 @@ import { Inline } from "@/components/stack";
 import { Touchable } from "@/components/touchable";
 import { column, space } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useLoadLineAhead } from "../api/transit";
 import { markOf } from "../lib/line-mark";
 import { LineBadge, ModeIcon } from "./line-badge";
 
@@ -34,6 +35,7 @@ function headingsAndRows(lines: Line[], columns: number): Item[] {
 export function LineGrid({ lines, header }: { lines: Line[]; header: ReactElement }) {
   const { t } = useTranslation("transport");
   const navigation = useAppNavigation();
+  const loadLine = useLoadLineAhead();
   const width = Math.min(useWindowDimensions().width, column.maxWidth) - space.xl;
   const columns = Math.max(1, Math.floor(width / CELL_WIDTH));
   const items = useMemo(() => headingsAndRows(lines, columns), [lines, columns]);
@@ -53,6 +55,7 @@ export function LineGrid({ lines, header }: { lines: Line[]; header: ReactElemen
               <Touchable
                 key={index}
                 style={[styles.cell, { width: `${100 / columns}%` }]}
+                onPressIn={() => loadLine(line.id)}
                 onPress={() => navigation.navigate("Line", { lineId: line.id })}
               >
                 <LineBadge line={markOf(line)} large />

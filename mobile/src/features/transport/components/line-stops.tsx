@@ -9,6 +9,7 @@ import { Touchable } from "@/components/touchable";
 import { CONTROL_HEIGHT, corner, space } from "@/constants/metrics";
 import { useFormat } from "@/hooks/use-format";
 import { themed } from "@/hooks/use-theme";
+import { useLoadStopAhead } from "../api/transit";
 import { LineBadge } from "./line-badge";
 import { WheelchairMark } from "./wheelchair-mark";
 
@@ -23,6 +24,7 @@ export function LineStops({ stops, colour, header, onOpenStop }: Props) {
   const { t } = useTranslation("transport");
   const styles = useStyles();
   const format = useFormat();
+  const loadStop = useLoadStopAhead();
   const drawn = { backgroundColor: colour };
 
   return (
@@ -32,7 +34,11 @@ export function LineStops({ stops, colour, header, onOpenStop }: Props) {
       renderItem={({ item: stop, index }) => {
         const [isFirst, isLast] = [index === 0, index === stops.length - 1];
         return (
-          <Touchable style={styles.stop} onPress={() => onOpenStop(stop)}>
+          <Touchable
+            style={styles.stop}
+            onPressIn={() => loadStop(stop.stopId)}
+            onPress={() => onOpenStop(stop)}
+          >
             <View style={styles.rail}>
               <View style={[styles.track, !isFirst && drawn]} />
               <View style={[styles.dot, { borderColor: colour }]} />

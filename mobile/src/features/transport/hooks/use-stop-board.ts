@@ -11,7 +11,9 @@ export function useStopBoard(stopId: string, date: CalendarDate | undefined) {
   const now = useNow(15 * SECOND_MS);
   const today = pragueDate(now);
   const live = useLiveRows(stopId);
-  const day = useDayTimetable(stopId, date ?? today);
+  // The live board fills the screen, and shouldn't queue behind a whole day's departures.
+  const needsDay = date !== undefined || live.isLost || live.board !== undefined;
+  const day = useDayTimetable(stopId, date ?? today, { enabled: needsDay });
   // Carries the board past midnight, and is on the phone for tomorrow's ride with no signal.
   const tomorrow = useDayTimetable(stopId, addDays(today, 1), { enabled: day.isSuccess }).data;
 

@@ -1,0 +1,56 @@
+import { CITY_CENTRE } from "@orloj/common";
+import { registerDriver } from "../server/test/support/driver";
+import { button, field, showTab } from "./support/controls";
+import { expect, test } from "./support/fixtures";
+
+/** Holds a finger on `control` until `route` has answered, cuts the route off, and lets go. */
+async function pressUntilLoaded(page, control, route) {
+  await control.hover();
+  const [answer] = await Promise.all([page.waitForResponse(route), page.mouse.down()]);
+  await answer.finished();
+  await page.route(route, () => undefined);
+  await page.mouse.up();
+}
+
+test("a page's data is on its way before the finger lifts", async ({ page, backend, openApp }) => {
+  await openApp({ as: await registerDriver(backend), at: CITY_CENTRE });
+  const back = () => button(page, "Back").click();
+
+  await button(page, /Where to\?/).click();
+  await field(page, "Where to?").fill("kolbenova");
+  await pressUntilLoaded(page, button(page, /^Kolbenova/).first(), /\/journeys\?/);
+  await expect(button(page, /^\d\d:\d\d – \d\d:\d\d/).first()).toBeVisible();
+  await back();
+  await back();
+
+  await showTab(page, "Account");
+  await pressUntilLoaded(page, button(page, "Invoices"), /\/invoices\?/);
+  await expect(page.getByText(/^No invoices/)).toBeVisible();
+  await back();
+
+  await showTab(page, "Transport");
+  await pressUntilLoaded(page, button(page, "Metro B"), /\/lines\/\w+$/);
+  await pressUntilLoaded(page, button(page, /^Anděl/), /\/departures\?/);
+  await expect(button(page, /^Metro B .*\d\d:\d\d/).first()).toBeVisible();
+});
+
+test("a line is kept on the phone once opened, and not when only touched", async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ as: "guest" });
+  await showTab(page, "Transport");
+  await button(page, "Metro A").hover();
+  await Promise.all([page.waitForResponse(/\/lines\/\w+$/), page.mouse.down()]);
+  await page.getByRole("heading", { name: "Transport" }).hover();
+  await page.mouse.up();
+
+  await pressUntilLoaded(page, button(page, "Metro B"), /\/lines\/\w+$/);
+  async function keptLines() {
+    const saved = await page.evaluate(() => JSON.parse(localStorage.getItem("orloj.queries")));
+    return saved.clientState.queries
+      .filter(({ queryKey }) => queryKey[0] === "line")
+      .map(({ state }) => state.data.code);
+  }
+  await expect.poll(keptLines).toEqual(["B"]);
+});
