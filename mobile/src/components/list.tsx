@@ -4,6 +4,8 @@ import { usePageContentStyle } from "./page";
 
 // By default the list holds its rows still, and a new one would appear out of sight above them.
 const STAY_AT_TOP = { disabled: true };
+// By default the first screenful is drawn two rows at a time, with a layout pass after each two.
+const FILL_AT_ONCE = { initialDrawBatchSize: 16 };
 
 /** The scrolling content of an `unscrolled` page. It renders only the rows near the screen. */
 export function List<Item>(props: FlashListProps<Item>) {
@@ -12,6 +14,7 @@ export function List<Item>(props: FlashListProps<Item>) {
     <RecyclingList
       contentContainerStyle={usePageContentStyle()}
       maintainVisibleContentPosition={STAY_AT_TOP}
+      overrideProps={FILL_AT_ONCE}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

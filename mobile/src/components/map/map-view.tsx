@@ -14,6 +14,7 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { mapColours } from "@/constants/map-colours";
 import { corner } from "@/constants/metrics";
+import { useHasPainted } from "@/hooks/use-has-painted";
 import { useRuntime } from "@/hooks/use-runtime";
 import { themed, useScheme } from "@/hooks/use-theme";
 import { ZOOM, type MapCamera } from "@/lib/map/camera";
@@ -102,16 +103,6 @@ export function MapView({ ref, camera, onViewportChange, style, ...props }: Prop
       </MapContext>
     </View>
   );
-}
-
-function useHasPainted(): boolean {
-  const [hasPainted, setPainted] = useState(false);
-  useEffect(() => {
-    // A timer that is set during a frame fires after it.
-    const frame = requestAnimationFrame(() => setTimeout(() => setPainted(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return hasPainted;
 }
 
 const useStyles = themed((palette) =>

@@ -8,6 +8,7 @@ import { QueryView } from "@/components/query-view";
 import { SavedAge } from "@/components/saved-age";
 import { Stack } from "@/components/stack";
 import { Text } from "@/components/text";
+import { TopFirst } from "@/components/top-first";
 import { useErrorText } from "@/hooks/use-error-text";
 import { isRefusal } from "@/lib/api/errors";
 import { useJourneyOptions } from "../api/journey-queries";
@@ -16,6 +17,8 @@ import { journeyKey, type JourneyTime } from "../lib/journey-pages";
 import { useJourneyPreferences } from "../lib/journey-preferences";
 import { JourneyCard } from "./journey-card";
 import { JourneyFilters } from "./journey-filters";
+
+const CARDS_IN_VIEW = 4;
 
 /** The journeys between two places, for a page that scrolls. */
 export function JourneyOptions(ends: JourneyEnds) {
@@ -68,18 +71,22 @@ function Options({ ends, time }: { ends: JourneyEnds; time: JourneyTime }) {
                 : t("stepFree.onlyOnFoot")}
             </Text>
           )}
-          {journeys.map((journey) => (
-            <JourneyCard key={journeyKey(journey)} journey={journey} {...ends} />
-          ))}
-          {query.isFetchNextPageError && <Banner tone="warning" message={errorText(query.error)} />}
-          {query.hasNextPage && (
-            <Button
-              variant="secondary"
-              label={time.arriveBy ? t("earlier") : t("later")}
-              busy={query.isFetchingNextPage}
-              onPress={() => void query.fetchNextPage()}
-            />
-          )}
+          <TopFirst inView={CARDS_IN_VIEW}>
+            {journeys.map((journey) => (
+              <JourneyCard key={journeyKey(journey)} journey={journey} {...ends} />
+            ))}
+            {query.isFetchNextPageError && (
+              <Banner tone="warning" message={errorText(query.error)} />
+            )}
+            {query.hasNextPage && (
+              <Button
+                variant="secondary"
+                label={time.arriveBy ? t("earlier") : t("later")}
+                busy={query.isFetchingNextPage}
+                onPress={() => void query.fetchNextPage()}
+              />
+            )}
+          </TopFirst>
         </>
       )}
     </QueryView>

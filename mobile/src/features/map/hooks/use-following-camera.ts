@@ -1,5 +1,6 @@
 import { CITY_CENTRE, distanceM, SECOND_MS, type LatLon } from "@orloj/common";
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from "react";
+import { useHasWaited } from "@/hooks/use-has-waited";
 import { useLocationAccess, usePosition } from "@/hooks/use-position";
 import { metresPerPoint, ZOOM } from "@/lib/map/camera";
 import type { MapHandle, Viewport } from "@/lib/map/map-engine";
@@ -33,11 +34,7 @@ export function useFollowingCamera(map: RefObject<MapHandle | null>) {
     if (position) follow(position);
   }, [position]);
 
-  const [hasWaited, setWaited] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setWaited(true), FIRST_FIX_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const hasWaited = useHasWaited(FIRST_FIX_WAIT_MS);
   const expectsFix = access === "checking" || access === "granted";
   const isOnUser = Boolean(viewport && position && isCentredOn(viewport, position));
 

@@ -12,6 +12,7 @@ import {
 import { usePrefetch } from "@/hooks/use-prefetch";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn, useUserId } from "@/hooks/use-signed-in";
+import { afterPaint } from "@/lib/after-paint";
 import type { Api } from "@/lib/api/api";
 import { joinPages, keptOnPhone, PERSONAL, refreshOwnData } from "@/lib/query-cache";
 import { isLive, openPurchase } from "../lib/session-facts";
@@ -110,20 +111,25 @@ export function useSession(id: string) {
         .flatMap(([, history]) => history?.pages.flat() ?? []);
       return [...cachedLiveSessions(client), ...past].find((session) => session.id === id);
     },
-    staleTime: 0,
+    // What a list holds may be old, whereas the answer to a payment needs no second asking.
+    initialDataUpdatedAt: 0,
+    staleTime: SECOND_MS,
     refetchInterval: ({ state }) => state.data && msUntilChange([state.data], clock.now()),
   });
 }
 
 /** Shows the server's answer at once, wherever the session appears. */
 export function noteSession(client: QueryClient, session: ParkingSession): void {
+  // A list that is already on its way is older than this answer, and mustn't overwrite it.
+  for (const queryKey of [LIVE_KEY, sessionKey(session.id)])
+    void client.cancelQueries({ queryKey });
   client.setQueryData(sessionKey(session.id), session);
   client.setQueryData<ParkingSession[]>(LIVE_KEY, (live) => {
     if (!live) return undefined;
     const all = live.some(({ id }) => id === session.id) ? live : [session, ...live];
     return all.map((each) => (each.id === session.id ? session : each)).filter(isLive);
   });
-  void refreshOwnData(client);
+  afterPaint(() => void refreshOwnData(client));
 }
 
 export function useEndSession() {

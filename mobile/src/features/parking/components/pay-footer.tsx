@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
+import { useHasWaited } from "@/hooks/use-has-waited";
 import { useOnline } from "@/hooks/use-online";
 import { isUndecided, type Attempt } from "../lib/attempts";
 import { ApprovalButtons, OfflineNotice, PaymentNotice } from "./payment-notice";
@@ -55,11 +56,7 @@ export function PayFooter({ attempt, next }: Props) {
 
 /** Takes no touch at first, so the second half of a double tap can't pay a price that nobody read. */
 function PastDoubleTap({ children }: { children: ReactNode }) {
-  const [isFresh, setFresh] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isFresh = !useHasWaited(DOUBLE_TAP_MS);
   return (
     <View collapsable={false} style={isFresh && styles.untouchable}>
       {children}

@@ -1,4 +1,5 @@
 import type { Zone } from "@orloj/common";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/card";
@@ -9,7 +10,7 @@ import { useZoneWording, WeekHours } from "@/features/zones";
 import { useFormat } from "@/hooks/use-format";
 
 /** What the street sign says. */
-export function ZoneTerms({ zone: { tariff, maxStayMin } }: { zone: Zone }) {
+export const ZoneTerms = memo(function ZoneTerms({ zone: { tariff, maxStayMin } }: { zone: Zone }) {
   const { t } = useTranslation("parking");
   const format = useFormat();
   const wording = useZoneWording();
@@ -34,6 +35,6 @@ export function ZoneTerms({ zone: { tariff, maxStayMin } }: { zone: Zone }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { gap: space.sm, paddingVertical: space.md } });

@@ -4,6 +4,7 @@ import { NumberPlate } from "@/components/number-plate";
 import { Page } from "@/components/page";
 import { QueryView } from "@/components/query-view";
 import { Stack } from "@/components/stack";
+import { TopFirst } from "@/components/top-first";
 import type { PageProps } from "@/lib/navigation";
 import { useSession } from "../api/sessions";
 import { CountdownDial } from "../components/countdown";
@@ -52,9 +53,11 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
         <NumberPlate plate={session.plateSnapshot} large />
       </Stack>
       <SessionFactsGrid session={session} />
-      <CarLinks session={session} />
-      <SessionRecords session={session} />
-      <SessionPayments payments={session.payments} />
+      <TopFirst inView={1}>
+        <CarLinks session={session} />
+        <SessionRecords session={session} />
+        <SessionPayments payments={session.payments} />
+      </TopFirst>
 
       {isExtending && (
         <ExtendSheet session={session} onClose={() => navigation.setParams({ extend: false })} />

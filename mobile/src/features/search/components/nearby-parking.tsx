@@ -3,12 +3,14 @@ import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Stack } from "@/components/stack";
+import { TopFirst } from "@/components/top-first";
 import { useNow } from "@/hooks/use-now";
 import { parkingOptions, type StayChoice } from "../lib/parking-options";
 import { OptionCard } from "./option-card";
 import { OptionsMap } from "./options-map";
 
 const SHOWN_AT_FIRST = 5;
+const CARDS_IN_VIEW = 3;
 
 interface Props {
   destination: LatLon;
@@ -35,15 +37,17 @@ export function NearbyParking({ destination, zones, choice, onOpenZone, children
       <Stack gap="sm">
         {children}
         <Stack gap="sm" role="list" aria-label={t("car.list")}>
-          {shown.map((option, index) => (
-            <OptionCard
-              key={option.zone.code}
-              option={option}
-              number={index + 1}
-              now={now}
-              onOpenZone={onOpenZone}
-            />
-          ))}
+          <TopFirst inView={CARDS_IN_VIEW}>
+            {shown.map((option, index) => (
+              <OptionCard
+                key={option.zone.code}
+                option={option}
+                number={index + 1}
+                now={now}
+                onOpenZone={onOpenZone}
+              />
+            ))}
+          </TopFirst>
         </Stack>
         {shown.length < options.length && (
           <Button

@@ -1,7 +1,10 @@
 import type { LineMark } from "@orloj/common";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "@/components/chip";
+import { TopFirst } from "@/components/top-first";
 import { useLineName } from "./line-badge";
+
+const CHIPS_IN_VIEW = 7;
 
 interface Props {
   lines: LineMark[];
@@ -23,18 +26,20 @@ export function LineChips({ lines, firstId, chosenId, onChange }: Props) {
         chosen={!chosenId}
         onPress={() => onChange(undefined)}
       />
-      {[...lines]
-        .sort((a, b) => Number(b.lineId === firstId) - Number(a.lineId === firstId))
-        .map((line) => (
-          <Chip
-            key={line.lineId}
-            role="radio"
-            label={line.lineCode}
-            aria-label={lineName(line)}
-            chosen={line.lineId === chosenId}
-            onPress={() => onChange(line.lineId)}
-          />
-        ))}
+      <TopFirst inView={CHIPS_IN_VIEW}>
+        {[...lines]
+          .sort((a, b) => Number(b.lineId === firstId) - Number(a.lineId === firstId))
+          .map((line) => (
+            <Chip
+              key={line.lineId}
+              role="radio"
+              label={line.lineCode}
+              aria-label={lineName(line)}
+              chosen={line.lineId === chosenId}
+              onPress={() => onChange(line.lineId)}
+            />
+          ))}
+      </TopFirst>
     </ChipRow>
   );
 }
