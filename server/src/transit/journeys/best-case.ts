@@ -1,9 +1,10 @@
+import { FORWARD, type Direction } from "../direction";
 import type { Timetable } from "../timetable";
 import type { Seconds, StopIndex } from "../timetable-data";
 import type { Changes } from "./changes";
 import { buildGraph, findEdge, forEachEdge, type AddEdge, type Graph } from "./graph";
 import type { LiveTables } from "./live-tables";
-import { FORWARD, NEVER, type Direction } from "./search-time";
+import { NEVER } from "./search-time";
 import { possibleThroughTrips } from "./through-trips";
 
 // The network as if nobody ever waited: each hop at its quickest, each change at its shortest.

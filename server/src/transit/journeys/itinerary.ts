@@ -1,5 +1,6 @@
+import { FORWARD, type Direction } from "../direction";
 import type { CallIndex } from "../timetable-data";
-import { FORWARD, type Direction, type SearchTime } from "./search-time";
+import type { SearchTime } from "./search-time";
 import type { Run } from "./traffic";
 
 /** A vehicle that the search has got onto, linked back to how it came there. */

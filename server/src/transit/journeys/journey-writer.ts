@@ -12,6 +12,7 @@ import {
   type RideSection,
   type WalkSection,
 } from "@orloj/common";
+import { FORWARD } from "../direction";
 import { instantText } from "../instant-text";
 import { pathBetween } from "../shape";
 import {
@@ -23,7 +24,6 @@ import {
 } from "../timetable-data";
 import type { Itinerary, Ride } from "./itinerary";
 import { rideDelays } from "./ride-status";
-import { FORWARD } from "./search-time";
 import type { SearchSpace } from "./search-space";
 import type { Terminus } from "./walking";
 

@@ -1,15 +1,16 @@
 import { onceEach } from "../../search/once-each";
+import { Boards, departureBoardsOf } from "../boards";
+import { FORWARD, type Direction } from "../direction";
 import type { LiveState } from "../live/live-state";
 import { entryOf } from "../map-entry";
 import type { ServiceDay } from "../service-day";
 import type { Timetable } from "../timetable";
 import { bestCaseGraph, quickestHops, withLiveHops } from "./best-case";
-import { Boards } from "./boards";
 import { Changes } from "./changes";
+import { Courses } from "./courses";
 import { LiveTables } from "./live-tables";
 import { LowerBounds } from "./lower-bounds";
 import { onwardChanges } from "./onward-changes";
-import type { Direction } from "./search-time";
 import { throughTripsOn } from "./through-trips";
 import { Walking } from "./walking";
 import type { Workspace } from "./workspace";
@@ -30,7 +31,8 @@ export function deriveNetwork(timetable: Timetable) {
   const live = onceEach((state: LiveState) => new LiveTables(timetable, state));
 
   const facing = remembered((direction: Direction) => ({
-    boards: new Boards(timetable, direction),
+    boards: direction === FORWARD ? departureBoardsOf(timetable) : new Boards(timetable, direction),
+    courses: new Courses(timetable, direction),
     throughTripsOn: onceEach((day: ServiceDay) => throughTripsOn(timetable, day, direction)),
     graphs: remembered((stepFree: boolean) => {
       const scheduled = bestCaseGraph(hops(timetable), changes(stepFree), direction);

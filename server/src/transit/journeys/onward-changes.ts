@@ -1,8 +1,9 @@
+import { FORWARD, type Direction } from "../direction";
 import { entryOf } from "../map-entry";
 import type { Seconds, StopIndex, TripIndex } from "../timetable-data";
 import type { Changes } from "./changes";
 import { buildGraph, forEachEdge, type Graph } from "./graph";
-import { FORWARD, NEVER, type Direction } from "./search-time";
+import { NEVER } from "./search-time";
 
 /** Departures from `to` within `withinSec` of leaving a vehicle `at` need checking one by one. */
 export interface RuledChange {
@@ -16,6 +17,7 @@ export interface OnwardChanges {
   common: Graph;
   /** Those that matter only after one trip, which is nearly all: guaranteed connections. */
   ruledByTrip: Map<TripIndex, RuledChange[]>;
+  /** The others. A stop has a list, if only an empty one, whenever it has either kind. */
   ruledByStop: (RuledChange[] | undefined)[];
 }
 
@@ -34,11 +36,12 @@ export function onwardChanges(
       to: isForward ? to : from,
       withinSec: isStricter ? NEVER : Math.min(usualSec, NEVER),
     };
+    const atStop = (ruledByStop[change.at] ??= []);
     const trips = rules.map((rule) => (isForward ? rule.fromTrip : rule.toTrip));
     if (!isStricter && trips.every((trip) => trip !== undefined)) {
       for (const trip of new Set(trips)) entryOf(ruledByTrip, trip, () => []).push(change);
     } else {
-      (ruledByStop[change.at] ??= []).push(change);
+      atStop.push(change);
     }
   }
 

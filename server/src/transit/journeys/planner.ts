@@ -6,6 +6,7 @@ import {
   type RideQuery,
   type RideStatus,
 } from "@orloj/common";
+import { BACKWARD, FORWARD, type Direction } from "../direction";
 import type { LiveState } from "../live/live-state";
 import type { Timetable } from "../timetable";
 import { easeChanges } from "./ease-changes";
@@ -14,7 +15,7 @@ import { deriveNetwork } from "./network";
 import { byPossibleEnds } from "./possible-ends";
 import { rideStatus } from "./ride-status";
 import type { SearchSpace } from "./search-space";
-import { BACKWARD, FORWARD, HORIZON, type Direction } from "./search-time";
+import { HORIZON } from "./search-time";
 import { shortlist, type Breadth } from "./shortlist";
 import type { Steps } from "./steps";
 import { Traffic } from "./traffic";
@@ -86,6 +87,7 @@ export class Planner {
       traffic: trafficFrom(atMs, direction),
       walking,
       changes: this.#network.changes(stepFree),
+      courses: this.#network.facing(direction).courses,
       onward,
       starts,
       goals,
@@ -112,6 +114,7 @@ export class Planner {
     yield this.#network.walking(false);
     yield this.#network.changes(false);
     const { boards, graphs } = this.#network.facing(FORWARD);
+    yield boards;
     yield graphs(false);
     for (let stop = 0; stop < this.timetable.stops.length; stop++) {
       boards.prepare(stop);

@@ -1,16 +1,11 @@
-import {
-  PICKS_UP,
-  SETS_DOWN,
-  type CallIndex,
-  type StopIndex,
-  type TripIndex,
-} from "../timetable-data";
+import { FORWARD, signed } from "../direction";
+import type { CallIndex, StopIndex, TripIndex } from "../timetable-data";
 import { aboardNode, boardingNode } from "./best-case";
 import { FinishLine, type Finish } from "./finish-line";
 import type { Boarding } from "./itinerary";
 import type { RuledChange } from "./onward-changes";
 import type { SearchSpace } from "./search-space";
-import { FORWARD, NEVER, signed, type SearchTime } from "./search-time";
+import { NEVER, type SearchTime } from "./search-time";
 import type { Steps } from "./steps";
 import { liveRowOf, type TrafficDay } from "./traffic";
 
@@ -27,6 +22,7 @@ const WORTH_A_PAUSE = 20;
 export class Rounds {
   readonly #traffic;
   readonly #changes;
+  readonly #courses;
   readonly #onward;
   readonly #remaining;
   readonly #workspace;
@@ -37,6 +33,7 @@ export class Rounds {
     const { traffic, workspace } = space;
     this.#traffic = traffic;
     this.#changes = space.changes;
+    this.#courses = space.courses;
     this.#onward = space.onward;
     this.#remaining = space.lowerBounds.secs;
     this.#workspace = workspace;
@@ -92,30 +89,28 @@ export class Rounds {
 
   #follow(boarding: Boarding, round: number): void {
     const { day, trip, knownFrom } = boarding;
-    const { timetable, live, direction } = this.#traffic;
+    const { live, direction } = this.#traffic;
+    const courses = this.#courses;
     const { arrivals, arrivedAt, goalSecs } = this.#workspace;
     const { toBeat } = this.#finishLine;
     const remaining = this.#remaining;
 
     const isForward = direction === FORWARD;
-    const pattern = timetable.patternOf(trip);
-    const { stops, rules } = pattern;
-    const times = isForward ? pattern.arrivals : pattern.departures;
     const delays = isForward ? live.arrivalDelays : live.departureDelays;
-    const letsOff = isForward ? SETS_DOWN : PICKS_UP;
-    const row = (trip - pattern.firstTrip) * stops.length;
     const liveRow = liveRowOf(day, trip);
-    const terminus = isForward ? stops.length - 1 : 0;
+    const firstPoint = courses.firstPoints[trip]!;
+    const start = day.shiftSec + courses.starts[trip]!;
+    const terminus = isForward ? courses.lastCalls[trip]! : 0;
     const last = knownFrom === NEVER ? terminus : Math.abs(knownFrom);
-    const ruledForTrip = this.#onward.ruledByTrip.get(trip);
 
     for (let call = boarding.call; call !== last;) {
       call += direction;
-      const stop = stops[call]!;
-      const time = signed(direction, day.shiftSec + times[row + call]! + delays[liveRow + call]!);
+      const point = firstPoint + call;
+      const stop = courses.stop(point);
+      const time = signed(direction, start + courses.afterSec(point) + delays[liveRow + call]!);
       const bestCase = time + remaining[aboardNode(stop)]!;
       if (bestCase >= toBeat[round]!) return;
-      if (!(rules[call]! & letsOff) || live.skipped[liveRow + call]) continue;
+      if (!courses.letsOff(point) || live.skipped[liveRow + call]) continue;
 
       const end = time + goalSecs[stop]!;
       if (end < toBeat[round]!) this.#finishLine.cross({ end, round, boarding, exit: call });
@@ -126,8 +121,9 @@ export class Rounds {
         arrivedAt.note(stop, boarding, call);
       }
       const ruledAtStop = this.#onward.ruledByStop[stop];
-      if (ruledForTrip) this.#changeByRule(ruledForTrip, boarding, call, time, round);
-      if (ruledAtStop) this.#changeByRule(ruledAtStop, boarding, call, time, round);
+      if (!ruledAtStop) continue;
+      this.#changeByRule(this.#onward.ruledByTrip.get(trip) ?? [], boarding, call, time, round);
+      this.#changeByRule(ruledAtStop, boarding, call, time, round);
     }
     if (knownFrom === NEVER) this.#stayAboard(boarding, terminus, round);
   }
@@ -154,7 +150,7 @@ export class Rounds {
     time: SearchTime,
     round: number,
   ): void {
-    const stop = this.#traffic.timetable.patternOf(before.trip).stops[leftAt];
+    const stop = this.#courses.stop(this.#courses.firstPoints[before.trip]! + leftAt);
     for (const { at, to, withinSec } of changes) {
       if (at !== stop) continue;
       const tooLate = this.#finishLine.toBeat[round + 1]! - this.#remaining[boardingNode(to)]!;

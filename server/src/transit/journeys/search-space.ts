@@ -1,4 +1,5 @@
 import type { Changes } from "./changes";
+import type { Courses } from "./courses";
 import type { LowerBounds } from "./lower-bounds";
 import type { OnwardChanges } from "./onward-changes";
 import type { Tighten } from "./possible-ends";
@@ -11,6 +12,7 @@ export interface SearchSpace {
   traffic: Traffic;
   walking: Walking;
   changes: Changes;
+  courses: Courses;
   onward: OnwardChanges;
   starts: Approach[];
   goals: Approach[];

@@ -1,8 +1,8 @@
+import { FORWARD, type Direction } from "../direction";
 import { entryOf } from "../map-entry";
 import type { ServiceDay } from "../service-day";
 import type { Timetable } from "../timetable";
 import type { TripIndex } from "../timetable-data";
-import { FORWARD, type Direction } from "./search-time";
 
 /** For each trip, those that its passengers may stay aboard for. Backward, trains may join. */
 export type ThroughTrips = Map<TripIndex, TripIndex[]>;

@@ -1,4 +1,6 @@
 import { SECOND_MS } from "@orloj/common";
+import type { Boards } from "../boards";
+import { FORWARD, signed, type Direction } from "../direction";
 import type { ServiceDay } from "../service-day";
 import type { Timetable } from "../timetable";
 import {
@@ -8,9 +10,8 @@ import {
   type StopIndex,
   type TripIndex,
 } from "../timetable-data";
-import type { Boards } from "./boards";
 import { AS_SCHEDULED, CANCELLED, type LiveTables } from "./live-tables";
-import { FORWARD, HORIZON, signed, type Direction, type SearchTime } from "./search-time";
+import { HORIZON, type SearchTime } from "./search-time";
 import type { ThroughTrips } from "./through-trips";
 
 /** A service day as one search sees it. */
@@ -130,7 +131,7 @@ export class Traffic {
       const isUnsettled = day.liveRows && this.#isUnsettled(stop, from - shift, until - shift);
       const first = from - shift - (isUnsettled ? this.#mostBehind[stop]! : 0);
       const last = until - shift + (isUnsettled ? this.#mostAhead[stop]! : 0);
-      if (!boards.spans(stop, first, last)) continue;
+      if (first > boards.latest || last <= boards.earliest) continue;
       for (let entry = boards.firstFrom(stop, first); boards.time(entry) < last; entry++) {
         const trip = boards.trip(entry);
         if (!this.isUsable(day, trip)) continue;

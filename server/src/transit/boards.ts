@@ -1,46 +1,50 @@
-import type { Timetable } from "../timetable";
+import { onceEach } from "../search/once-each";
+import { FORWARD, signed, type Direction } from "./direction";
+import type { Timetable } from "./timetable";
 import {
   PICKS_UP,
   SETS_DOWN,
   type CallIndex,
   type StopIndex,
   type TripIndex,
-} from "../timetable-data";
-import { FORWARD, NEVER, type Direction } from "./search-time";
+} from "./timetable-data";
 
 /** More than any stop has departures, so that a time and a position make one sortable number. */
 const POSITIONS = 2 ** 24;
 /** The time of an entry that closes each board, at which any scan stops. */
-const END_OF_BOARD = 2 * NEVER;
-const NEARBY = 8;
-
-// The search mostly waits for memory, so the fields of an entry and of a head lie side by side.
+const END_OF_BOARD = 2 ** 30;
+// The search mostly waits for memory, so the fields of an entry lie side by side.
 const ENTRY_SIZE = 3;
-const START = 0;
-const LAST = 1;
-const BOOKMARK = 2;
-const EARLIEST = 3;
-const LATEST = 4;
-const HEAD_SIZE = 5;
+/** A period lasts two to this power in seconds, which is about half an hour. */
+const PERIOD_BITS = 11;
 
 /**
  * Each stop's departures in order of time, whatever days they run on. So one table serves every
  * date, and trips may overtake each other freely. Backward, it holds arrivals with negated times.
  */
 export class Boards {
+  /** No entry's time lies outside these two. */
+  readonly earliest;
+  readonly latest;
+
   readonly #entries;
   readonly #timetable;
   readonly #direction;
-  readonly #heads;
-  #used = 0;
+  readonly #stopCount;
+  /** By period and then by stop: the first entry from that period on. Entries count from 1. */
+  readonly #periodStarts;
+  #used = 1;
 
   constructor(timetable: Timetable, direction: Direction) {
     this.#timetable = timetable;
     this.#direction = direction;
-    const { patterns, stops } = timetable;
-    const size = patterns.reduce((sum, { departures }) => sum + departures.length, stops.length);
-    this.#entries = new Int32Array(size * ENTRY_SIZE);
-    this.#heads = new Int32Array(stops.length * HEAD_SIZE).fill(-1);
+    const { patterns, stops, latestTime } = timetable;
+    this.#stopCount = stops.length;
+    this.earliest = Math.min(0, signed(direction, latestTime));
+    this.latest = this.earliest + latestTime;
+    const size = patterns.reduce((sum, { departures }) => sum + departures.length, 0);
+    this.#entries = new Int32Array((1 + size + stops.length) * ENTRY_SIZE);
+    this.#periodStarts = new Int32Array(((latestTime >> PERIOD_BITS) + 1) * stops.length);
   }
 
   time(entry: number): number {
@@ -55,37 +59,19 @@ export class Boards {
     return this.#entries[entry * ENTRY_SIZE + 2]!;
   }
 
-  /** False when all of the stop's departures lie before `from`, or all from `until` on. */
-  spans(stop: StopIndex, from: number, until: number): boolean {
-    this.prepare(stop);
-    const head = stop * HEAD_SIZE;
-    return from <= this.#heads[head + LATEST]! && until > this.#heads[head + EARLIEST]!;
-  }
-
-  /**
-   * The first entry at or after `time` on a board that `spans` it. A search asks for nearly the
-   * same time again and again, so this looks around the last answer before it halves the board.
-   */
+  /** The stop's first entry at or after the time. */
   firstFrom(stop: StopIndex, time: number): number {
-    const heads = this.#heads;
-    const head = stop * HEAD_SIZE;
-    const start = heads[head + START]!;
-    const last = heads[head + LAST]!;
-    let low = Math.max(start, heads[head + BOOKMARK]! - NEARBY);
-    let high = Math.min(last, low + 2 * NEARBY);
-    if (this.time(low) >= time) low = start;
-    else if (this.time(high) < time) high = last;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (this.time(middle) < time) low = middle + 1;
-      else high = middle;
-    }
-    return (heads[head + BOOKMARK] = low);
+    const period = Math.max(0, Math.min(time, this.latest) - this.earliest) >> PERIOD_BITS;
+    const place = period * this.#stopCount + stop;
+    if (this.#periodStarts[place] === 0) this.#write(stop);
+    let entry = this.#periodStarts[place]!;
+    while (this.time(entry) < time) entry++;
+    return entry;
   }
 
   /** A board is sorted when it is first needed, so that no request waits for all of them. */
   prepare(stop: StopIndex): void {
-    if (this.#heads[stop * HEAD_SIZE + START]! < 0) this.#write(stop);
+    this.firstFrom(stop, this.earliest);
   }
 
   #write(stop: StopIndex): void {
@@ -107,18 +93,18 @@ export class Boards {
       }
     }
 
-    const start = this.#used;
+    let entry = this.#used;
     for (const key of new Float64Array(keys).sort()) {
       const time = Math.floor(key / POSITIONS);
       const position = key - time * POSITIONS;
       this.#append(time, trips[position]!, calls[position]!);
     }
-    const last = this.#used - 1;
     this.#append(END_OF_BOARD, 0, 0);
-    this.#heads.set(
-      [start, last, start, this.time(start), this.time(Math.max(start, last))],
-      stop * HEAD_SIZE,
-    );
+
+    for (let period = 0; period * this.#stopCount < this.#periodStarts.length; period++) {
+      while (this.time(entry) < this.earliest + (period << PERIOD_BITS)) entry++;
+      this.#periodStarts[period * this.#stopCount + stop] = entry;
+    }
   }
 
   #append(time: number, trip: TripIndex, call: CallIndex): void {
@@ -128,3 +114,5 @@ export class Boards {
     this.#entries[at + 2] = call;
   }
 }
+
+export const departureBoardsOf = onceEach((timetable: Timetable) => new Boards(timetable, FORWARD));
