@@ -1,8 +1,6 @@
 import { searchWords } from "@orloj/common";
 import { fitOf, mayHoldTypo } from "./name-fit";
-
-const FIRST_CHARACTER = "\u0000";
-const LAST_CHARACTER = "\uffff";
+import { WordTree } from "./word-tree";
 
 interface Spelling<Item> {
   item: Item;
@@ -11,8 +9,8 @@ interface Spelling<Item> {
 
 /** Finds items by the beginnings of the words in their names, in any order, despite one typo. */
 export class NameIndex<Item> {
-  readonly #vocabulary: string[];
-  /** For each word of the vocabulary, the spellings that hold it. */
+  readonly #vocabulary;
+  /** For each word of the vocabulary in order, the spellings that hold it. */
   readonly #spellings: Spelling<Item>[][];
 
   constructor(items: readonly Item[], namesOf: (item: Item) => (string | undefined)[]) {
@@ -27,8 +25,9 @@ export class NameIndex<Item> {
         }
       }
     }
-    this.#vocabulary = [...byWord.keys()].sort();
-    this.#spellings = this.#vocabulary.map((word) => byWord.get(word)!);
+    const sortedWords = [...byWord.keys()].sort();
+    this.#vocabulary = new WordTree(sortedWords);
+    this.#spellings = sortedWords.map((word) => byWord.get(word)!);
   }
 
   /** An item with several matching names or words is reported more than once. */
@@ -36,52 +35,18 @@ export class NameIndex<Item> {
     const longest = words.reduce((a, b) => (b.length > a.length ? b : a), "");
     if (longest === "") return;
 
+    const ranges = mayHoldTypo(longest)
+      ? this.#vocabulary.startingNearlyWith(longest)
+      : this.#vocabulary.startingWith(longest);
     let position = 0;
-    for (const start of this.#startsMeantBy(longest).sort()) {
-      position = Math.max(position, this.#firstFrom(start));
-      for (; this.#vocabulary[position]?.startsWith(start); position++) {
+    for (const [from, until] of ranges) {
+      for (position = Math.max(position, from); position < until; position++) {
         for (const spelling of this.#spellings[position]!) {
           const fit = fitOf(words, spelling.words);
           if (fit !== undefined) report(spelling.item, fit);
         }
       }
     }
-  }
-
-  /** The text itself, and whatever one slip of the finger could have turned into it. */
-  #startsMeantBy(typed: string): string[] {
-    const starts = [typed];
-    if (!mayHoldTypo(typed)) return starts;
-    for (let slip = 0; slip < typed.length; slip++) {
-      const [before, slipped, after] = [typed.slice(0, slip), typed[slip]!, typed.slice(slip + 1)];
-      starts.push(before + after, before + after.slice(0, 1) + slipped + after.slice(1));
-      for (const letter of this.#lettersAfter(before)) {
-        starts.push(before + letter + after, before + letter + slipped + after);
-      }
-    }
-    return starts;
-  }
-
-  #lettersAfter(start: string): string[] {
-    const letters = [];
-    let word = this.#vocabulary[this.#firstFrom(start + FIRST_CHARACTER)];
-    while (word?.startsWith(start)) {
-      const letter = word[start.length]!;
-      letters.push(letter);
-      word = this.#vocabulary[this.#firstFrom(start + letter + LAST_CHARACTER)];
-    }
-    return letters;
-  }
-
-  #firstFrom(word: string): number {
-    let low = 0;
-    let high = this.#vocabulary.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.#vocabulary[middle]! < word) low = middle + 1;
-      else high = middle;
-    }
-    return low;
   }
 }
 
