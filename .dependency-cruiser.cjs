@@ -40,7 +40,7 @@ module.exports = {
     ),
     forbid(
       "pure-code-does-no-io",
-      { path: `^common/src/|${server("transit|search|parking")}`, pathNot: TESTS },
+      { path: `^common/src/|${server("transit|search|parking|json")}`, pathNot: TESTS },
       {
         path: `${server("api|services|repositories|gateways|db")}|^(node:)?(fs|http|net)|node_modules/(pg|express)/`,
       },

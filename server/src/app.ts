@@ -2,11 +2,11 @@ import { API_BASE_PATH, SERVER_TIME_HEADER } from "@orloj/common";
 import compression from "compression";
 import cors from "cors";
 import express, { type Express } from "express";
-import helmet from "helmet";
 import { apiDocs } from "./api/api-docs";
 import { answerError } from "./api/middleware/answer-error";
 import { limitRate } from "./api/middleware/limit-rate";
 import { logRequests } from "./api/middleware/log-requests";
+import { dataHeaders, documentHeaders } from "./api/middleware/security-headers";
 import { mountRoutes } from "./api/mount";
 import type { Container } from "./container";
 import { Missing } from "./error/app.error";
@@ -19,8 +19,7 @@ export function createApp({ cradle, routes }: Container): Express {
   app.set("etag", false);
 
   app.use(logRequests(logger));
-  // TLS ends at the proxy; forcing an upgrade would break the API docs on a plain local address.
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(dataHeaders);
   if (settings.CORS_ORIGINS.length > 0) {
     const exposedHeaders = [SERVER_TIME_HEADER, "Content-Disposition"];
     app.use(cors({ origin: settings.CORS_ORIGINS, exposedHeaders, maxAge: 3600 }));
@@ -28,7 +27,7 @@ export function createApp({ cradle, routes }: Container): Express {
   app.use(limitRate(settings.REQUESTS_PER_MINUTE));
 
   app.use(API_BASE_PATH, mountRoutes(routes, cradle));
-  app.use("/api-docs", compression(), apiDocs(routes, release));
+  app.use("/api-docs", documentHeaders, compression(), apiDocs(routes, release));
   app.use(() => {
     throw new Missing();
   });

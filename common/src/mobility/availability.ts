@@ -5,15 +5,16 @@ import type { Charger, SharedVehicle } from "./contract";
 const AVAILABILITY_LASTS_MS = 10 * MINUTE_MS;
 
 /** Keeps each place, but forgets a count that is too old to go by. */
-export const withCurrentCounts = <Place extends SharedVehicle | Charger>(
+export function withCurrentCounts<Place extends SharedVehicle | Charger>(
   places: readonly Place[],
   nowMs: number,
-): Place[] =>
-  places.map((place) =>
-    place.available !== null && nowMs - Date.parse(place.updatedAt) > AVAILABILITY_LASTS_MS
-      ? { ...place, available: null }
-      : place,
+): Place[] {
+  // The API writes every instant in this one form, so they compare as text.
+  const oldest = new Date(nowMs - AVAILABILITY_LASTS_MS).toISOString();
+  return places.map((place) =>
+    place.available !== null && place.updatedAt < oldest ? { ...place, available: null } : place,
   );
+}
 
 /** A station stays where it is. A lone vehicle that was last seen long ago could be anywhere. */
 export const currentSharedVehicles = (

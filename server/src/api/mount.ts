@@ -1,6 +1,7 @@
 import { SERVER_TIME_HEADER, splitRouteKey, type Clock, type Method } from "@orloj/common";
 import { Router } from "express";
 import type { AccessTokenService } from "../services/access-token.service";
+import { KeptAnswers } from "./kept-answers";
 import { bearerToken } from "./middleware/bearer-token";
 import { bodyReader } from "./middleware/read-body";
 import { validateRequest } from "./middleware/validate-request";
@@ -12,22 +13,27 @@ export interface MountDependencies {
   accessTokenService: AccessTokenService;
 }
 
+const isOpenRead = ({ key, signedIn }: Route): boolean => key.startsWith("GET") && !signedIn;
+
 /** Gives every route the same steps: identify the caller, validate, handle, answer. */
 export function mountRoutes(
   routes: Route[],
   { clock, accessTokenService }: MountDependencies,
 ): Router {
   const router = Router();
-  for (const route of routes) {
+  // Express tries routes one by one, and most calls by far are guests' reads of the city.
+  for (const route of routes.toSorted((a, b) => Number(isOpenRead(b)) - Number(isOpenRead(a)))) {
     const { method, path } = splitRouteKey(route.key);
     const readBody = route.body && bodyReader(route.maxBodySize);
+    const kept = route.madeFrom && new KeptAnswers(route.madeFrom);
     router[method.toLowerCase() as Lowercase<Method>](path, async (request, response) => {
       const caller = route.signedIn && (await accessTokenService.identify(bearerToken(request)));
       // Only now, so that a stranger can't have a large body parsed.
       if (readBody) await readBody(request, response);
-      const input = { ...validateRequest(route, request), ...caller };
       response.status(route.status ?? 200);
-      const answer = await route.handle(input, { request, response });
+      const handle = () =>
+        route.handle({ ...validateRequest(route, request), ...caller }, { request, response });
+      const answer = await (kept ? kept.answer(request, handle) : handle());
 
       if (route.cacheSec) {
         response.setHeader("Cache-Control", `public, max-age=${route.cacheSec}`);

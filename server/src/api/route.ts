@@ -9,6 +9,7 @@ import type {
 import type { Request, Response } from "express";
 import type Joi from "joi";
 import type { Caller } from "../services/access-token.service";
+import type { Body } from "./compress";
 
 /** The answer of a route whose response is `FileContent`. With a name, it is a download. */
 export class FileReply {
@@ -18,8 +19,15 @@ export class FileReply {
 }
 
 /** JSON that is already written out, for large answers whose parts rarely change. */
-export class JsonText {
-  constructor(readonly text: string | Buffer) {}
+export class JsonText implements Body {
+  constructor(
+    readonly content: string | Buffer,
+    readonly encoding?: string,
+  ) {}
+
+  static of(answer: unknown): JsonText {
+    return answer instanceof JsonText ? answer : new JsonText(JSON.stringify(answer));
+  }
 }
 
 type Answer<K extends RouteKey> =
@@ -44,6 +52,8 @@ interface RouteFacts {
   otherStatuses?: Record<number, string>;
   /** How long anyone may reuse the answer. Without it, nothing may store the answer. */
   cacheSec?: number;
+  /** All that the answer depends on besides the address. It is kept until one of them is replaced. */
+  madeFrom?: () => object[];
   /** Where a body may be larger than a form, such as "3mb". */
   maxBodySize?: string;
 }
@@ -59,7 +69,7 @@ export function route<K extends RouteKey>(
   key: K,
   definition: RouteFacts & { handle: Handler<K> } & {
     [Part in keyof RequestOf<K>]: Joi.AnySchema<RequestOf<K>[Part]>;
-  } & (K extends PrivateRouteKey ? { signedIn: true } : { signedIn?: never }),
+  } & (K extends PrivateRouteKey ? { signedIn: true; madeFrom?: never } : { signedIn?: never }),
 ): Route {
   return { key, ...definition };
 }

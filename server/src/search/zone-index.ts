@@ -1,6 +1,7 @@
 import {
   bboxAround,
   distanceToZoneM,
+  isCarPark,
   zoneBbox,
   zoneCodeKey,
   type Bbox,
@@ -17,11 +18,13 @@ export interface ZoneAtDistance {
 /** Finds zones by code, by area and by distance. */
 export class ZoneIndex {
   readonly zones;
+  readonly carParks;
   readonly #byCode;
   readonly #boxes;
 
   constructor(zones: readonly Zone[]) {
     this.zones = zones;
+    this.carParks = zones.filter(({ type }) => isCarPark(type));
     this.#byCode = new Map(zones.map((zone) => [zoneCodeKey(zone.code), zone]));
     // Flatbush refuses to index nothing.
     this.#boxes = zones.length > 0 ? new Flatbush(zones.length) : undefined;

@@ -1,6 +1,7 @@
 import { pragueDate, type ById, type Clock, type Line, type LineDetail } from "@orloj/common";
 import { Missing } from "../error/app.error";
 import { lineDirections } from "../transit/line-directions";
+import type { ServiceDay } from "../transit/service-day";
 import type { ServiceAlertService } from "./service-alert.service";
 import type { TimetableService } from "./timetable.service";
 
@@ -21,6 +22,11 @@ export class LineService {
     this.#alerts = serviceAlertService;
   }
 
+  /** Lines stay as they are until one of these is replaced. Each timetable has days of its own. */
+  sources(): object[] {
+    return [this.#today(), ...this.#alerts.inForce()];
+  }
+
   list(): Line[] {
     return this.#timetables.current.lines;
   }
@@ -30,11 +36,14 @@ export class LineService {
     const line = timetable.findLine(id) ?? -1;
     const facts = timetable.lines[line];
     if (!facts) throw new Missing("LINE_NOT_FOUND");
-    const today = timetable.serviceDay(pragueDate(this.#clock.now()));
     return {
       ...facts,
-      directions: lineDirections(timetable, line, today),
+      directions: lineDirections(timetable, line, this.#today()),
       alerts: this.#alerts.forLine(line),
     };
+  }
+
+  #today(): ServiceDay {
+    return this.#timetables.current.serviceDay(pragueDate(this.#clock.now()));
   }
 }

@@ -1,6 +1,5 @@
 import {
   currentSharedVehicles,
-  isInBbox,
   SECOND_MS,
   withCurrentCounts,
   type AreaQuery,
@@ -15,6 +14,7 @@ import { GbfsFeed } from "../feeds/gbfs/gbfs-feed";
 import { isOver, type MobilityFeed, type Pause } from "../feeds/mobility-feed";
 import { OcpiFeed } from "../feeds/ocpi/ocpi-feed";
 import { feedName, type FeedGateway } from "../gateways/feed.gateway";
+import { inArea } from "../search/in-area";
 import type { FeedHealthService } from "./feed-health.service";
 
 const RETRY_AFTER_MS = 15 * SECOND_MS;
@@ -31,8 +31,9 @@ interface Provider {
   refreshIfDue: (stopping: AbortSignal) => Promise<void>;
 }
 
+// `flatMap` would copy the places one by one, which takes longer than finding them.
 const within = <Place extends LatLon>(feeds: MobilityFeed<Place>[], bbox?: Bbox): Place[] =>
-  feeds.flatMap(({ places }) => (bbox ? places.filter((place) => isInBbox(place, bbox)) : places));
+  Array<Place>().concat(...feeds.map(({ places }) => inArea(places, bbox)));
 
 /** Shared bikes, cars and chargers. Answers come from memory, so none waits for a provider. */
 export class MobilityService {

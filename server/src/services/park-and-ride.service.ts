@@ -89,7 +89,7 @@ export class ParkAndRideService {
   #onTheWay(driver: LatLon, destination: LatLon, minutes: number): PricedZone[] {
     const directM = distanceM(driver, destination);
     return this.#zones
-      .all()
+      .carParks()
       .filter((zone): zone is PricedZone => zone.type === "pr" && zone.tariff !== null)
       .filter((zone) => {
         const [drivenM, riddenM] = [distanceM(driver, zone), distanceM(zone, destination)];

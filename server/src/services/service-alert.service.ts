@@ -33,11 +33,11 @@ export class ServiceAlertService {
   }
 
   forLine(line: LineIndex): ServiceAlert[] {
-    return this.#inForce(({ lines }) => lines.has(line));
+    return this.inForce(({ lines }) => lines.has(line));
   }
 
   forStop(group: StopGroup): ServiceAlert[] {
-    return this.#inForce((placed) => concernsStop(placed, group));
+    return this.inForce((placed) => concernsStop(placed, group));
   }
 
   poll(): Promise<void> {
@@ -54,7 +54,7 @@ export class ServiceAlertService {
     });
   }
 
-  #inForce(isWanted: (placed: PlacedAlert) => boolean): ServiceAlert[] {
+  inForce(isWanted: (placed: PlacedAlert) => boolean = () => true): ServiceAlert[] {
     const nowMs = this.#clock.now().getTime();
     if (!this.#news || nowMs - this.#news.readAtMs >= KEPT_WITHOUT_FEED_MS) return [];
     return this.#news

@@ -52,6 +52,10 @@ export class ZoneService {
     return this.#index.zones;
   }
 
+  carParks(): readonly Zone[] {
+    return this.#index.carParks;
+  }
+
   /** Takes a code as people type it, so use the zone's own `code` afterwards. */
   find(code: string): Zone | undefined {
     return this.#index.byCode(code);

@@ -1,21 +1,26 @@
 import {
   DAY_MS,
-  HOUR_MS,
+  MINUTE_MS,
   SECOND_MS,
   type Departure,
   type LineMark,
   type StopBoard,
 } from "@orloj/common";
+import { onceEach } from "../search/once-each";
+import { departureBoardsOf } from "./boards";
 import type { LiveState, LiveTrip } from "./live/live-state";
-import { MAX_DELAY_SEC, MIN_DELAY_SEC } from "./live/live-trips";
+import type { ServiceDay } from "./service-day";
 import type { Timetable } from "./timetable";
 import {
-  PICKS_UP,
   TAKES_WHEELCHAIRS,
   type CallIndex,
-  type Pattern,
   type StopGroup,
+  type StopIndex,
+  type TripIndex,
 } from "./timetable-data";
+
+/** At a busy stop, this holds enough. Each further look goes four times as far. */
+const FIRST_LOOK_MS = 20 * MINUTE_MS;
 
 export interface BoardSources {
   timetable: Timetable;
@@ -23,7 +28,7 @@ export interface BoardSources {
   group: StopGroup;
 }
 
-/** What all the trips of a pattern have in common at one call. */
+/** What all the trips of a line have in common that leave one platform for one place. */
 export type Heading = LineMark & Pick<Departure, "stopId" | "platform" | "headsign">;
 
 /** A `Departure` before it is written out. */
@@ -39,10 +44,28 @@ export type Board<Answer extends StopBoard> = Omit<Answer, "departures"> & {
   departures: BoardRow[];
 };
 
-function headingAt(timetable: Timetable, pattern: Pattern, call: CallIndex): Heading {
-  const { id: stopId, platform } = timetable.stops[pattern.stops[call]!]!;
-  const { lineId, lineCode, mode, colour } = timetable.lineMarks[pattern.line]!;
-  return { stopId, platform, lineId, lineCode, mode, colour, headsign: pattern.headsigns[call]! };
+interface Leaving {
+  day: ServiceDay;
+  trip: TripIndex;
+  call: CallIndex;
+  stop: StopIndex;
+  scheduledMs: number;
+}
+
+const headingsByStop = onceEach(({ stops }: Timetable) => stops.map((): Heading[] => []));
+
+/** Always the same object, so that its JSON is written only once. */
+function headingOf(timetable: Timetable, { trip, call, stop }: Leaving): Heading {
+  const { line, headsigns } = timetable.patternOf(trip);
+  const { lineId, lineCode, mode, colour } = timetable.lineMarks[line]!;
+  const headsign = headsigns[call]!;
+  const known = headingsByStop(timetable)[stop]!;
+  let heading = known.find((one) => one.lineId === lineId && one.headsign === headsign);
+  if (!heading) {
+    const { id: stopId, platform } = timetable.stops[stop]!;
+    known.push((heading = { stopId, platform, lineId, lineCode, mode, colour, headsign }));
+  }
+  return heading;
 }
 
 function disruptionAt(live: LiveTrip, call: CallIndex): Departure["disruption"] {
@@ -51,36 +74,35 @@ function disruptionAt(live: LiveTrip, call: CallIndex): Departure["disruption"] 
 }
 
 /** In no order. The span includes its start but not its end. */
-function scheduledBetween(sources: BoardSources, fromMs: number, untilMs: number): BoardRow[] {
-  const { timetable, liveState, group } = sources;
-  const days = timetable.serviceDaysBetween(fromMs, untilMs - 1);
-  const rows: BoardRow[] = [];
-
-  for (const { pattern: index, call } of group.stops.flatMap((stop) => timetable.callsAt[stop]!)) {
-    const pattern = timetable.patterns[index]!;
-    const { rules, departures, firstTrip, tripCount } = pattern;
-    if (!(rules[call]! & PICKS_UP)) continue;
-    const heading = headingAt(timetable, pattern, call);
-
-    for (const day of days) {
-      for (let place = 0; place < tripCount; place++) {
-        const trip = firstTrip + place;
+function scheduledBetween({ timetable, group }: BoardSources, fromMs: number, untilMs: number) {
+  const boards = departureBoardsOf(timetable);
+  const found: Leaving[] = [];
+  for (const day of timetable.serviceDaysBetween(fromMs, untilMs - 1)) {
+    const from = Math.ceil((fromMs - day.startMs) / SECOND_MS);
+    const until = Math.ceil((untilMs - day.startMs) / SECOND_MS);
+    for (const stop of group.stops) {
+      for (let entry = boards.firstFrom(stop, from); boards.time(entry) < until; entry++) {
+        const trip = boards.trip(entry);
         if (!timetable.runs(trip, day)) continue;
-        const scheduledMs = day.startMs + departures[place * rules.length + call]! * SECOND_MS;
-        if (scheduledMs < fromMs || scheduledMs >= untilMs) continue;
-        const live = liveState.of(day.date, trip);
-        rows.push({
-          heading,
-          scheduledMs,
-          tripId: timetable.trips.ids[trip]!,
-          lowFloor: (timetable.trips.flags[trip]! & TAKES_WHEELCHAIRS) > 0,
-          delaySec: live?.departureDelays[call],
-          disruption: live && disruptionAt(live, call),
-        });
+        const scheduledMs = day.startMs + boards.time(entry) * SECOND_MS;
+        found.push({ day, trip, call: boards.call(entry), stop, scheduledMs });
       }
     }
   }
-  return rows;
+  return found;
+}
+
+function rowOf({ timetable, liveState }: BoardSources, leaving: Leaving): BoardRow {
+  const { day, trip, call, scheduledMs } = leaving;
+  const live = liveState.of(day.date, trip);
+  return {
+    heading: headingOf(timetable, leaving),
+    scheduledMs,
+    tripId: timetable.trips.ids[trip]!,
+    lowFloor: (timetable.trips.flags[trip]! & TAKES_WHEELCHAIRS) > 0,
+    delaySec: live?.departureDelays[call],
+    disruption: live && disruptionAt(live, call),
+  };
 }
 
 /** By scheduled time. */
@@ -89,22 +111,31 @@ export const departuresBetween = (
   fromMs: number,
   untilMs: number,
 ): BoardRow[] =>
-  scheduledBetween(sources, fromMs, untilMs).sort((a, b) => a.scheduledMs - b.scheduledMs);
-
-const expectedMs = ({ scheduledMs, delaySec = 0 }: BoardRow): number =>
-  scheduledMs + delaySec * SECOND_MS;
+  scheduledBetween(sources, fromMs, untilMs)
+    .sort((a, b) => a.scheduledMs - b.scheduledMs)
+    .map((leaving) => rowOf(sources, leaving));
 
 /** What has yet to leave within a day, by expected time, so a late tram stays listed. */
 export function nextDepartures(sources: BoardSources, nowMs: number, limit: number): BoardRow[] {
-  const expectedWithin = (spanMs: number) =>
-    scheduledBetween(
-      sources,
-      nowMs - MAX_DELAY_SEC * SECOND_MS,
-      nowMs + spanMs - MIN_DELAY_SEC * SECOND_MS,
-    ).filter((row) => expectedMs(row) >= nowMs && expectedMs(row) < nowMs + spanMs);
+  const { liveState } = sources;
+  const withWait = (leaving: Leaving) => {
+    const { day, trip, call, scheduledMs } = leaving;
+    const delaySec = liveState.of(day.date, trip)?.departureDelays[call] ?? 0;
+    return { leaving, waitMs: scheduledMs + delaySec * SECOND_MS - nowMs };
+  };
 
-  const soon = expectedWithin(HOUR_MS);
-  return (soon.length >= limit ? soon : expectedWithin(DAY_MS))
-    .sort((a, b) => expectedMs(a) - expectedMs(b))
-    .slice(0, limit);
+  const fromMs = nowMs - liveState.mostLateSec * SECOND_MS;
+  for (let spanMs = FIRST_LOOK_MS; ; spanMs = Math.min(4 * spanMs, DAY_MS)) {
+    const due = scheduledBetween(
+      sources,
+      fromMs,
+      nowMs + spanMs + liveState.mostEarlySec * SECOND_MS,
+    )
+      .map(withWait)
+      .filter(({ waitMs }) => waitMs >= 0 && waitMs < spanMs);
+    if (due.length >= limit || spanMs === DAY_MS) {
+      due.sort((a, b) => a.waitMs - b.waitMs);
+      return due.slice(0, limit).map(({ leaving }) => rowOf(sources, leaving));
+    }
+  }
 }

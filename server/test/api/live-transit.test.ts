@@ -61,6 +61,12 @@ describe("a board", () => {
     ]);
   });
 
+  test("still lists a tram that is hours late", async () => {
+    await backend.clock.moveTo(addMinutes(now, 180));
+    await publish({ updates: [late("first", 185 * 60)] });
+    expect((await nextAtB())[0]).toMatchObject({ tripId: "first", delaySec: 185 * 60 });
+  });
+
   test("tells no live data from on time", async () => {
     expect((await get("/stops/B/timetable")).departures[1]).not.toHaveProperty("delaySec");
     await publish({

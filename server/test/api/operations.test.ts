@@ -64,6 +64,22 @@ test("compresses large answers, lets anyone cache city data and nobody a user's"
   expect(me.headers.get("Cache-Control")).toBe("no-store");
 });
 
+test("lets no answer be sniffed or framed, and no page pass its address on", async () => {
+  const headersOf = async (path) => (await fetch(backend.url + path)).headers;
+  for (const path of ["/api/v1/lines", "/api/v1/nothing"]) {
+    const headers = await headersOf(path);
+    expect(headers.get("Content-Security-Policy")).toBe(
+      "default-src 'none';frame-ancestors 'none'",
+    );
+    expect(headers.get("X-Content-Type-Options")).toBe("nosniff");
+  }
+  for (const path of ["/api/v1/auth/link?token=secret", "/api-docs/"]) {
+    const headers = await headersOf(path);
+    expect(headers.get("Content-Security-Policy")).toContain("frame-ancestors 'self'");
+    expect(headers.get("Referrer-Policy")).toBe("no-referrer");
+  }
+});
+
 test("carries on after the database drops every connection", async () => {
   const driver = await registerDriver(backend);
   await expect(

@@ -1,5 +1,5 @@
+import { jsonListWriter } from "../../json/byte-writer";
 import type { MobilityService } from "../../services/mobility.service";
-import { jsonListWriter } from "../json-list";
 import { JsonText, type Handler } from "../route";
 
 const writePlaces = jsonListWriter();

@@ -1,33 +1,38 @@
-import type { Line } from "@orloj/common";
-import { onceEach } from "../../search/once-each";
+import { jsonListWriter } from "../../json/byte-writer";
 import type { LineService } from "../../services/line.service";
 import type { LiveVehicleService } from "../../services/live-vehicle.service";
 import type { StopService } from "../../services/stop.service";
+import type { TripUpdateService } from "../../services/trip-update.service";
 import { boardJson } from "../../transit/board-json";
-import { jsonListWriter } from "../json-list";
 import { JsonText, type Handler } from "../route";
 
 interface Dependencies {
   lineService: LineService;
   stopService: StopService;
   liveVehicleService: LiveVehicleService;
+  tripUpdateService: TripUpdateService;
 }
 
-const linesJson = onceEach((lines: Line[]) => Buffer.from(JSON.stringify(lines)));
 const writeVehicles = jsonListWriter();
 
 export class TransitController {
   readonly #lines;
   readonly #stops;
   readonly #vehicles;
+  readonly #tripUpdates;
 
-  constructor({ lineService, stopService, liveVehicleService }: Dependencies) {
+  constructor({ lineService, stopService, liveVehicleService, tripUpdateService }: Dependencies) {
     this.#lines = lineService;
     this.#stops = stopService;
     this.#vehicles = liveVehicleService;
+    this.#tripUpdates = tripUpdateService;
   }
 
-  listLines: Handler<"GET /lines"> = () => new JsonText(linesJson(this.#lines.list()));
+  lineSources = (): object[] => this.#lines.sources();
+
+  timetableSources = (): object[] => [...this.lineSources(), this.#tripUpdates.current];
+
+  listLines: Handler<"GET /lines"> = () => this.#lines.list();
 
   getLine: Handler<"GET /lines/:id"> = ({ params }) => this.#lines.get(params);
 

@@ -1,7 +1,7 @@
 import type { NearbyZone, Zone, ZoneFeature } from "@orloj/common";
+import { ByteWriter, jsonListWriter, opened } from "../../json/byte-writer";
 import { onceEach } from "../../search/once-each";
 import type { ZoneService } from "../../services/zone.service";
-import { jsonListWriter } from "../json-list";
 import { JsonText, type Handler } from "../route";
 
 export class ZoneController {
@@ -11,10 +11,14 @@ export class ZoneController {
     this.#zones = zoneService;
   }
 
+  zoneSources = (): object[] => [this.#zones.all()];
+
   inArea: Handler<"GET /zones"> = ({ query }) => {
-    const features = writeFeatures(this.#zones.inArea(query));
-    const opening = Buffer.from('{"type":"FeatureCollection","features":');
-    return new JsonText(Buffer.concat([opening, features, Buffer.from("}")]));
+    const json = new ByteWriter();
+    json.ascii('{"type":"FeatureCollection","features":');
+    writeFeatures(this.#zones.inArea(query), json);
+    json.ascii("}");
+    return new JsonText(json.written);
   };
 
   get: Handler<"GET /zones/:code"> = ({ params }) => this.#zones.get(params.code);
@@ -23,10 +27,13 @@ export class ZoneController {
     this.#zones.quote({ ...params, ...query });
 
   nearby: Handler<"GET /parking/nearby"> = ({ query }) => {
-    const rows = this.#zones
-      .nearby(query)
-      .map(({ zone, distanceM }) => `${rowJson(zone).slice(0, -1)},"distanceM":${distanceM}}`);
-    return new JsonText(`[${rows.join()}]`);
+    const rows = this.#zones.nearby(query);
+    const json = new ByteWriter();
+    json.list(rows, ({ zone, distanceM }) => {
+      json.bytes(rowUpToDistance(zone));
+      json.ascii(`${distanceM}}`);
+    });
+    return new JsonText(json.written);
   };
 }
 
@@ -39,8 +46,8 @@ const writeFeatures = jsonListWriter(
 );
 
 // An answer holds hundreds of zones, so all but a zone's distance is written out only once.
-const rowJson = onceEach((zone: Zone) => {
+const rowUpToDistance = onceEach((zone: Zone) => {
   const { polygon, currency, hours, operatorId, tariffPerHourMinor, ...summary } = zone;
   const row: Omit<NearbyZone, "distanceM"> = { ...summary, pricePerHourMinor: tariffPerHourMinor };
-  return JSON.stringify(row);
+  return opened(row, '"distanceM":');
 });

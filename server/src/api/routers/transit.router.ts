@@ -15,11 +15,13 @@ export const transitRouter = ({
 }): Route[] => [
   route("GET /lines", {
     summary: "List every line",
+    madeFrom: transitController.lineSources,
     handle: transitController.listLines,
   }),
   route("GET /lines/:id", {
     summary: "Get a line with today's route and stops in each direction, and its alerts",
     params: byFeedId,
+    madeFrom: transitController.lineSources,
     handle: transitController.getLine,
   }),
   route("GET /stops", {
@@ -31,6 +33,7 @@ export const transitRouter = ({
     summary: "Get a day's departures from all platforms of a stop",
     params: byFeedId,
     query: stopTimetableQuery,
+    madeFrom: transitController.timetableSources,
     handle: transitController.getTimetable,
   }),
   route("GET /stops/:id/departures", {

@@ -7,6 +7,7 @@ export const zoneRouter = ({ zoneController }: { zoneController: ZoneController 
     summary: "List the street zones and car parks in an area, as GeoJSON",
     query: zonesQuery,
     cacheSec: 300,
+    madeFrom: zoneController.zoneSources,
     handle: zoneController.inArea,
   }),
   route("GET /zones/:code", {

@@ -1,12 +1,13 @@
 import {
-  isInBbox,
   MINUTE_MS,
   SECOND_MS,
   VEHICLE_HIDES_AFTER_MS,
+  type LatLon,
   type LineMark,
   type LiveQuery,
   type LiveVehicle,
 } from "@orloj/common";
+import { inArea } from "../../search/in-area";
 import { instantText } from "../instant-text";
 import { roundDegrees } from "../shape";
 import type { Timetable } from "../timetable";
@@ -102,7 +103,7 @@ const isShown = ({ listedAtMs }: Sighting, nowMs: number): boolean =>
 
 /** Where each vehicle was last seen. */
 export class Fleet {
-  #sightings = new Map<string, Sighting>();
+  #positions: (LatLon & { sighting: Sighting })[] = [];
 
   take({ reports, madeAtMs }: LiveFeed<PositionReport>, moment: Moment): void {
     const { timetable, nowMs } = moment;
@@ -122,21 +123,23 @@ export class Fleet {
       if (lead === undefined || lead > 0) listed.set(sighting.id, sighting);
     }
 
-    for (const earlier of this.#sightings.values()) {
+    for (const { sighting: earlier } of this.#positions) {
       // A sighting from the future means that the clock was set back.
       if (earlier.listedAtMs > nowMs || !isShown(earlier, nowMs)) continue;
       const later = listed.get(earlier.id);
       if (!later) listed.set(earlier.id, earlier);
       else if (later.fix.atMs < earlier.fix.atMs) later.fix = earlier.fix;
     }
-    this.#sightings = listed;
+    this.#positions = Array.from(listed.values(), (sighting) => {
+      const { lat, lon } = sighting.fix;
+      return { lat, lon, sighting };
+    });
   }
 
   list({ bbox, lineId }: LiveQuery, moment: Moment, liveState: LiveState): LiveVehicle[] {
     const vehicles: LiveVehicle[] = [];
-    for (const sighting of this.#sightings.values()) {
-      const { line, fix } = sighting;
-      if ((bbox && !isInBbox(fix, bbox)) || (lineId && line.lineId !== lineId)) continue;
+    for (const { sighting } of inArea(this.#positions, bbox)) {
+      if (lineId && sighting.line.lineId !== lineId) continue;
       if (isShown(sighting, moment.nowMs)) vehicles.push(viewOf(sighting, moment, liveState));
     }
     return vehicles;
