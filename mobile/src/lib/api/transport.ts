@@ -90,10 +90,14 @@ async function readAnswer(response: Response): Promise<unknown> {
   if (contentType.includes("json")) return response.json();
   // A Wi-Fi login page answers in the server's place.
   if (response.ok && contentType.includes("html")) throw new Error("A web page came instead");
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // On Android, Expo's fetch gives what it has of a download that broke off, and reports no error.
+  if (bytes.length < Number(response.headers.get("Content-Length")))
+    throw new Error("Only a part of the file came");
   const disposition = response.headers.get("Content-Disposition") ?? "";
   return {
     filename: /filename="?([^";]+)/.exec(disposition)?.[1] ?? "orloj",
     contentType,
-    bytes: new Uint8Array(await response.arrayBuffer()),
+    bytes,
   } satisfies DownloadedFile;
 }
