@@ -90,6 +90,8 @@ async function follow(
       openBankPage(progress.approvalUrl);
     },
   });
+  // After a crash nobody hears the answer, and the screens that start afresh have to ask again.
+  followedKeys.delete(key);
   // Signing out forgets the attempt, and its answer is nobody else's business.
   if (findAttempt((each) => each.key === key))
     settlements.setState({ latest: { attempt, outcome } });
