@@ -48,9 +48,11 @@ jest.mock("expo-notifications", () => {
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     setNotificationCategoryAsync: jest.fn(),
-    getPermissionsAsync: granted,
+    getPermissionsAsync: jest.fn(granted),
     requestPermissionsAsync: granted,
-    scheduleNotificationAsync: async (request) => void scheduled.set(request.identifier, request),
+    scheduleNotificationAsync: jest.fn(
+      async (request) => void scheduled.set(request.identifier, request),
+    ),
     cancelScheduledNotificationAsync: async (id) => void scheduled.delete(id),
     getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
     dismissNotificationAsync: jest.fn(),

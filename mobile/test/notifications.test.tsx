@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { createPushGateway } from "@/device/notifications";
 
 const push = createPushGateway();
@@ -34,4 +35,29 @@ test("the tap that launched the app is reported, with its action", async () => {
   const opened = jest.fn();
   push.onOpen(opened);
   expect(opened.mock.calls).toEqual([[{ subjectId: "session", kind: "expiry", action: "extend" }]]);
+});
+
+test.each([
+  ["undetermined", { status: "denied", granted: false, canAskAgain: true }],
+  ["denied", { status: "denied", granted: false, canAskAgain: false }],
+  ["denied", { status: "denied", granted: true, canAskAgain: true }],
+  ["granted", { status: "granted", granted: true, canAskAgain: true }],
+])("the permission is %s when the system says %j", async (permission, answer) => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce(answer);
+  expect(await push.permission()).toBe(permission);
+});
+
+test("on Android, each start of the app sets the alarms that are still ahead again", async () => {
+  await push.schedule("session", "expiry", new Date(0), content);
+  await push.schedule("session", "ended", later, content);
+  Notifications.scheduleNotificationAsync.mockClear();
+
+  const restarted = createPushGateway();
+  await restarted.pending();
+  expect(await restarted.pending()).toHaveLength(2);
+
+  const { calls } = Notifications.scheduleNotificationAsync.mock;
+  expect(calls.map(([{ trigger }]) => trigger.date)).toEqual(
+    Platform.OS === "android" ? [later.getTime()] : [],
+  );
 });

@@ -18,6 +18,33 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+async function schedule(alert: ScheduledAlert): Promise<void> {
+  const { title, body, action } = alert.content;
+  await ensureChannel();
+  if (action) {
+    await Notifications.setNotificationCategoryAsync(action.id, [
+      { identifier: action.id, buttonTitle: action.label },
+    ]);
+  }
+  await Notifications.scheduleNotificationAsync({
+    identifier: alertId(alert),
+    content: {
+      title,
+      body,
+      sound: true,
+      interruptionLevel: alert.kind === "arrival" ? "active" : "timeSensitive",
+      data: { alert: JSON.stringify(alert) },
+      ...(action && { categoryIdentifier: action.id }),
+    },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      channelId: CHANNEL,
+      // iOS refuses a date in the past, and Android drops it.
+      date: Math.max(alert.sendAt, systemClock.now().getTime() + 2 * SECOND_MS),
+    },
+  });
+}
+
 /** Alerts are scheduled on the phone itself, so they fire in the metro too. */
 export function createPushGateway(): PushGateway {
   Notifications.setNotificationHandler({
@@ -30,8 +57,15 @@ export function createPushGateway(): PushGateway {
       }),
   });
 
+  // Android cancels the alarms of an app that is stopped by force, and Expo still lists them.
+  let alarmsMayBeLost = Platform.OS === "android";
+
   return {
-    permission: async () => (await Notifications.getPermissionsAsync()).status,
+    async permission() {
+      const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 and later say "denied" even before the user has been asked.
+      return !granted && canAskAgain ? "undetermined" : status;
+    },
 
     async register() {
       // Android shows no prompt until a channel exists.
@@ -39,37 +73,20 @@ export function createPushGateway(): PushGateway {
       return (await Notifications.requestPermissionsAsync()).status;
     },
 
-    async schedule(subjectId, kind, sendAt, content) {
-      const { title, body, action } = content;
-      const alert: ScheduledAlert = { subjectId, kind, sendAt: sendAt.getTime(), content };
-      await ensureChannel();
-      if (action) {
-        await Notifications.setNotificationCategoryAsync(action.id, [
-          { identifier: action.id, buttonTitle: action.label },
-        ]);
-      }
-      await Notifications.scheduleNotificationAsync({
-        identifier: alertId(alert),
-        content: {
-          title,
-          body,
-          sound: true,
-          interruptionLevel: kind === "arrival" ? "active" : "timeSensitive",
-          data: { alert: JSON.stringify(alert) },
-          ...(action && { categoryIdentifier: action.id }),
-        },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          channelId: CHANNEL,
-          // iOS refuses a date in the past, and Android drops it.
-          date: Math.max(alert.sendAt, systemClock.now().getTime() + 2 * SECOND_MS),
-        },
-      });
-    },
+    schedule: (subjectId, kind, sendAt, content) =>
+      schedule({ subjectId, kind, sendAt: sendAt.getTime(), content }),
 
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
-    pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(alertIn),
+    async pending() {
+      const alerts = (await Notifications.getAllScheduledNotificationsAsync()).map(alertIn);
+      if (alarmsMayBeLost) {
+        alarmsMayBeLost = false;
+        const now = systemClock.now().getTime();
+        await Promise.all(alerts.filter(({ sendAt }) => sendAt > now).map(schedule));
+      }
+      return alerts;
+    },
 
     onOpen(listener) {
       function report({ notification, actionIdentifier }: Notifications.NotificationResponse) {
