@@ -29,7 +29,11 @@ export const deviceGeofences: Geofences = {
   },
 
   async locate() {
-    const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    const { coords } = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // With location off, Android would wait for a dialog that the user never asked for.
+      mayShowUserSettingsDialog: false,
+    });
     return { lat: coords.latitude, lon: coords.longitude };
   },
 
