@@ -12,6 +12,21 @@ async function pressUntilLoaded(page, control, route) {
   await page.mouse.up();
 }
 
+async function brushLine(page, name) {
+  await button(page, name).hover();
+  await page.mouse.down();
+  await expect(button(page, name)).not.toHaveCSS("opacity", "1");
+  await page.getByRole("heading", { name: "Transport" }).hover();
+  await page.mouse.up();
+}
+
+async function keptLines(page) {
+  const saved = await page.evaluate(() => JSON.parse(localStorage.getItem("orloj.queries")));
+  return saved.clientState.queries
+    .filter(({ queryKey }) => queryKey[0] === "line")
+    .map(({ state }) => state.data.code);
+}
+
 test("a page's data is on its way before the finger lifts", async ({ page, backend, openApp }) => {
   await openApp({ as: await registerDriver(backend), at: CITY_CENTRE });
   const back = () => button(page, "Back").click();
@@ -40,17 +55,21 @@ test("a line is kept on the phone once opened, and not when only touched", async
 }) => {
   await openApp({ as: "guest" });
   await showTab(page, "Transport");
-  await button(page, "Metro A").hover();
-  await Promise.all([page.waitForResponse(/\/lines\/\w+$/), page.mouse.down()]);
-  await page.getByRole("heading", { name: "Transport" }).hover();
-  await page.mouse.up();
+  await Promise.all([page.waitForResponse(/\/lines\/\w+$/), brushLine(page, "Metro A")]);
 
   await pressUntilLoaded(page, button(page, "Metro B"), /\/lines\/\w+$/);
-  async function keptLines() {
-    const saved = await page.evaluate(() => JSON.parse(localStorage.getItem("orloj.queries")));
-    return saved.clientState.queries
-      .filter(({ queryKey }) => queryKey[0] === "line")
-      .map(({ state }) => state.data.code);
-  }
-  await expect.poll(keptLines).toEqual(["B"]);
+  await expect.poll(() => keptLines(page)).toEqual(["B"]);
+});
+
+test("a kept line stays on the phone when it is touched later", async ({ page, openApp }) => {
+  await openApp({ as: "guest" });
+  await showTab(page, "Transport");
+  await button(page, "Metro A").click();
+  await expect.poll(() => keptLines(page)).toEqual(["A"]);
+
+  await page.reload();
+  await showTab(page, "Transport");
+  await brushLine(page, "Metro A");
+  await button(page, "Metro B").click();
+  await expect.poll(async () => (await keptLines(page)).sort()).toEqual(["A", "B"]);
 });

@@ -54,7 +54,8 @@ export const useLine = (id: string) =>
 /** A line that was only brushed while scrolling isn't kept on the phone. */
 export function useLoadLineAhead(): (id: string) => void {
   const { api } = useRuntime();
-  return useLoadAhead((client, id) => client.query(lineQuery(api, id)));
+  // Fetching a kept line with these options would take it off the phone, so its page refreshes it.
+  return useLoadAhead((client, id) => client.query({ ...lineQuery(api, id), staleTime: "static" }));
 }
 
 export function useStopSearch(q: string) {
