@@ -5,7 +5,14 @@ import { expectAccessible } from "./support/accessibility";
 import { button, field, showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { moveMap, tapMap } from "./support/map";
-import { expectTimeLeft, fact, parkHere, passMinutes, watchLedger } from "./support/parking";
+import {
+  expectTimeLeft,
+  fact,
+  openRunningSession,
+  parkHere,
+  passMinutes,
+  watchLedger,
+} from "./support/parking";
 
 const { roundTheClock, twoHourLimit, daytimeOnly, unpriced, dayParkAndRide, mallWithFreeMinutes } =
   SAMPLE_ZONES;
@@ -190,4 +197,18 @@ test("the sheet says when there is nothing to pay, no price, no refund or no nee
   await button(await tapZone(page, mallWithFreeMinutes), "Park for free · 1AB2345").click();
   await expectTimeLeft(page, "2:00");
   await expect(fact(page, "Paid")).toHaveText("Paid0 Kč");
+});
+
+test("once the cap is reached, extending is free", async ({ page, openApp, backend }) => {
+  await backend.clock.moveTo(new Date("2027-01-11T21:00:00+01:00"));
+  const driver = await registerDriver(backend);
+  const moved = watchLedger(backend);
+  await driver.park({ zoneCode: SAMPLE_ZONES.nightCap.code, minutes: 60 });
+  await openApp({ as: driver });
+
+  await openRunningSession(page);
+  await button(page, "Extend").click();
+  await button(page, "Extend for free").click();
+  await expect(fact(page, "End")).toContainText("22:15");
+  expect(moved()).toEqual([50]);
 });

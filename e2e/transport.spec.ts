@@ -62,6 +62,27 @@ test("trams move on the map, tell their line and delay, and hide when updates st
   }).toPass();
 });
 
+test("a tapped tram tells its own line and delay", async ({ page, backend, openApp }) => {
+  // A place and a trip that no other test reports, since the server remembers a vehicle for a minute.
+  const [lat, lon] = [50.08, 14.53];
+  const [stop] = (await backend.guest.get("/stops?q=klamovka")).body;
+  const { body: day } = await backend.guest.get(`/stops/${stop.id}/timetable`);
+  const { tripId, lineCode } = day.departures.find(
+    ({ departAt }) => new Date(departAt) > addMinutes(backend.clock.now(), 90),
+  );
+  const trip = { tripId, startDate: "20270111" };
+  await openApp({ as: "guest", layers: { vehicles: true } });
+  await backend.standIns.transitFeeds.publish({
+    positions: [{ id: "late", vehicle: { trip, position: { latitude: lat, longitude: lon } } }],
+    updates: [{ id: "late", tripUpdate: { trip, delay: 3 * 60 } }],
+  });
+  await moveMap(page, { lat, lon });
+  await waitForMap(page, "vehicle-icons");
+
+  await tapMap(page, { lat, lon });
+  await expect(page.getByRole("dialog", { name: `Tram ${lineCode}` })).toContainText("3 min late");
+});
+
 test("a vehicle glides between two reports", async ({ page, backend, openApp }) => {
   // Far from the tests in the centre, since the server remembers a vehicle for a minute.
   const { lat, lon } = SAMPLE_ZONES.dayParkAndRide;
