@@ -1,5 +1,6 @@
 import type { ById, CalendarDate, Instant, Locale } from "../contract";
 import type { AreaQuery, LatLon } from "../geo";
+import type { Place } from "../places/contract";
 
 /** In the order in which lines are listed. */
 export const TRANSIT_MODES = [
@@ -80,6 +81,11 @@ export interface StopSummary extends LatLon {
   lines: LineMark[];
 }
 
+export interface FoundStop extends StopSummary {
+  /** The place that the text was taken to mean, where it is no stop's name. */
+  near?: Pick<Place, "name" | "nameEn">;
+}
+
 export interface Departure extends LineMark {
   /** The feed's own. A trip may leave a stop twice, so add `departAt` and `stopId` for a key. */
   tripId: string;
@@ -149,7 +155,8 @@ export interface TransitRoutes {
   /** By mode, then by code in natural order. */
   "GET /lines": { response: Line[] };
   "GET /lines/:id": { params: ById; response: LineDetail };
-  "GET /stops": { query: StopSearchQuery; response: StopSummary[] };
+  /** The stops with that name, or else those nearest to the place with that name. */
+  "GET /stops": { query: StopSearchQuery; response: FoundStop[] };
   /** A Prague calendar day's departures, by scheduled time. */
   "GET /stops/:id/timetable": { params: ById; query: StopTimetableQuery; response: StopTimetable };
   /** What has yet to leave in the next 24 hours, by expected time. */

@@ -5,6 +5,7 @@ import {
   type ById,
   type CalendarDate,
   type Clock,
+  type FoundStop,
   type NextDeparturesQuery,
   type StopBoard,
   type StopSearchQuery,
@@ -22,9 +23,10 @@ import {
 } from "../transit/departures";
 import { onceEach } from "../search/once-each";
 import { entryOf } from "../transit/map-entry";
-import { StopSearch } from "../transit/stop-search";
+import { StopSearch, stopsNear } from "../transit/stop-search";
 import type { Timetable } from "../transit/timetable";
 import type { StopGroup } from "../transit/timetable-data";
+import type { PlaceService } from "./place.service";
 import type { ServiceAlertService } from "./service-alert.service";
 import type { TimetableService } from "./timetable.service";
 import type { TripUpdateService } from "./trip-update.service";
@@ -34,6 +36,7 @@ interface Dependencies {
   timetableService: TimetableService;
   tripUpdateService: TripUpdateService;
   serviceAlertService: ServiceAlertService;
+  placeService: PlaceService;
 }
 
 const RECENT_DAYS_KEPT = 12;
@@ -45,20 +48,36 @@ export class StopService {
   readonly #timetables;
   readonly #tripUpdates;
   readonly #alerts;
+  readonly #places;
   readonly #recentDays = onceEach(() => onceEach(() => new Map<string, BoardRow[]>()));
   readonly #searchOf = onceEach(({ groups }: Timetable) => new StopSearch(groups));
 
-  constructor({ clock, timetableService, tripUpdateService, serviceAlertService }: Dependencies) {
+  constructor({
+    clock,
+    timetableService,
+    tripUpdateService,
+    serviceAlertService,
+    placeService,
+  }: Dependencies) {
     this.#clock = clock;
     this.#timetables = timetableService;
     this.#tripUpdates = tripUpdateService;
     this.#alerts = serviceAlertService;
+    this.#places = placeService;
   }
 
-  search({ q }: StopSearchQuery): StopSummary[] {
+  search({ q }: StopSearchQuery): FoundStop[] {
     const timetable = this.#timetables.current;
     const groups = this.#searchOf(timetable).find(q, SEARCH_RESULTS);
-    return groups.map((group) => summarise(timetable, group));
+    // A visitor types "airport", which only the list of places knows.
+    const [place] = groups.length === 0 ? this.#places.suggest({ q }) : [];
+    if (!place) return groups.map((group) => summarise(timetable, group));
+
+    const near = { name: place.name, nameEn: place.nameEn };
+    return stopsNear(timetable.groups, place).map((group) => ({
+      ...summarise(timetable, group),
+      near,
+    }));
   }
 
   timetable({

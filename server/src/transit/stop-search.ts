@@ -1,6 +1,9 @@
-import { searchWords } from "@orloj/common";
+import { bboxAround, distanceM, isInBbox, searchWords, type LatLon } from "@orloj/common";
 import { entryOf } from "./map-entry";
 import type { StopGroup } from "./timetable-data";
+
+const NEAR_M = 1000;
+const NEAREST_STOPS = 5;
 
 interface Entry {
   group: StopGroup;
@@ -38,4 +41,13 @@ export class StopSearch {
       .slice(0, limit)
       .map(({ group }) => group);
   }
+}
+
+/** The few stops to which one would walk from a place, the nearest first. */
+export function stopsNear(groups: StopGroup[], place: LatLon): StopGroup[] {
+  const area = bboxAround(place, NEAR_M);
+  return groups
+    .filter((group) => isInBbox(group, area))
+    .sort((a, b) => distanceM(place, a) - distanceM(place, b))
+    .slice(0, NEAREST_STOPS);
 }

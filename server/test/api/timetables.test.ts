@@ -39,6 +39,15 @@ describe("stops", () => {
     expect((await findStop(typed))?.name).toBe(name);
   });
 
+  test.each([
+    ["airport", "Letiště", "Václav Havel Airport"],
+    ["main station", "Hlavní nádraží", "Prague Main Station"],
+    ["letiste", "Letiště", undefined],
+  ])("'%s' leads to %s, by the place %s", async (typed, name, place) => {
+    const stop = await findStop(typed);
+    expect([stop.name, stop.near?.nameEn]).toEqual([name, place]);
+  });
+
   test("any platform's id gives the timetable of the whole stop, today's by default", async () => {
     const stop = await findStop("andel");
     const whole = await get(`/stops/${stop.id}/timetable`);

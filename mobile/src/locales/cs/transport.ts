@@ -47,6 +47,7 @@ export const transport = {
     label: "Hledat linku nebo zastávku",
     lines: "Linky",
     stops: "Zastávky",
+    stopsNear: "{{place}} – zastávky v okolí",
     linesByName: "Linky podle názvu",
     nothing: "Takovou linku ani zastávku neznáme",
     nothingHint: "Zkuste číslo linky nebo začátek názvu zastávky.",

@@ -46,6 +46,7 @@ export const transport = {
     label: "Search lines and stops",
     lines: "Lines",
     stops: "Stops",
+    stopsNear: "Stops near {{place}}",
     linesByName: "Lines with that name",
     nothing: "No such line or stop",
     nothingHint: "Try a line's number or the start of a stop's name.",

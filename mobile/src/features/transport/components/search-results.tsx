@@ -9,6 +9,7 @@ import { Row, RowGroup } from "@/components/row";
 import { Skeleton } from "@/components/skeleton";
 import { space } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useFormat } from "@/hooks/use-format";
 import { useSavedStops, useStopSearch } from "../api/transit";
 import { findLines, matchesName } from "../lib/find-lines";
 import { markOf } from "../lib/line-mark";
@@ -20,12 +21,15 @@ const CODES_SHOWN = 10;
 export function SearchResults({ typed, lines }: { typed: string; lines: Line[] | undefined }) {
   const { t } = useTranslation("transport");
   const navigation = useAppNavigation();
+  const { locale } = useFormat();
   const search = useStopSearch(typed);
   const savedStops = useSavedStops();
   const stops = search.isError
     ? savedStops().filter(({ name }) => matchesName(name, typed))
     : (search.data ?? []);
   const { byCode, byName } = useMemo(() => findLines(lines ?? [], typed), [lines, typed]);
+  const near = search.data?.[0]?.near;
+  const place = locale === "en" ? (near?.nameEn ?? near?.name) : near?.name;
   const isEmpty = byCode.length + stops.length + byName.length === 0;
 
   return (
@@ -38,7 +42,7 @@ export function SearchResults({ typed, lines }: { typed: string; lines: Line[] |
       )}
       <LineRows title={t("search.lines")} lines={byCode} />
       {stops.length > 0 && (
-        <RowGroup title={t("search.stops")}>
+        <RowGroup title={place ? t("search.stopsNear", { place }) : t("search.stops")}>
           {stops.map((stop) => (
             <Row
               key={stop.id}
