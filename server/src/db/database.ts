@@ -43,6 +43,10 @@ export class Sql {
   }
 }
 
+// A server that freezes or loses power keeps its locks until TCP gives up, which takes hours. Every
+// payment would wait that long for the next invoice number.
+const BEGIN_WITH_IDLE_LIMIT = "begin; set local idle_in_transaction_session_timeout = '10s'";
+
 export class Database extends Sql {
   readonly #pool: pg.Pool;
 
@@ -51,11 +55,20 @@ export class Database extends Sql {
     this.#pool = pool;
   }
 
-  async transaction<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result> {
+  transaction<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result> {
+    return this.#transact(BEGIN_WITH_IDLE_LIMIT, work);
+  }
+
+  /** For work that takes long between statements, and so may lock nothing that a request needs. */
+  slowTransaction<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result> {
+    return this.#transact("begin", work);
+  }
+
+  async #transact<Result>(begin: string, work: (tx: Sql) => Promise<Result>): Promise<Result> {
     const client = await this.#pool.connect();
     let broken = false;
     try {
-      await client.query("begin");
+      await client.query(begin);
       const result = await work(new Sql(client));
       await client.query("commit");
       return result;

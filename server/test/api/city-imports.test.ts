@@ -1,3 +1,4 @@
+import { fileURLToPath } from "node:url";
 import { beforeEach, expect, test } from "vitest";
 import { backendForFile } from "../support/backend-for-file";
 import { CAR_PARK_HEADER, importContent, zoneFeature, zoneLayer } from "../support/city-files";
@@ -35,6 +36,19 @@ test("an import replaces its own kind, lists the unpriced and leaves out coach b
   expect(await storedCodes()).toEqual(["P+R Háje", "P3-0001", "P3-0002"]);
   expect((await backend.guest.get("/zones/P3-0001/quote?minutes=30")).body.amountMinor).toBe(1000);
   expect(await suggested("p3 000")).toEqual(["P3-0001", "P3-0002"]);
+});
+
+test("an import may read its file for longer than other transactions may stand still", async () => {
+  const idleLimit = (sql) => sql.one("show idle_in_transaction_session_timeout");
+  let duringImport;
+  const store = async (tx) => (duringImport = await idleLimit(tx));
+  await backend.server.cradle.datasetService.importFile({
+    dataset: { kind: "slow", maxBytes: 1e6, store },
+    path: fileURLToPath(import.meta.url),
+  });
+
+  expect(duringImport).toEqual(await idleLimit(backend.db));
+  expect(duringImport).not.toEqual(await backend.db.transaction(idleLimit));
 });
 
 test("one faulty feature leaves everything as it was", async () => {

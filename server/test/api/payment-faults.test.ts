@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { SAMPLE_ZONES } from "../../../dev/sample-city/parking";
 import { NoAnswer } from "../../src/gateways/provider-client";
 import { SessionAdvanceService } from "../../src/services/session-advance.service";
@@ -188,6 +188,29 @@ test("a charge whose recording breaks off is recorded at the next try, with one 
 
   expect(await moved(driver)).toEqual([4000]);
   expect((await driver.get("/invoices")).body).toHaveLength(1);
+});
+
+test("a server that freezes while numbering an invoice doesn't stop everyone's payments", async () => {
+  const [first, second] = [await registerDriver(backend), await registerDriver(backend)];
+  const issue = cradle.documentService.issueFor.bind(cradle.documentService);
+  const key = randomUUID();
+  let thaw;
+  onTestFinished(() => thaw());
+  spyOn("documentService", "issueFor").mockImplementation(async (tx, payment) => {
+    await issue(tx, payment);
+    if (payment.paymentId === key && !thaw) await new Promise((resolve) => (thaw = resolve));
+  });
+  const interrupted = first.start({}, key);
+  await expect.poll(() => thaw).toBeDefined();
+
+  await sweptTo(await second.park(), { state: "active" });
+
+  thaw();
+  await sweptTo((await interrupted).body, { state: "active" });
+  for (const driver of [first, second]) {
+    expect(await moved(driver)).toEqual([4000]);
+    expect((await driver.get("/invoices")).body).toHaveLength(1);
+  }
 });
 
 describe("the registry", () => {
