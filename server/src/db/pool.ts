@@ -22,7 +22,8 @@ export function createPool(settings: DatabaseSettings, logger: Logger): pg.Pool 
   return pool;
 }
 
-const OUTAGE_CODE = /^(08|57P|53300|ECONNREFUSED|ECONNRESET|EPIPE)/;
+const OUTAGE_CODE =
+  /^(08|25P03|57P|53300|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 const OUTAGE_MESSAGE = /^(Connection terminated|connect ENOENT|timeout exceeded)|not queryable/;
 
 export const isDatabaseOutage = (error: unknown): boolean =>
