@@ -1,5 +1,7 @@
 import { formatMoney } from "@orloj/common";
 import { OperatorError } from "../error/operator.error";
+import { isAnonymised, type SessionRecord } from "../parking/session-record";
+import { paidUntil } from "../parking/steps";
 import {
   STUCK_AFTER_MIN,
   type PaymentReview,
@@ -64,6 +66,12 @@ export const retryRefundCommand = ({ paymentReviewService }: Dependencies): Comm
   },
 });
 
+function correctByHand(session: SessionRecord): string {
+  const until = paidUntil(session);
+  const change = until ? `end this session at ${until.toISOString()}` : "withdraw this session";
+  return `Not sent, and no longer listed: the account was deleted with its plate. Ask the registry to ${change}.`;
+}
+
 export const retryCorrectionCommand = ({ paymentReviewService }: Dependencies): Command => ({
   name: "retry-correction",
   takes: ["<session id>"],
@@ -74,6 +82,8 @@ export const retryCorrectionCommand = ({ paymentReviewService }: Dependencies): 
     if (session.registryRefusal !== null) {
       throw new OperatorError(`Refused again: ${session.registryRefusal}`);
     }
-    report("The registry accepted the correction.");
+    report(
+      isAnonymised(session) ? correctByHand(session) : "The registry accepted the correction.",
+    );
   },
 });

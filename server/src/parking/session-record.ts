@@ -97,6 +97,8 @@ export const owedRefunds = (session: SessionRecord): Refund[] =>
 export const isLive = ({ state }: SessionRecord): boolean =>
   state === "pending" || state === "active";
 
+export const isAnonymised = ({ plateSnapshot }: SessionRecord): boolean => plateSnapshot === "";
+
 /** An extension that is under way holds off the expiry. */
 export const hasRunOut = (session: SessionRecord, now: Date): boolean =>
   session.state === "active" && session.endAt <= now && !openPurchase(session);

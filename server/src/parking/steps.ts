@@ -50,7 +50,7 @@ export function nextDueAt(session: SessionRecord, now: Date): Date | null {
 }
 
 /** Every transition that changes this raises the revision, so one revision never says two things. */
-function paidUntil(session: SessionRecord): Date | null {
+export function paidUntil(session: SessionRecord): Date | null {
   const purchase = openPurchase(session);
   if (purchase?.status === "succeeded") return addMinutes(purchase.coversFrom, purchase.minutes);
   return session.state === "failed" ? null : (session.endedEarlyAt ?? session.endAt);

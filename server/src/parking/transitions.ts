@@ -7,6 +7,7 @@ import { RuleViolation } from "../error/app.error";
 import type { ChargeAnswer, RegistryAnswer, Settlement } from "./answers";
 import {
   hasRunOut,
+  isAnonymised,
   openPurchase,
   overduePurchase,
   owedRefunds,
@@ -136,8 +137,10 @@ export const reissueRefund =
     if (owed && purchase) addRefund(session, purchase, owed.amountMinor, now);
   };
 
+/** A deleted account has left no plate to send, so its correction is given up. */
 export function resendCorrection(session: SessionRecord): void {
-  if (session.registryRefusal !== null) session.registryWanted++;
+  if (isAnonymised(session)) session.registryRefusal = null;
+  else if (session.registryRefusal !== null) session.registryWanted++;
 }
 
 /** Money that moved with no time granted always goes back in full. */

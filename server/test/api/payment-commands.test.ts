@@ -84,3 +84,20 @@ test("a refused correction costs the driver nothing, and the operator can send i
     ALL_CLEAR,
   ]);
 });
+
+test("a deleted account's correction is left to the operator, and not sent without its plate", async () => {
+  const driver = await registerDriver(backend);
+  const session = await driver.park();
+  intercept("registryGateway", "put", session.id, async () => ({
+    status: "refused",
+    reason: "Locked",
+  }));
+  const { endedEarlyAt } = (await driver.end(session)).body;
+  expect((await driver.delete("/me")).status).toBe(200);
+  expect(await run("payments")).toContain(session.id);
+
+  const advice = await run("retry-correction", session.id);
+  expect(registration(session).plate).toBe("1AB2345");
+  expect(advice).toMatch(new RegExp(`deleted.*${endedEarlyAt}`, "s"));
+  expect(await run("payments")).toBe(ALL_CLEAR);
+});
