@@ -42,3 +42,11 @@ test("reads several feeds, each with its own header", () => {
     { url: "https://b.example/gbfs.json" },
   ]);
 });
+
+test.each([
+  ["orloj://", "orloj://link"],
+  ["https://app.example/", "https://app.example/link"],
+  ["https://app.example", "https://app.example/link"],
+])("a path put after APP_URL=%s stays within the app", (APP_URL, address) => {
+  expect(`${readSettings({ ...complete, APP_URL }).APP_URL}link`).toBe(address);
+});

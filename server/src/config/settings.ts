@@ -53,7 +53,8 @@ export const settingRules: Record<keyof Settings, Joi.Schema> = {
   HOST: Joi.string().default("127.0.0.1"),
   PORT: Joi.number().port().default(3000),
   PUBLIC_URL: webAddress.required(),
-  APP_URL: Joi.string().default("orloj://"),
+  // Paths are put straight after it, so without the slash they would lengthen its host name.
+  APP_URL: Joi.string().replace(/[^/]$/, "$&/").default("orloj://"),
   TRUSTED_PROXIES: list.default(["loopback"]),
   CORS_ORIGINS: list.default([]),
   REQUESTS_PER_MINUTE: count.default(6000),
