@@ -14,11 +14,11 @@ import type { CardRepository, OwnedCard } from "../repositories/card.repository"
 import type { SessionRepository } from "../repositories/session.repository";
 import type { UserRepository } from "../repositories/user.repository";
 
-/** Keeps trying for about a month. */
+/** Keeps trying for two weeks, after which the queue drops any job. */
 export const REVOKE_CARD: JobKind<{ token: string }> = {
   name: "revoke-card",
   timeLimitSec: 120,
-  retries: 45_000,
+  retries: 20_000,
   retryDelaySec: 60,
 };
 
