@@ -26,6 +26,9 @@ export const uuid = Joi.string()
   .pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
   .message("{#label} must be a UUID");
 
+/** A timetable's own id of a stop, line or trip. */
+export const feedId = Joi.string().max(255);
+
 /** One line that a person typed. PostgreSQL can store neither NUL nor half a surrogate pair. */
 export const typedText = (maxLength: number): Joi.StringSchema =>
   Joi.string()

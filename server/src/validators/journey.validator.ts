@@ -5,12 +5,11 @@ import {
   type RideQuery,
 } from "@orloj/common";
 import Joi from "joi";
-import { instant, typedText } from "./general.validator";
+import { feedId, instant, typedText } from "./general.validator";
 
 const LONGEST_STAY_MIN = 31 * 24 * 60;
 
 const place = typedText(PLACE_QUERY_MAX_LENGTH);
-const feedId = Joi.string().max(255);
 const errand = { from: place.empty(""), to: place.required(), toStopId: feedId, departAt: instant };
 
 export const journeyQuery = Joi.object<JourneyQuery, true>({

@@ -6,9 +6,7 @@ import type {
   StopTimetableQuery,
 } from "@orloj/common";
 import Joi from "joi";
-import { bbox, calendarDate, typedText } from "./general.validator";
-
-const feedId = Joi.string().max(255);
+import { bbox, calendarDate, feedId, typedText } from "./general.validator";
 
 export const byFeedId = Joi.object<ById, true>({ id: feedId.required() });
 
