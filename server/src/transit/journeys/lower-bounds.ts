@@ -1,5 +1,4 @@
-import type { Seconds } from "../timetable-data";
-import { aboardNode, boardingNode } from "./best-case";
+import type { Seconds, StopIndex } from "../timetable-data";
 import type { Graph } from "./graph";
 import { HORIZON, NEVER } from "./search-time";
 import type { Approach } from "./walking";
@@ -8,8 +7,14 @@ import type { Approach } from "./walking";
 const DETOUR_SEC: Seconds = 300;
 const NONE = 0;
 
+// A stop has two nodes: one for those who ride in, and one for those who are about to ride out.
+const ABOARD = 0;
+const BOARDING = 1;
+export const aboardNode = (stop: StopIndex): number => (stop << 1) | ABOARD;
+export const boardingNode = (stop: StopIndex): number => (stop << 1) | BOARDING;
+
 /**
- * The least time in which the goal could be reached from each node of the best-case graph.
+ * The least time in which the goal could be reached from each node if nobody ever waited.
  * It is Dijkstra's algorithm with a bucket for each second, which beats a heap several times over.
  */
 export class LowerBounds {
@@ -17,63 +22,72 @@ export class LowerBounds {
   /** The least that the whole journey could take, or `NEVER`. */
   journeySec: Seconds = NEVER;
 
-  readonly #startSecs;
+  readonly #changes;
   // Each bucket is a linked list of entries, which are numbered from 1.
   readonly #buckets = new Int32Array(HORIZON);
   readonly #entryNodes;
   readonly #nextEntries;
+  #entryCount = 0;
+  #lastBucket = 0;
 
-  constructor({ firstEdges, targets }: Graph) {
-    const nodeCount = firstEdges.length - 1;
-    this.secs = new Int32Array(nodeCount);
-    this.#startSecs = new Int32Array(nodeCount).fill(NEVER);
-    this.#entryNodes = new Int32Array(targets.length + nodeCount + 1);
+  /** The edges of both graphs point against the search, as distances spread from its goal. */
+  constructor(hops: Graph, changes: Graph) {
+    this.#changes = changes;
+    this.secs = new Int32Array(2 * hops.firstEdges.length);
+    this.#entryNodes = new Int32Array(
+      this.secs.length + hops.targets.length + changes.targets.length,
+    );
     this.#nextEntries = new Int32Array(this.#entryNodes.length);
   }
 
-  measure({ firstEdges, targets, secs: edgeSecs }: Graph, starts: Approach[], goals: Approach[]) {
+  /** `startSecs` is by stop. */
+  measure(hops: Graph, startSecs: Int32Array, goals: Approach[]): void {
     const { secs } = this;
-    const startSecs = this.#startSecs;
     const buckets = this.#buckets;
-    const entryNodes = this.#entryNodes;
-    const nextEntries = this.#nextEntries;
-    let entryCount = 0;
-    let lastBucket = 0;
-
-    const reach = (node: number, sec: Seconds) => {
-      if (sec >= secs[node]!) return;
-      secs[node] = sec;
-      entryNodes[++entryCount] = node;
-      nextEntries[entryCount] = buckets[sec]!;
-      buckets[sec] = entryCount;
-      if (sec > lastBucket) lastBucket = sec;
-    };
-
+    this.#entryCount = this.#lastBucket = 0;
     secs.fill(HORIZON);
-    for (const { stop, sec } of goals) reach(aboardNode(stop), sec);
-    for (const { stop, sec } of starts) startSecs[boardingNode(stop)] = sec;
+    for (const { stop, sec } of goals) this.#reach(aboardNode(stop), sec);
 
     let journeySec = NEVER;
     let radius = 0;
-    for (; radius <= lastBucket && radius < journeySec + DETOUR_SEC; radius++) {
+    for (; radius <= this.#lastBucket && radius < journeySec + DETOUR_SEC; radius++) {
       for (let entry = buckets[radius]!; entry !== NONE; entry = buckets[radius]!) {
-        buckets[radius] = nextEntries[entry]!;
-        const node = entryNodes[entry]!;
+        buckets[radius] = this.#nextEntries[entry]!;
+        const node = this.#entryNodes[entry]!;
         if (secs[node] !== radius) continue;
-        journeySec = Math.min(journeySec, startSecs[node]! + radius);
-        const end = firstEdges[node + 1]!;
-        for (let edge = firstEdges[node]!; edge < end; edge++) {
-          reach(targets[edge]!, radius + edgeSecs[edge]!);
+        const stop = node >> 1;
+        if (node === aboardNode(stop)) this.#spread(hops, stop, radius, BOARDING);
+        else {
+          journeySec = Math.min(journeySec, startSecs[stop]! + radius);
+          // Whoever is aboard already needs no time to change.
+          this.#reach(aboardNode(stop), radius);
+          this.#spread(this.#changes, stop, radius, ABOARD);
         }
       }
     }
 
-    if (radius <= lastBucket) {
+    if (radius <= this.#lastBucket) {
       // Of the nodes that weren't settled, only this much is known.
       for (let node = 0; node < secs.length; node++) secs[node] = Math.min(secs[node]!, radius);
-      buckets.fill(NONE, radius, lastBucket + 1);
+      buckets.fill(NONE, radius, this.#lastBucket + 1);
     }
-    for (const { stop } of starts) startSecs[boardingNode(stop)] = NEVER;
     this.journeySec = journeySec;
+  }
+
+  #spread({ firstEdges, targets, secs }: Graph, from: StopIndex, sec: Seconds, kind: number): void {
+    const end = firstEdges[from + 1]!;
+    for (let edge = firstEdges[from]!; edge < end; edge++) {
+      this.#reach((targets[edge]! << 1) | kind, sec + secs[edge]!);
+    }
+  }
+
+  #reach(node: number, sec: Seconds): void {
+    if (sec >= this.secs[node]!) return;
+    this.secs[node] = sec;
+    const entry = ++this.#entryCount;
+    this.#entryNodes[entry] = node;
+    this.#nextEntries[entry] = this.#buckets[sec]!;
+    this.#buckets[sec] = entry;
+    if (sec > this.#lastBucket) this.#lastBucket = sec;
   }
 }

@@ -5,12 +5,12 @@ import type { LiveState } from "../live/live-state";
 import { entryOf } from "../map-entry";
 import type { ServiceDay } from "../service-day";
 import type { Timetable } from "../timetable";
-import { bestCaseGraph, quickestHops, withLiveHops } from "./best-case";
 import { Changes } from "./changes";
 import { Courses } from "./courses";
 import { LiveTables } from "./live-tables";
 import { LowerBounds } from "./lower-bounds";
-import { onwardChanges } from "./onward-changes";
+import { onwardChanges, quickestChanges } from "./onward-changes";
+import { QuickestHops } from "./quickest-hops";
 import { throughTripsOn } from "./through-trips";
 import { Walking } from "./walking";
 import type { Workspace } from "./workspace";
@@ -25,7 +25,7 @@ function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value 
  * a live state go when it goes, so no run of requests can make them pile up.
  */
 export function deriveNetwork(timetable: Timetable) {
-  const hops = remembered(quickestHops);
+  const hops = remembered((direction: Direction) => new QuickestHops(timetable, direction));
   const walking = remembered((stepFree: boolean) => new Walking(timetable, stepFree));
   const changes = remembered((stepFree: boolean) => new Changes(timetable, walking(stepFree)));
   const live = onceEach((state: LiveState) => new LiveTables(timetable, state));
@@ -35,16 +35,14 @@ export function deriveNetwork(timetable: Timetable) {
     courses: new Courses(timetable, direction),
     throughTripsOn: onceEach((day: ServiceDay) => throughTripsOn(timetable, day, direction)),
     graphs: remembered((stepFree: boolean) => {
-      const scheduled = bestCaseGraph(hops(timetable), changes(stepFree), direction);
-      return {
-        onward: onwardChanges(changes(stepFree), direction),
-        lowerBoundsIn: onceEach((_workspace: Workspace) => new LowerBounds(scheduled)),
-        bestCase: onceEach((tables: LiveTables) =>
-          withLiveHops(scheduled, timetable, tables, direction),
-        ),
-      };
+      const onward = onwardChanges(changes(stepFree), direction);
+      const quickest = quickestChanges(changes(stepFree), direction);
+      const lowerBoundsIn = onceEach(
+        (_workspace: Workspace) => new LowerBounds(hops(direction).graph, quickest),
+      );
+      return { onward, lowerBoundsIn };
     }),
   }));
 
-  return { walking, changes, live, facing };
+  return { walking, changes, hops, live, facing };
 }

@@ -2,7 +2,7 @@ import { FORWARD, type Direction } from "../direction";
 import { entryOf } from "../map-entry";
 import type { Seconds, StopIndex, TripIndex } from "../timetable-data";
 import type { Changes } from "./changes";
-import { buildGraph, forEachEdge, type Graph } from "./graph";
+import { buildGraph, forEachEdge, type AddEdge, type Graph } from "./graph";
 import { NEVER } from "./search-time";
 
 /** Departures from `to` within `withinSec` of leaving a vehicle `at` need checking one by one. */
@@ -48,4 +48,17 @@ export function onwardChanges(
   const mirrored = () =>
     buildGraph(stopCount, (add) => forEachEdge(common, (from, to, sec) => add(to, from, sec)));
   return { common: isForward ? common : mirrored(), ruledByTrip, ruledByStop };
+}
+
+/** Each change between two stops at its quickest for any trips. Edges point against the search. */
+export function quickestChanges(changes: Changes, direction: Direction): Graph {
+  return buildGraph(changes.common.firstEdges.length - 1, (add) => {
+    const addBack: AddEdge = (from, to, sec) => {
+      if (from === to || sec === Infinity) return;
+      if (direction === FORWARD) add(to, from, sec);
+      else add(from, to, sec);
+    };
+    forEachEdge(changes.common, addBack);
+    for (const { from, to, leastSec } of changes.ruledPairs) addBack(from, to, leastSec);
+  });
 }

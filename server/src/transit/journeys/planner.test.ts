@@ -234,6 +234,20 @@ describe("live news", () => {
     expect(unknown.sections[0].delaySec).toBeUndefined();
   });
 
+  test("a vehicle that is hours late counts where only slow ones are due by then", () => {
+    const feed = {
+      trips: [
+        trip("express", "A 06:00, B 06:05, C 06:10"),
+        ...[10, 20, 30, 40].map((minute) =>
+          trip(`slow${minute}`, `A 10:${minute}, C 11:${minute}`),
+        ),
+        trip("last", "A 11:05, C 12:05"),
+      ],
+    };
+    const journeys = plan(feed, { at: "10:04", news: { express: { lateSec: 5 * 3600 } } });
+    expect(tripsOf(journeys)).toContain("express");
+  });
+
   test("no journey uses a cancelled trip, or a stop that its trip skips", () => {
     const withNews = (one) => plan({ trips }, { at: "08:45", news: { one } });
     for (const news of [{ cancelled: true }, { skippedCalls: [0] }, { skippedCalls: [2] }]) {

@@ -70,7 +70,7 @@ export class Planner {
     const atMs = (arriveBy ? Math.floor : Math.ceil)(request.atMs / SECOND_MS) * SECOND_MS;
     const walking = this.#network.walking(stepFree);
     const live = this.#network.live(request.live);
-    const { onward, lowerBoundsIn, bestCase } = this.#network.facing(direction).graphs(stepFree);
+    const { onward, lowerBoundsIn } = this.#network.facing(direction).graphs(stepFree);
     const trafficFrom = (atMs: number, direction: Direction) => {
       const { boards, throughTripsOn } = this.#network.facing(direction);
       return new Traffic({ timetable, boards, live, throughTripsOn, direction, stepFree, atMs });
@@ -80,8 +80,7 @@ export class Planner {
     const entries = walking.approaches(origin, "fromStreet");
     const exits = walking.approaches(destination, "toStreet");
     const [starts, goals] = arriveBy ? [exits, entries] : [entries, exits];
-    const lowerBounds = lowerBoundsIn(workspace);
-    lowerBounds.measure(bestCase(live), starts, goals);
+    workspace.placeEnds(starts, goals);
 
     return {
       traffic: trafficFrom(atMs, direction),
@@ -91,7 +90,8 @@ export class Planner {
       onward,
       starts,
       goals,
-      lowerBounds,
+      hops: this.#network.hops(direction),
+      lowerBounds: lowerBoundsIn(workspace),
       tighten: byPossibleEnds(goals, () => trafficFrom(horizonMs, arriveBy ? FORWARD : BACKWARD)),
       workspace,
     };
@@ -113,6 +113,7 @@ export class Planner {
   *#prepare(): Generator {
     yield this.#network.walking(false);
     yield this.#network.changes(false);
+    yield this.#network.hops(FORWARD);
     const { boards, graphs } = this.#network.facing(FORWARD);
     yield boards;
     yield graphs(false);

@@ -9,6 +9,8 @@ import type { Run } from "./traffic";
 
 /** By day, waiting seldom adds more than this to a journey's best case. */
 const USUAL_WAITING_SEC: Seconds = 20 * 60;
+/** Nearly every search in the city looks no further ahead than this. */
+const USUAL_SPAN_SEC: Seconds = 3 * 3600;
 
 interface FirstDeparture extends Run {
   stop: StopIndex;
@@ -58,7 +60,7 @@ export function* searchRange(
  */
 function* searchLater(space: SearchSpace, start: SearchTime) {
   for (let spareSec = USUAL_WAITING_SEC + PATIENCE_SEC; ;) {
-    const bestCase = start + space.lowerBounds.journeySec;
+    const bestCase = bestCaseEnd(space, start, spareSec);
     const limit = Math.min(HORIZON, bestCase + spareSec);
     const rounds = new Rounds(space, limit);
     for (const { stop, sec } of space.starts) {
@@ -71,6 +73,19 @@ function* searchLater(space: SearchSpace, start: SearchTime) {
     if (limit === HORIZON || laterEnd + PATIENCE_SEC <= limit) return { rounds, laterEnd };
     spareSec = laterEnd === NEVER ? 2 * spareSec : laterEnd + PATIENCE_SEC - bestCase;
   }
+}
+
+/** Bounds are tighter over a few hours than over a day, so they are measured again if need be. */
+function bestCaseEnd(space: SearchSpace, start: SearchTime, spareSec: Seconds): SearchTime {
+  const { traffic, hops, lowerBounds, workspace, goals } = space;
+  for (const until of [USUAL_SPAN_SEC, HORIZON]) {
+    if (workspace.boundedUntil < until) {
+      lowerBounds.measure(hops.until(until, traffic), workspace.startSecs, goals);
+      workspace.boundedUntil = until;
+    }
+    if (start + lowerBounds.journeySec + spareSec <= until) break;
+  }
+  return start + lowerBounds.journeySec;
 }
 
 /** What leaves the stops around the start, listed under the second at which one must set out. */

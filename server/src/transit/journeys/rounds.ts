@@ -1,8 +1,8 @@
 import { FORWARD, signed } from "../direction";
 import type { CallIndex, StopIndex, TripIndex } from "../timetable-data";
-import { aboardNode, boardingNode } from "./best-case";
 import { FinishLine, type Finish } from "./finish-line";
 import type { Boarding } from "./itinerary";
+import { aboardNode, boardingNode } from "./lower-bounds";
 import type { RuledChange } from "./onward-changes";
 import type { SearchSpace } from "./search-space";
 import { NEVER, type SearchTime } from "./search-time";
@@ -38,8 +38,7 @@ export class Rounds {
     this.#remaining = space.lowerBounds.secs;
     this.#workspace = workspace;
     this.#finishLine = new FinishLine(limit, space.tighten);
-    const runCount = traffic.days.length * traffic.timetable.trips.ids.length;
-    workspace.reset(runCount, space.starts, space.goals);
+    workspace.clearLabels(traffic.days.length * traffic.timetable.trips.ids.length);
   }
 
   /** From when on a first vehicle that leaves the stop is of no use. */

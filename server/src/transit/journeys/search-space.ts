@@ -3,6 +3,7 @@ import type { Courses } from "./courses";
 import type { LowerBounds } from "./lower-bounds";
 import type { OnwardChanges } from "./onward-changes";
 import type { Tighten } from "./possible-ends";
+import type { QuickestHops } from "./quickest-hops";
 import type { Traffic } from "./traffic";
 import type { Approach, Walking } from "./walking";
 import type { Workspace } from "./workspace";
@@ -16,6 +17,7 @@ export interface SearchSpace {
   onward: OnwardChanges;
   starts: Approach[];
   goals: Approach[];
+  hops: QuickestHops;
   lowerBounds: LowerBounds;
   tighten: Tighten;
   workspace: Workspace;

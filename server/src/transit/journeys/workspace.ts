@@ -1,6 +1,6 @@
 import type { Boarding } from "./itinerary";
 import { RoundLabels } from "./round-labels";
-import { NEVER } from "./search-time";
+import { NEVER, type SearchTime } from "./search-time";
 import type { CallIndex, StopIndex } from "../timetable-data";
 import type { Approach } from "./walking";
 
@@ -49,6 +49,8 @@ export class Workspace {
   /** By stop: the walk from the start and to the goal, or `NEVER`. */
   readonly startSecs;
   readonly goalSecs;
+  /** The lower bounds hold for journeys that end by this time. */
+  boundedUntil: SearchTime = 0;
 
   constructor(stopCount: number) {
     this.arrivals = new RoundLabels(stopCount);
@@ -60,12 +62,16 @@ export class Workspace {
     this.goalSecs = new Int32Array(stopCount);
   }
 
-  reset(runCount: number, starts: Approach[], goals: Approach[]): void {
-    if (this.boarded.keyCount < runCount) this.boarded = new RoundLabels(runCount);
-    for (const labels of [this.arrivals, this.readiness, this.boarded]) labels.clear();
+  placeEnds(starts: Approach[], goals: Approach[]): void {
+    this.boundedUntil = 0;
     this.startSecs.fill(NEVER);
     this.goalSecs.fill(NEVER);
     for (const { stop, sec } of starts) this.startSecs[stop] = sec;
     for (const { stop, sec } of goals) this.goalSecs[stop] = sec;
+  }
+
+  clearLabels(runCount: number): void {
+    if (this.boarded.keyCount < runCount) this.boarded = new RoundLabels(runCount);
+    for (const labels of [this.arrivals, this.readiness, this.boarded]) labels.clear();
   }
 }
