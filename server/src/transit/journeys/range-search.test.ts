@@ -86,7 +86,11 @@ describe.each([
             (one) => one.trip.trip_id === section.tripId && one.calls.some(isEntry),
           );
           const staysAboard = section.connection === "stayAboard";
-          return { run, staysAboard, entry: run.calls.find(isEntry), exit: run.calls.find(isExit) };
+          // A delay can bring two calls at one stop to the same second.
+          const [entries, exits] = [run.calls.filter(isEntry), run.calls.filter(isExit)];
+          const entry = entries.find(({ picksUp }) => picksUp) ?? entries[0];
+          const exit = exits.find(({ setsDown }) => setsDown) ?? exits[0];
+          return { run, staysAboard, entry, exit };
         });
         const canBeMade = rides.every(({ run, entry, exit, staysAboard }, at) => {
           const [before, after] = [rides[at - 1], rides[at + 1]];
