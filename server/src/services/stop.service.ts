@@ -18,11 +18,9 @@ import {
   departuresBetween,
   nextDepartures,
   type Board,
-  type BoardRow,
   type BoardSources,
 } from "../transit/departures";
 import { onceEach } from "../search/once-each";
-import { entryOf } from "../transit/map-entry";
 import { StopSearch, stopsNear } from "../transit/stop-search";
 import type { Timetable } from "../transit/timetable";
 import type { StopGroup } from "../transit/timetable-data";
@@ -39,7 +37,6 @@ interface Dependencies {
   placeService: PlaceService;
 }
 
-const RECENT_DAYS_KEPT = 12;
 const SEARCH_RESULTS = 20;
 const USUAL_DEPARTURE_COUNT = 20;
 
@@ -49,7 +46,6 @@ export class StopService {
   readonly #tripUpdates;
   readonly #alerts;
   readonly #places;
-  readonly #recentDays = onceEach(() => onceEach(() => new Map<string, BoardRow[]>()));
   readonly #searchOf = onceEach(({ groups }: Timetable) => new StopSearch(groups));
 
   constructor({
@@ -71,11 +67,11 @@ export class StopService {
     const groups = this.#searchOf(timetable).find(q, SEARCH_RESULTS);
     // A visitor types "airport", which only the list of places knows.
     const [place] = groups.length === 0 ? this.#places.suggest({ q }) : [];
-    if (!place) return groups.map((group) => summarise(timetable, group));
+    if (!place) return groups.map(summaryIn(timetable));
 
     const near = { name: place.name, nameEn: place.nameEn };
     return stopsNear(timetable.groups, place).map((group) => ({
-      ...summarise(timetable, group),
+      ...summaryIn(timetable)(group),
       near,
     }));
   }
@@ -88,13 +84,13 @@ export class StopService {
     const { timetable, group } = sources;
     return {
       stopId: id,
-      stop: summarise(timetable, group),
+      stop: summaryIn(timetable)(group),
       date,
       covered: timetable.covers(date),
       validFrom: timetable.validFrom,
       validUntil: timetable.validUntil,
       alerts: this.#alerts.forStop(group),
-      departures: this.#departuresOn(date, sources),
+      departures: departuresBetween(sources, midnightMs(date), midnightMs(addDays(date, 1))),
     };
   }
 
@@ -107,21 +103,11 @@ export class StopService {
     const now = this.#clock.now();
     return {
       stopId: id,
-      stop: summarise(timetable, group),
+      stop: summaryIn(timetable)(group),
       covered: timetable.covers(pragueDate(now)),
       alerts: this.#alerts.forStop(group),
       departures: nextDepartures(sources, now.getTime(), limit),
     };
-  }
-
-  /** A busy stop's day is the dearest to list and the most asked for, so it's kept until news comes. */
-  #departuresOn(date: CalendarDate, sources: BoardSources): BoardRow[] {
-    const recent = this.#recentDays(sources.timetable)(sources.liveState);
-    return entryOf(recent, `${date} ${sources.group.stops.join()}`, () => {
-      if (recent.size >= RECENT_DAYS_KEPT) recent.clear();
-      const untilMs = pragueInstant(addDays(date, 1)).getTime();
-      return departuresBetween(sources, pragueInstant(date).getTime(), untilMs);
-    });
   }
 
   #sourcesFor(id: string): BoardSources {
@@ -132,9 +118,11 @@ export class StopService {
   }
 }
 
-function summarise(
-  { lineMarks }: Timetable,
-  { id, name, lat, lon, lines }: StopGroup,
-): StopSummary {
-  return { id, name, lat, lon, lines: lines.flatMap((line) => lineMarks[line] ?? []) };
-}
+const midnightMs = (date: CalendarDate): number => pragueInstant(date).getTime();
+
+/** Always the same object, so that its JSON is written only once. */
+const summaryIn = onceEach(({ lineMarks }: Timetable) =>
+  onceEach(({ id, name, lat, lon, lines }: StopGroup): StopSummary => {
+    return { id, name, lat, lon, lines: lines.flatMap((line) => lineMarks[line] ?? []) };
+  }),
+);

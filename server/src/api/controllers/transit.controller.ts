@@ -13,7 +13,7 @@ interface Dependencies {
   tripUpdateService: TripUpdateService;
 }
 
-const writeVehicles = jsonListWriter();
+const writeRecords = jsonListWriter();
 
 export class TransitController {
   readonly #lines;
@@ -36,7 +36,8 @@ export class TransitController {
 
   getLine: Handler<"GET /lines/:id"> = ({ params }) => this.#lines.get(params);
 
-  searchStops: Handler<"GET /stops"> = ({ query }) => this.#stops.search(query);
+  searchStops: Handler<"GET /stops"> = ({ query }) =>
+    new JsonText(writeRecords(this.#stops.search(query)));
 
   getTimetable: Handler<"GET /stops/:id/timetable"> = ({ params, query }) =>
     new JsonText(boardJson(this.#stops.timetable({ ...params, ...query })));
@@ -45,5 +46,5 @@ export class TransitController {
     new JsonText(boardJson(this.#stops.nextDepartures({ ...params, ...query })));
 
   listVehicles: Handler<"GET /live"> = ({ query }) =>
-    new JsonText(writeVehicles(this.#vehicles.list(query)));
+    new JsonText(writeRecords(this.#vehicles.list(query)));
 }
