@@ -1,5 +1,6 @@
 import { systemClock } from "@orloj/common";
 import { maybeCompleteAuthSession } from "expo-web-browser";
+import { enableScreens } from "react-native-screens";
 import { startDevApp } from "../stand-ins/device/dev-app";
 import { BrowserDateTimePicker } from "./browser-date-time-picker";
 import { createBrowserGeofences } from "./browser-geofences";
@@ -9,6 +10,8 @@ import { createBrowserMap } from "./map";
 
 async function start(): Promise<void> {
   const serverUrl = (await (await fetch("/server-address.json")).json()) as string;
+  // As on a phone, a tab that isn't in front is then neither laid out nor painted.
+  enableScreens();
   startDevApp({
     serverUrl,
     deviceClock: systemClock,
