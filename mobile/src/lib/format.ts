@@ -13,15 +13,18 @@ import {
 import type { TFunction } from "i18next";
 
 const NBSP = "\u00a0";
-const tenthsIn = (locale: Locale) => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-const TENTHS = { cs: tenthsIn("cs"), en: tenthsIn("en") };
 
 export type Format = ReturnType<typeof createFormat>;
 
 /** Times are Prague's on any phone. Names come from the catalogue, as Hermes' own vary by system. */
 export function createFormat(locale: Locale, t: TFunction, clock: Clock) {
-  const nameFrom = (list: "weekdays" | "months" | "shortMonths", index: number) =>
-    t(`time.${list}`).split("_")[index] ?? "";
+  const tenths = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const names = {
+    weekdays: t("time.weekdays").split("_"),
+    months: t("time.months").split("_"),
+    shortMonths: t("time.shortMonths").split("_"),
+  };
+  const nameFrom = (list: keyof typeof names, index: number) => names[list][index] ?? "";
 
   /** Monday is 1. */
   const weekday = (isoWeekday: number) => nameFrom("weekdays", isoWeekday - 1);
@@ -51,7 +54,11 @@ export function createFormat(locale: Locale, t: TFunction, clock: Clock) {
     clockTime,
     date,
     money: (minor: number) => formatMoney(minor, locale),
-    month: (when: When) => `${nameFrom("months", inPrague(when).month())} ${inPrague(when).year()}`,
+
+    month(when: When): string {
+      const day = inPrague(when);
+      return `${nameFrom("months", day.month())} ${day.year()}`;
+    },
 
     /** "Today", "Tomorrow" or the date. */
     day(day: CalendarDate): string {
@@ -78,7 +85,7 @@ export function createFormat(locale: Locale, t: TFunction, clock: Clock) {
     distance(metres: number): string {
       if (metres < 995)
         return `${metres < 100 ? Math.round(metres) : Math.round(metres / 10) * 10}${NBSP}m`;
-      return `${TENTHS[locale].format(metres / 1000)}${NBSP}km`;
+      return `${tenths.format(metres / 1000)}${NBSP}km`;
     },
 
     /** "just now" or "5 min ago". */

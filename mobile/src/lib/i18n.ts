@@ -1,6 +1,7 @@
 // Hermes lacks Intl.PluralRules, without which Czech plurals come out wrong.
 import "intl-pluralrules";
-import { createInstance } from "i18next";
+import type { Locale } from "@orloj/common";
+import { createInstance, type FlatNamespace, type TFunction } from "i18next";
 import { cs } from "@/locales/cs";
 import { en } from "@/locales/en";
 import { useAppearance } from "./appearance";
@@ -26,3 +27,17 @@ void i18n.init({
 useAppearance.subscribe(({ language }) => {
   if (language !== i18n.language) void i18n.changeLanguage(language);
 });
+
+type Translate = (key: string, values?: object) => string;
+const translators = new Map<string, Translate>();
+
+/** A `t` that looks each plain text up only once. */
+export function rememberingT<Name extends FlatNamespace>(language: Locale, namespace: Name) {
+  const id = `${language}:${namespace}`;
+  if (!translators.has(id)) {
+    const t = i18n.getFixedT(language, namespace) as unknown as Translate;
+    const texts: Record<string, string> = {};
+    translators.set(id, (key, values) => (values ? t(key, values) : (texts[key] ??= t(key))));
+  }
+  return translators.get(id) as unknown as TFunction<Name>;
+}
