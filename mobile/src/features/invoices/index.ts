@@ -1,2 +1,2 @@
-export { useLoadInvoicesAhead } from "./api/invoices";
+export { usePrefetchInvoices } from "./api/invoices";
 export { invoicesFeature } from "./feature";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/page";
 import { Row, RowGroup } from "@/components/row";
-import { useLoadInvoicesAhead } from "@/features/invoices";
+import { usePrefetchInvoices } from "@/features/invoices";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useSignedIn } from "@/hooks/use-signed-in";
 import { AppearanceSettings } from "../components/appearance-settings";
@@ -20,7 +20,7 @@ export function AccountPage() {
   const { t } = useTranslation(["account", "general"]);
   const navigation = useAppNavigation();
   const signedIn = useSignedIn();
-  const loadInvoices = useLoadInvoicesAhead();
+  usePrefetchInvoices();
 
   return (
     // The key starts the next user at the top, and not where the last one signed out.
@@ -33,7 +33,6 @@ export function AccountPage() {
               key={page}
               icon={icon}
               title={t(`pages.${page}`)}
-              onPressIn={page === "Invoices" ? loadInvoices : undefined}
               onPress={() => navigation.navigate(page)}
             />
           ))}

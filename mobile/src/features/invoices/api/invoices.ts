@@ -1,8 +1,8 @@
 import { SECOND_MS, type Invoice } from "@orloj/common";
 import { infiniteQueryOptions, useInfiniteQuery, useMutation } from "@tanstack/react-query";
-import { useLoadAhead } from "@/hooks/use-prefetch";
+import { usePrefetch } from "@/hooks/use-prefetch";
 import { useRuntime } from "@/hooks/use-runtime";
-import { useSignedIn } from "@/hooks/use-signed-in";
+import { useSignedIn, useUserId } from "@/hooks/use-signed-in";
 import type { Api } from "@/lib/api/api";
 import { joinPages, PERSONAL } from "@/lib/query-cache";
 import { useOutcomeToasts } from "../hooks/use-outcome-toasts";
@@ -19,9 +19,15 @@ const invoicesQuery = (api: Api, sessionId?: string) =>
     getNextPageParam: (page) => page[PAGE_SIZE - 1]?.id,
   });
 
-export function useLoadInvoicesAhead(): () => void {
+/** Gets the list ready from a page that leads to it and loads nothing of its own. */
+export function usePrefetchInvoices(): void {
   const { api } = useRuntime();
-  return useLoadAhead((client) => client.infiniteQuery(invoicesQuery(api)));
+  const userId = useUserId();
+  usePrefetch(
+    [userId],
+    (client) => (userId ? client.infiniteQuery(invoicesQuery(api)) : undefined),
+    0,
+  );
 }
 
 /** Newest first, all of them or those of one session. */

@@ -20,6 +20,7 @@ import { withStatuses, type LiveJourney } from "../lib/live-journey";
 
 const PLANS = "journeys";
 const REFRESH_MS = 30 * SECOND_MS;
+const PLANNED_AHEAD_FOR_MS = 5 * SECOND_MS;
 
 const placesOf = ({ origin, destination }: JourneyEnds) => ({
   from: coordinatesOf(origin),
@@ -62,7 +63,10 @@ function optionsQuery(
 export function useLoadJourneysAhead(): (ends: JourneyEnds) => void {
   const { api } = useRuntime();
   return useLoadAhead((client, ends) =>
-    client.infiniteQuery(optionsQuery(api, ends, {}, useJourneyPreferences.getState())),
+    client.infiniteQuery({
+      ...optionsQuery(api, ends, {}, useJourneyPreferences.getState()),
+      staleTime: PLANNED_AHEAD_FOR_MS,
+    }),
   );
 }
 

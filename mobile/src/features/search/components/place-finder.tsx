@@ -7,11 +7,15 @@ import { RowGroup } from "@/components/row";
 import { SearchField } from "@/components/search-field";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { usePosition } from "@/hooks/use-position";
+import { usePrefetch } from "@/hooks/use-prefetch";
 import { useSuggestions } from "../api/suggestions";
 import { useKnownPlaces } from "../lib/known-places";
 import { knownFirst, placeKey } from "../lib/place-lists";
 import { PlaceRow, type PlaceHandlers } from "./place-row";
 import { RecentPlaces } from "./recent-places";
+
+const TELLING_LETTERS = 4;
+const TYPING_PAUSE_MS = 200;
 
 interface Props extends PlaceHandlers {
   label: string;
@@ -29,6 +33,15 @@ export function PlaceFinder({ label, children, ...handlers }: Props) {
   const { home, work, recents } = useKnownPlaces();
   const known = [home, work, ...recents].filter((place) => place !== null);
   const places = knownFirst(text, known, suggestions.data);
+
+  const likeliest = text.length >= TELLING_LETTERS ? places[0] : undefined;
+  usePrefetch(
+    [likeliest && placeKey(likeliest)],
+    () => {
+      if (likeliest) handlers.onLikely?.(likeliest);
+    },
+    TYPING_PAUSE_MS,
+  );
 
   async function pickBest() {
     if (text === "") return;

@@ -9,14 +9,14 @@ import { groupOf } from "../lib/place-groups";
 const MOST_LINES_NAMED = 5;
 
 export interface PlaceHandlers {
-  /** A finger has come down on the place, and will probably pick it. */
-  onTouch?: (place: Place) => void;
+  /** The place will probably be picked, as when a finger has come down on it. */
+  onLikely?: (place: Place) => void;
   onPick: (place: Place) => void;
 }
 
 export const PlaceRow = memo(function PlaceRow({
   place,
-  onTouch,
+  onLikely,
   onPick,
 }: PlaceHandlers & { place: Place }) {
   const t = useRowTranslation("search");
@@ -41,7 +41,7 @@ export const PlaceRow = memo(function PlaceRow({
       icon={group.icon}
       tone={place.stopId ? "accent" : "muted"}
       leading={zone && <ZoneTile type={zone.type} />}
-      onPressIn={() => onTouch?.(place)}
+      onPressIn={() => onLikely?.(place)}
       onPress={() => onPick(place)}
     />
   );

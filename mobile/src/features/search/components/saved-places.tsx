@@ -10,7 +10,7 @@ import type { PlaceHandlers } from "./place-row";
 
 const ICONS = { home: "home-outline", work: "briefcase-outline" } as const;
 
-export function SavedPlaces({ onTouch, onPick }: PlaceHandlers) {
+export function SavedPlaces({ onLikely, onPick }: PlaceHandlers) {
   const { t } = useTranslation("search");
   const navigation = useAppNavigation();
   const known = useKnownPlaces();
@@ -27,7 +27,7 @@ export function SavedPlaces({ onTouch, onPick }: PlaceHandlers) {
               title={t(`${savedAs}.name`)}
               subtitle={place?.name ?? t("addAddress")}
               trailing={place ? false : undefined}
-              onPressIn={() => place && onTouch?.(place)}
+              onPressIn={() => place && onLikely?.(place)}
               onPress={place ? () => onPick(place) : edit}
               style={styles.row}
             />

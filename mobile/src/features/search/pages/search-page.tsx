@@ -33,8 +33,8 @@ export function SearchPage() {
   }
 
   return (
-    <PlaceFinder label={t("whereTo")} onTouch={planAhead} onPick={open}>
-      <SavedPlaces onTouch={planAhead} onPick={travelTo} />
+    <PlaceFinder label={t("whereTo")} onLikely={planAhead} onPick={open}>
+      <SavedPlaces onLikely={planAhead} onPick={travelTo} />
     </PlaceFinder>
   );
 }
