@@ -7,6 +7,7 @@ import { Touchable } from "./touchable";
 interface Props extends ViewProps {
   /** Marks the most important card of a page. */
   lead?: boolean;
+  onPressIn?: () => void;
   onPress?: () => void;
 }
 

@@ -1,4 +1,5 @@
-import { addDays, MINUTE_MS, pragueDate, pragueInstant, type CalendarDate } from "@orloj/common";
+import { addDays, MINUTE_MS, pragueDate, type CalendarDate } from "@orloj/common";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "@/components/chip";
 import { PickerChip } from "@/components/picker-chip";
@@ -11,7 +12,7 @@ interface Props {
   onChange: (date: CalendarDate | undefined) => void;
 }
 
-export function DayChips({ date, onChange }: Props) {
+export const DayChips = memo(function DayChips({ date, onChange }: Props) {
   const { t } = useTranslation("transport");
   const format = useFormat();
   const today = pragueDate(useNow(MINUTE_MS));
@@ -40,9 +41,9 @@ export function DayChips({ date, onChange }: Props) {
         chosen={isFarDay}
         title={t("stop.chooseDate")}
         mode="date"
-        value={pragueInstant(date ?? today, "12:00")}
+        value={new Date(`${date ?? today}T12:00:00Z`)}
         onPick={(picked) => onChange(pragueDate(picked))}
       />
     </ChipRow>
   );
-}
+});

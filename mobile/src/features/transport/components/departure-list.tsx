@@ -1,14 +1,14 @@
-import { pragueDate } from "@orloj/common";
+import type { CalendarDate } from "@orloj/common";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { List } from "@/components/list";
 import { Section } from "@/components/section";
-import { Touchable } from "@/components/touchable";
 import { space } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
 import { themed } from "@/hooks/use-theme";
-import { expectedAt, leavesSoon, type BoardRow } from "../lib/board";
+import { useLoadLineAhead } from "../api/transit";
+import { dayOpenedBy, leavesSoon, type BoardRow } from "../lib/board";
 import { DepartureRow } from "./departure-row";
 
 interface Props {
@@ -25,35 +25,42 @@ export function DepartureList({ rows, now, header, whenEmpty }: Props) {
       data={rows}
       ListHeaderComponent={header}
       ListEmptyComponent={whenEmpty}
-      renderItem={({ item, index }) => <Entry row={item} before={rows[index - 1]} now={now} />}
+      renderItem={({ item: row, index }) => (
+        <Entry
+          row={row}
+          newDay={now === undefined ? undefined : dayOpenedBy(row, rows[index - 1], now)}
+          soon={now !== undefined && leavesSoon(row, now)}
+        />
+      )}
     />
   );
 }
 
-interface EntryProps extends Pick<Props, "now"> {
+interface EntryProps {
   row: BoardRow;
-  before: BoardRow | undefined;
+  newDay: CalendarDate | undefined;
+  soon: boolean;
 }
 
-const Entry = memo(function Entry({ row, before, now }: EntryProps) {
+const Entry = memo(function Entry({ row, newDay, soon }: EntryProps) {
   const styles = useStyles();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const day = pragueDate(expectedAt(row));
-  const opensDay = now !== undefined && day > pragueDate(before ? expectedAt(before) : now);
+  const loadLine = useLoadLineAhead();
   return (
     <>
-      {opensDay && (
+      {newDay !== undefined && (
         <View style={styles.day}>
-          <Section title={format.day(day)} />
+          <Section title={format.day(newDay)} />
         </View>
       )}
-      <Touchable
+      <DepartureRow
+        row={row}
+        soon={soon}
         style={styles.row}
+        onPressIn={() => loadLine(row.lineId)}
         onPress={() => navigation.push("Line", { lineId: row.lineId, headsign: row.headsign })}
-      >
-        <DepartureRow row={row} soon={now !== undefined && leavesSoon(row, now)} />
-      </Touchable>
+      />
     </>
   );
 });

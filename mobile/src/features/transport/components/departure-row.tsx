@@ -3,6 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
+import { Touchable, type TouchableProps } from "@/components/touchable";
 import { space } from "@/constants/metrics";
 import { useFormat } from "@/hooks/use-format";
 import { useRowTranslation } from "@/hooks/use-language";
@@ -12,13 +13,13 @@ import { DelayLabel } from "./delay-label";
 import { LineBadge } from "./line-badge";
 import { WheelchairMark } from "./wheelchair-mark";
 
-interface Props {
+interface Props extends Pick<TouchableProps, "style" | "onPressIn" | "onPress"> {
   row: BoardRow;
   /** It leaves soon enough for minutes to go and a delay to mean something. */
   soon: boolean;
 }
 
-export const DepartureRow = memo(function DepartureRow({ row, soon }: Props) {
+export const DepartureRow = memo(function DepartureRow({ row, soon, style, ...press }: Props) {
   const t = useRowTranslation("transport");
   const format = useFormat();
   const time = format.clockTime(row.at);
@@ -28,12 +29,11 @@ export const DepartureRow = memo(function DepartureRow({ row, soon }: Props) {
     countsDown && time,
     row.platform && t("platform", { platform: row.platform }),
   ].filter(Boolean);
+  const Frame = press.onPress ? Touchable : View;
 
   return (
-    <Inline gap="md" style={styles.row}>
-      <View style={styles.line}>
-        <LineBadge line={row} />
-      </View>
+    <Frame style={[styles.row, style]} {...press}>
+      <LineBadge line={row} style={styles.line} />
       <Stack gap="none" grow>
         <Inline spread>
           <Text numberOfLines={2} colour={colour}>
@@ -62,7 +62,7 @@ export const DepartureRow = memo(function DepartureRow({ row, soon }: Props) {
           )}
         </Inline>
       </Stack>
-    </Inline>
+    </Frame>
   );
 });
 
@@ -74,7 +74,13 @@ function MinutesToGo({ until }: { until: number }): string {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: space.sm },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: 52,
+    paddingVertical: space.sm,
+  },
   line: { minWidth: 38 },
   when: { flexShrink: 0 },
   notes: { columnGap: space.sm },

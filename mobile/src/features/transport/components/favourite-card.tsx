@@ -8,6 +8,7 @@ import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useNow } from "@/hooks/use-now";
+import { useLoadStopAhead } from "../api/transit";
 import { useLiveRows } from "../hooks/use-live-rows";
 import { leavesSoon, upcomingRows } from "../lib/board";
 import type { FavouriteStop } from "../lib/favourites";
@@ -18,6 +19,7 @@ const DEPARTURES_SHOWN = 3;
 export function FavouriteCard({ stop }: { stop: FavouriteStop }) {
   const { t } = useTranslation(["transport", "general"]);
   const navigation = useAppNavigation();
+  const loadStop = useLoadStopAhead();
   const now = useNow(15 * SECOND_MS);
   const live = useLiveRows(stop.id, DEPARTURES_SHOWN);
   const rows = upcomingRows(live.rows, [], now);
@@ -30,6 +32,7 @@ export function FavouriteCard({ stop }: { stop: FavouriteStop }) {
   return (
     <Card
       style={styles.card}
+      onPressIn={() => loadStop(stop.id)}
       onPress={() => navigation.navigate("Stop", { stopId: stop.id, name: stop.name })}
     >
       <Inline style={styles.line}>

@@ -2,6 +2,7 @@ import type { LineMark, TransitMode } from "@orloj/common";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/icon";
 import { Text } from "@/components/text";
+import { Touchable, type TouchableProps } from "@/components/touchable";
 import { corner, space, TOUCH_SIZE } from "@/constants/metrics";
 import { withOpacity } from "@/constants/palette";
 import { useRowTranslation } from "@/hooks/use-language";
@@ -31,16 +32,23 @@ export function useLineName(): (line: Pick<Mark, "mode" | "lineCode">) => string
   return ({ mode, lineCode }) => `${t(`mode.${mode}`)} ${lineCode}`;
 }
 
-export function LineBadge({ line, large }: { line: Mark; large?: boolean }) {
+interface Props extends Pick<TouchableProps, "style" | "hitSlop" | "onPressIn" | "onPress"> {
+  line: Mark;
+  large?: boolean;
+}
+
+export function LineBadge({ line, large, style, ...press }: Props) {
   const styles = useStyles();
   const lineName = useLineName();
   const isTight = large && line.lineCode.length > 4;
+  const Frame = press.onPress ? Touchable : View;
   return (
-    <View
+    <Frame
       accessible
-      role="img"
+      role={press.onPress ? "button" : "img"}
       aria-label={lineName(line)}
-      style={[styles.badge, large && styles.large, { backgroundColor: line.colour }]}
+      style={[styles.badge, large && styles.large, { backgroundColor: line.colour }, style]}
+      {...press}
     >
       <Text
         variant={large && line.lineCode.length < 4 ? "strong" : "label"}
@@ -51,7 +59,7 @@ export function LineBadge({ line, large }: { line: Mark; large?: boolean }) {
       >
         {line.lineCode}
       </Text>
-    </View>
+    </Frame>
   );
 }
 

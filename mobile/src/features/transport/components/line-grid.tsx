@@ -1,12 +1,11 @@
 import { TRANSIT_MODES, type Line, type TransitMode } from "@orloj/common";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { EmptyState } from "@/components/empty-state";
 import { List } from "@/components/list";
 import { Section } from "@/components/section";
 import { Inline } from "@/components/stack";
-import { Touchable } from "@/components/touchable";
 import { column, space } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLoadLineAhead } from "../api/transit";
@@ -50,18 +49,19 @@ export function LineGrid({ lines, header }: { lines: Line[]; header: ReactElemen
       }
       renderItem={({ item }) =>
         Array.isArray(item) ? (
-          <View style={styles.row}>
+          <Inline style={styles.row}>
             {item.map((line, index) => (
-              <Touchable
+              <LineBadge
                 key={index}
-                style={[styles.cell, { width: `${100 / columns}%` }]}
+                line={markOf(line)}
+                large
+                style={[styles.cell, { width: width / columns - space.sm }]}
+                hitSlop={space.xs}
                 onPressIn={() => loadLine(line.id)}
                 onPress={() => navigation.navigate("Line", { lineId: line.id })}
-              >
-                <LineBadge line={markOf(line)} large />
-              </Touchable>
+              />
             ))}
-          </View>
+          </Inline>
         ) : (
           <Inline style={styles.heading}>
             <ModeIcon mode={item.mode} />
@@ -77,6 +77,6 @@ export function LineGrid({ lines, header }: { lines: Line[]; header: ReactElemen
 
 const styles = StyleSheet.create({
   heading: { paddingTop: space.lg, paddingBottom: space.xs },
-  row: { flexDirection: "row", marginHorizontal: -space.xs },
-  cell: { padding: space.xs },
+  row: { paddingVertical: space.xs },
+  cell: { flexShrink: 1 },
 });

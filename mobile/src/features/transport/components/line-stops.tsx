@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { List } from "@/components/list";
-import { Inline, Stack } from "@/components/stack";
+import { Inline } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { CONTROL_HEIGHT, corner, space } from "@/constants/metrics";
@@ -39,25 +39,20 @@ export function LineStops({ stops, colour, header, onOpenStop }: Props) {
             onPressIn={() => loadStop(stop.stopId)}
             onPress={() => onOpenStop(stop)}
           >
-            <View style={styles.rail}>
-              <View style={[styles.track, !isFirst && drawn]} />
-              <View style={[styles.dot, { borderColor: colour }]} />
-              <View style={[styles.track, !isLast && drawn]} />
-            </View>
-            <Stack gap="none" grow style={styles.name}>
-              <Inline wrap>
-                <Text variant={isFirst || isLast ? "strong" : "body"}>{stop.name}</Text>
-                {stop.metro.map((line) => (
-                  <LineBadge key={line.lineId} line={line} />
-                ))}
-                {stop.stepFree && <WheelchairMark label={t("stepFree")} />}
-              </Inline>
+            <View style={[styles.track, isFirst && styles.first, isLast && styles.last, drawn]} />
+            <View style={[styles.dot, { borderColor: colour }]} />
+            <Inline gap="none" wrap grow style={styles.name}>
+              <Text variant={isFirst || isLast ? "strong" : "body"}>{stop.name}</Text>
+              {stop.metro.map((line) => (
+                <LineBadge key={line.lineId} line={line} />
+              ))}
+              {stop.stepFree && <WheelchairMark label={t("stepFree")} />}
               {stop.onRequest && (
-                <Text variant="caption" colour="muted">
+                <Text variant="caption" colour="muted" style={styles.note}>
                   {t("onRequest")}
                 </Text>
               )}
-            </Stack>
+            </Inline>
             {!isFirst && (
               <Text variant="caption" colour="muted" tabular>
                 {format.duration(stop.minutes)}
@@ -73,15 +68,18 @@ export function LineStops({ stops, colour, header, onOpenStop }: Props) {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     stop: { flexDirection: "row", alignItems: "center", gap: space.md, minHeight: CONTROL_HEIGHT },
-    rail: { alignSelf: "stretch", alignItems: "center", width: 24 },
-    track: { flex: 1, width: 4, marginVertical: -1 },
+    track: { position: "absolute", top: -1, bottom: -1, left: 10, width: 4 },
+    first: { top: "50%" },
+    last: { bottom: "50%" },
     dot: {
       width: 16,
       height: 16,
+      marginHorizontal: space.xs,
       borderWidth: 4,
       borderRadius: corner.pill,
       backgroundColor: palette.onFill,
     },
-    name: { paddingVertical: space.xs },
+    name: { columnGap: space.sm, paddingVertical: space.xs },
+    note: { width: "100%" },
   }),
 );

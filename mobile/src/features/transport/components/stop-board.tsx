@@ -20,10 +20,12 @@ interface Props {
   /** Undefined stands for "from now". */
   date: CalendarDate | undefined;
   line: LineMark | undefined;
+  /** Known before the line itself is. Another one starts the list anew, from its top. */
+  lineId: string | undefined;
 }
 
 /** All of a stop's page that follows the clock and the live data. */
-export function StopBoard({ stopId, date, line }: Props) {
+export function StopBoard({ stopId, date, line, lineId }: Props) {
   const { t } = useTranslation("transport");
   const format = useFormat();
   const { now, day, rows, alerts } = useStopBoard(stopId, date);
@@ -32,7 +34,7 @@ export function StopBoard({ stopId, date, line }: Props) {
   const [fromTime, setFromTime] = useState("00:00");
   const shown = useMemo(() => {
     const from = date ? pragueInstant(date, fromTime).getTime() : 0;
-    return rows.filter(({ at, lineId }) => at >= from && (!line || lineId === line.lineId));
+    return rows.filter((row) => row.at >= from && (!line || row.lineId === line.lineId));
   }, [rows, date, fromTime, line]);
 
   const isToday = !date || date === pragueDate(now);
@@ -42,7 +44,7 @@ export function StopBoard({ stopId, date, line }: Props) {
 
   return (
     <DepartureList
-      key={[date, line?.lineId].join()}
+      key={[date, lineId].join()}
       rows={shown}
       now={date ? undefined : now}
       header={

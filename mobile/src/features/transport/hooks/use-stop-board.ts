@@ -1,5 +1,5 @@
 import { addDays, pragueDate, SECOND_MS, type CalendarDate } from "@orloj/common";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useNow } from "@/hooks/use-now";
 import { useDayTimetable } from "../api/transit";
 import { rowKey, upcomingRows } from "../lib/board";
@@ -12,7 +12,8 @@ export function useStopBoard(stopId: string, date: CalendarDate | undefined) {
   const today = pragueDate(now);
   const live = useLiveRows(stopId);
   // The live board fills the screen, and shouldn't queue behind a whole day's departures.
-  const needsDay = date !== undefined || live.isLost || live.board !== undefined;
+  const showsBoard = useDeferredValue(live.board !== undefined, false);
+  const needsDay = date !== undefined || live.isLost || showsBoard;
   const day = useDayTimetable(stopId, date ?? today, { enabled: needsDay });
   // Carries the board past midnight, and is on the phone for tomorrow's ride with no signal.
   const tomorrow = useDayTimetable(stopId, addDays(today, 1), { enabled: day.isSuccess }).data;

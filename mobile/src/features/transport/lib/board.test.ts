@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { toRow, upcomingRows } from "./board";
+import { dayOpenedBy, toRow, upcomingRows } from "./board";
 import { packTimetable, scheduledRows } from "./packed-timetable";
 
 const at = (time) => `2027-01-11T${time}:00+01:00`;
@@ -40,4 +40,13 @@ test("without a live board, the timetable is shown from now", () => {
   expect(timesOf(upcomingRows([], day, Date.parse(at("09:02"))))).toEqual(
     instants("09:04", "09:10"),
   );
+});
+
+test("the first departure after Prague's midnight opens a day, also when it is only late", () => {
+  const now = Date.parse(at("22:50"));
+  const [last, late] = [tram("23:55"), tram("23:58", { delaySec: 180 })].map(toRow);
+  expect(dayOpenedBy(last, undefined, now)).toBeUndefined();
+  expect(dayOpenedBy(late, last, now)).toBe("2027-01-12");
+  expect(dayOpenedBy(late, undefined, now)).toBe("2027-01-12");
+  expect(dayOpenedBy(late, late, now)).toBeUndefined();
 });

@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS, type Departure } from "@orloj/common";
+import { HOUR_MS, pragueDate, SECOND_MS, type CalendarDate, type Departure } from "@orloj/common";
 
 /** A departure as a board shows it, with its scheduled time in epoch milliseconds. */
 export interface BoardRow extends Omit<Departure, "tripId" | "departAt"> {
@@ -27,3 +27,16 @@ export function upcomingRows(live: BoardRow[], scheduled: BoardRow[], now: numbe
 }
 
 export const leavesSoon = (row: BoardRow, now: number): boolean => expectedAt(row) - now < HOUR_MS;
+
+/** The row's day, if it is later than that of the row before it or, for the first row, than today. */
+export function dayOpenedBy(
+  row: BoardRow,
+  before: BoardRow | undefined,
+  now: number,
+): CalendarDate | undefined {
+  const [from, to] = [before ? expectedAt(before) : now, expectedAt(row)];
+  // Midnight falls on a full hour, which spares most rows the slow look at the calendar.
+  if (Math.floor(from / HOUR_MS) === Math.floor(to / HOUR_MS)) return undefined;
+  const day = pragueDate(to);
+  return day > pragueDate(from) ? day : undefined;
+}

@@ -37,7 +37,7 @@ export function StopPage({ route: { params } }: PageProps<"Stop">) {
           onChange={setLineId}
         />
       </Stack>
-      <StopBoard stopId={params.stopId} date={date} line={line} />
+      <StopBoard stopId={params.stopId} date={date} line={line} lineId={wantedLineId} />
     </Page>
   );
 }
