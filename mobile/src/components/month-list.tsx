@@ -69,7 +69,9 @@ export function MonthList<Item extends { id: string }>({
       getItemType={(entry) => typeof entry}
       ListHeaderComponent={header}
       ListEmptyComponent={data && whenEmpty}
-      ListFooterComponent={!data || hasNextPage ? stillToCome : null}
+      ListFooterComponent={
+        !data || isFetchingNextPage || query.isFetchNextPageError ? stillToCome : null
+      }
       onEndReachedThreshold={1}
       onEndReached={() => {
         if (hasNextPage && !isFetchingNextPage) void fetchNextPage();

@@ -1,4 +1,5 @@
 import type { ParkingSession } from "@orloj/common";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Row } from "@/components/row";
@@ -19,7 +20,8 @@ import { SmallCountdown } from "./countdown";
 export function RunningSessionPill() {
   const openZoneCode = useOpenZoneCode();
   const attempt = useAttempt(({ zoneCode }) => zoneCode !== openZoneCode);
-  const [session, ...others] = soonestFirst(useRunningSessions() ?? []);
+  // A new session opens its own page over the map, and that page comes first.
+  const [session, ...others] = soonestFirst(useDeferredValue(useRunningSessions()) ?? []);
   if (attempt) return <PaymentPill attempt={attempt} />;
   return session ? <SessionPill session={session} otherCount={others.length} /> : null;
 }

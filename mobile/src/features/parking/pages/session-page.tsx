@@ -53,7 +53,7 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
         <NumberPlate plate={session.plateSnapshot} large />
       </Stack>
       <SessionFactsGrid session={session} />
-      <TopFirst inView={1}>
+      <TopFirst inView={2}>
         <CarLinks session={session} />
         <SessionRecords session={session} />
         <SessionPayments payments={session.payments} />
