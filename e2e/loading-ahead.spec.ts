@@ -3,12 +3,16 @@ import { registerDriver } from "../server/test/support/driver";
 import { button, field, showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
-/** Holds a finger on `control` until `route` has answered, cuts the route off, and lets go. */
-async function pressUntilLoaded(page, control, route) {
-  await control.hover();
-  const [answer] = await Promise.all([page.waitForResponse(route), page.mouse.down()]);
+/** Waits until `act` has had `route` answer, and leaves all later calls of it unanswered. */
+async function loadOnce(page, route, act) {
+  const [answer] = await Promise.all([page.waitForResponse(route), act()]);
   await answer.finished();
   await page.route(route, () => undefined);
+}
+
+async function pressUntilLoaded(page, control, route) {
+  await control.hover();
+  await loadOnce(page, route, () => page.mouse.down());
   await page.mouse.up();
 }
 
@@ -32,14 +36,16 @@ test("a page's data is on its way before the finger lifts", async ({ page, backe
   const back = () => button(page, "Back").click();
 
   await button(page, /Where to\?/).click();
-  await field(page, "Where to?").fill("kolbenova");
-  await pressUntilLoaded(page, button(page, /^Kolbenova/).first(), /\/journeys\?/);
+  await loadOnce(page, /\/journeys\?/, () => field(page, "Where to?").fill("kolbenova"));
+  await button(page, /^Kolbenova/)
+    .first()
+    .click();
   await expect(button(page, /^\d\d:\d\d – \d\d:\d\d/).first()).toBeVisible();
   await back();
   await back();
 
-  await showTab(page, "Account");
-  await pressUntilLoaded(page, button(page, "Invoices"), /\/invoices\?/);
+  await loadOnce(page, /\/invoices\?/, () => showTab(page, "Account"));
+  await button(page, "Invoices").click();
   await expect(page.getByText(/^No invoices/)).toBeVisible();
   await back();
 
