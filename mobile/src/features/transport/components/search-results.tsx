@@ -10,7 +10,7 @@ import { Skeleton } from "@/components/skeleton";
 import { space } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
-import { useSavedStops, useStopSearch } from "../api/transit";
+import { useLoadLineAhead, useLoadStopAhead, useSavedStops, useStopSearch } from "../api/transit";
 import { findLines, matchesName } from "../lib/find-lines";
 import { markOf } from "../lib/line-mark";
 import { LineBadge, useLineName } from "./line-badge";
@@ -22,6 +22,7 @@ export function SearchResults({ typed, lines }: { typed: string; lines: Line[] |
   const { t } = useTranslation("transport");
   const navigation = useAppNavigation();
   const { locale } = useFormat();
+  const loadStop = useLoadStopAhead();
   const search = useStopSearch(typed);
   const savedStops = useSavedStops();
   const stops = search.isError
@@ -49,6 +50,7 @@ export function SearchResults({ typed, lines }: { typed: string; lines: Line[] |
               icon="location-outline"
               title={stop.name}
               subtitle={codesAt(stop)}
+              onPressIn={() => loadStop(stop.id)}
               onPress={() => navigation.navigate("Stop", { stopId: stop.id, name: stop.name })}
             />
           ))}
@@ -75,6 +77,7 @@ function codesAt({ lines }: StopSummary): string {
 
 function LineRows({ title, lines }: { title: string; lines: Line[] }) {
   const navigation = useAppNavigation();
+  const loadLine = useLoadLineAhead();
   const lineName = useLineName();
   if (lines.length === 0) return null;
   return (
@@ -84,6 +87,7 @@ function LineRows({ title, lines }: { title: string; lines: Line[] }) {
           key={line.id}
           leading={<LineBadge line={markOf(line)} />}
           title={line.name || lineName(markOf(line))}
+          onPressIn={() => loadLine(line.id)}
           onPress={() => navigation.navigate("Line", { lineId: line.id })}
         />
       ))}
