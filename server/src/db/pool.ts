@@ -14,6 +14,9 @@ export function createPool(settings: DatabaseSettings, logger: Logger): pg.Pool 
     application_name: "orloj",
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 10_000,
+    // Or a query would wait for ever on a machine that has vanished.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types,
   });
   pool.on("error", (err) => logger.warn({ err }, "An idle database connection was lost"));
