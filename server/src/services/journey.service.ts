@@ -12,6 +12,7 @@ import {
 import { InvalidInput, Unprocessable } from "../error/app.error";
 import { onceEach } from "../search/once-each";
 import { Planner, type JourneyRequest } from "../transit/journeys/planner";
+import { rideStatus } from "../transit/journeys/ride-status";
 import type { Breadth } from "../transit/journeys/shortlist";
 import type { Terminus } from "../transit/journeys/walking";
 import type { Timetable } from "../transit/timetable";
@@ -88,7 +89,7 @@ export class JourneyService {
   }
 
   rideStatus(ride: RideQuery): RideStatus {
-    return this.#planner?.rideStatus(ride, this.#tripUpdates.current) ?? {};
+    return rideStatus(this.#timetables.current, this.#tripUpdates.current, ride);
   }
 
   /** Readies the planner of a new timetable between requests, so that none has to wait for it. */

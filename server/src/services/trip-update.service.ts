@@ -1,6 +1,7 @@
 import { MINUTE_MS, type Clock } from "@orloj/common";
 import type { FeedSettings } from "../config/feed.settings";
 import { readTripUpdates } from "../feeds/gtfs-realtime/read-realtime";
+import { withKnockOnDelays } from "../transit/live/knock-on-delays";
 import { LiveState } from "../transit/live/live-state";
 import { liveTripsOf } from "../transit/live/live-trips";
 import type { TripReport } from "../transit/live/reports";
@@ -53,8 +54,8 @@ export class TripUpdateService {
   }
 
   #take(reports: TripReport[], readAtMs: number): void {
-    const stateFor = onceEach(
-      (timetable: Timetable) => new LiveState(liveTripsOf(timetable, reports, readAtMs)),
+    const stateFor = onceEach((timetable: Timetable) =>
+      withKnockOnDelays(timetable, liveTripsOf(timetable, reports, readAtMs)),
     );
     // Joined now, so that no request has to wait for it.
     stateFor(this.#timetables.current);

@@ -18,6 +18,8 @@ const backend = await backendForFile({
       { trip_id: "second", route_id: "22", calls: "A 08:59, B 09:04, C 09:14" },
       { trip_id: "return", route_id: "22", calls: "C 09:30, A 09:45" },
       { trip_id: "bus", route_id: "135", calls: "D 09:00, E 09:20" },
+      { trip_id: "out", route_id: "135", block_id: "1", calls: "F 08:40, G 09:00" },
+      { trip_id: "on", route_id: "135", block_id: "1", calls: "G 09:00, H 09:20" },
     ],
   }),
 });
@@ -30,6 +32,7 @@ beforeEach(async () => {
 });
 
 const CANCELLED = 3;
+const DUPLICATED = 6;
 const SKIPPED = 1;
 
 const get = async (path) => (await backend.guest.get(path)).body;
@@ -65,6 +68,19 @@ describe("a board", () => {
     await backend.clock.moveTo(addMinutes(now, 180));
     await publish({ updates: [late("first", 185 * 60)] });
     expect((await nextAtB())[0]).toMatchObject({ tripId: "first", delaySec: 185 * 60 });
+  });
+
+  test("still lists a bus that is late in from the trip before", async () => {
+    await publish({ updates: [late("out", 360)] });
+    const { departures } = await get("/stops/G/departures?limit=1");
+    expect(departures).toMatchObject([{ tripId: "on", delaySec: 360 }]);
+  });
+
+  test("takes an extra run for no delay of the trip that it copies", async () => {
+    const calls = [{ stopSequence: 1, departure: { time: secondsAgo(-1800) } }];
+    await publish({ updates: [update("second", calls, { scheduleRelationship: DUPLICATED })] });
+    const [next] = await nextAtB();
+    expect([next.tripId, next.delaySec]).toEqual(["second", undefined]);
   });
 
   test("tells no live data from on time", async () => {

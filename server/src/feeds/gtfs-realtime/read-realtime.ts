@@ -15,6 +15,7 @@ import { modeOfRouteType } from "../gtfs/lines";
 
 const { FeedMessage, TripDescriptor, TripUpdate } = bindings.transit_realtime;
 
+const { DUPLICATED } = TripDescriptor.ScheduleRelationship;
 // DELETED is newer than these bindings.
 const DELETED = 7;
 const NOT_RUNNING = new Set<unknown>([TripDescriptor.ScheduleRelationship.CANCELED, DELETED]);
@@ -81,7 +82,8 @@ const forecastOf = (event?: Wire.TripUpdate.IStopTimeEvent | null): Forecast | u
 
 export const readTripUpdates = (bytes: Uint8Array): LiveFeed<TripReport> =>
   read(bytes, ({ tripUpdate }) => {
-    if (!tripUpdate) return undefined;
+    // An extra run bears the id of the trip that it copies, and is no news of that trip.
+    if (!tripUpdate || tripUpdate.trip.scheduleRelationship === DUPLICATED) return undefined;
     return {
       trip: referenceTo(tripUpdate.trip),
       cancelled: NOT_RUNNING.has(tripUpdate.trip.scheduleRelationship),

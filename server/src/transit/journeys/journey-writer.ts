@@ -106,7 +106,11 @@ export class JourneyWriter {
     const { day, trip, from, to } = ride;
     const pattern = timetable.patternOf(trip);
     const { mode, lineId, lineCode, colour } = timetable.lineMarks[pattern.line]!;
-    const { delaySec, arrivalDelaySec } = rideDelays(live.of(day.serviceDay.date, trip), from, to);
+    const { delaySec, arrivalDelaySec } = rideDelays(
+      live.state.of(day.serviceDay.date, trip),
+      from,
+      to,
+    );
     return {
       mode,
       from: this.#stopPoint(pattern.stops[from]!),

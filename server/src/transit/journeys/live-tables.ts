@@ -1,7 +1,6 @@
 import type { CalendarDate } from "@orloj/common";
-import { LiveState, type LiveTrip } from "../live/live-state";
+import type { LiveState, LiveTrip } from "../live/live-state";
 import type { Timetable } from "../timetable";
-import type { Seconds, TripIndex } from "../timetable-data";
 import { NEVER } from "./search-time";
 
 /** In place of a row, for a trip that doesn't run. */
@@ -24,13 +23,14 @@ export class LiveTables {
   readonly running: LiveTrip[] = [];
 
   readonly #timetable;
-  readonly #known;
   readonly #rowsByDate = new Map<CalendarDate, Int32Array>();
 
-  constructor(timetable: Timetable, reported: LiveState) {
+  constructor(
+    timetable: Timetable,
+    readonly state: LiveState,
+  ) {
     this.#timetable = timetable;
-    const trips = reported.trips.flatMap((live) => [live, ...this.#knockOnDelays(live, reported)]);
-    this.#known = new LiveState(trips);
+    const { trips } = state;
     const callsOf = ({ trip }: LiveTrip) => timetable.patternOf(trip).stops.length;
     let row = timetable.patterns.reduce((most, { stops }) => Math.max(most, stops.length), 0);
     const size = trips.reduce((sum, live) => sum + callsOf(live), row);
@@ -49,10 +49,6 @@ export class LiveTables {
       if (!live.cancelled) this.#write(live, row);
       row += callsOf(live);
     }
-  }
-
-  of(date: CalendarDate, trip: TripIndex): LiveTrip | undefined {
-    return this.#known.of(date, trip);
   }
 
   /** Each trip's row on a service day, unless there is no news of that day at all. */
@@ -83,31 +79,5 @@ export class LiveTables {
       this.unsettledFrom[stop] = Math.min(this.unsettledFrom[stop]!, arrival);
       this.unsettledUntil[stop] = Math.max(this.unsettledUntil[stop]!, expected);
     }
-  }
-
-  /** A vehicle that ends one trip late starts its next late, before any feed says so. */
-  #knockOnDelays(
-    { date, trip, cancelled, arrivalDelays }: LiveTrip,
-    reported: LiveState,
-  ): LiveTrip[] {
-    const timetable = this.#timetable;
-    const lateSec = arrivalDelays.at(-1) ?? 0;
-    if (cancelled || lateSec <= 0) return [];
-    const next = timetable.successor(trip, timetable.serviceDay(date));
-    if (next === undefined || reported.of(date, next)) return [];
-    const delaySec = timetable.endOf(trip) + lateSec - timetable.departure(next, 0);
-    // Trips that take no time could follow each other in a circle.
-    if (delaySec <= 0 || timetable.endOf(next) === timetable.endOf(trip)) return [];
-
-    const delays = Array<Seconds>(timetable.patternOf(next).stops.length).fill(delaySec);
-    const delayed: LiveTrip = {
-      date,
-      trip: next,
-      cancelled: false,
-      arrivalDelays: delays,
-      departureDelays: delays,
-      skippedCalls: [],
-    };
-    return [delayed, ...this.#knockOnDelays(delayed, reported)];
   }
 }

@@ -2,7 +2,7 @@ import { inPrague, isRide, METRES_PER_DEGREE_LAT, pragueInstant } from "@orloj/c
 import { describe, expect, test } from "vitest";
 import { finish } from "../../../test/support/steps";
 import { serviceOn, tinyTimetable } from "../../../test/support/tiny-feed";
-import { LiveState } from "../live/live-state";
+import { withKnockOnDelays } from "../live/knock-on-delays";
 import { Planner } from "./planner";
 
 const FRIDAY = "2027-01-15";
@@ -25,7 +25,8 @@ function plan(feed, { from = 0, to = 8, date = FRIDAY, at = "08:00", news = {}, 
     ...feed,
     stops: [...given, ...usual.map((one) => stop(...one))],
   });
-  const live = new LiveState(
+  const live = withKnockOnDelays(
+    timetable,
     Object.entries(news).map(([id, { lateSec, ...rest }]) => {
       const delays = Array(timetable.patternOf(timetable.findTrips(id)[0]).stops.length).fill(
         lateSec,

@@ -1,11 +1,4 @@
-import {
-  distanceM,
-  SECOND_MS,
-  type Journey,
-  type LatLon,
-  type RideQuery,
-  type RideStatus,
-} from "@orloj/common";
+import { distanceM, SECOND_MS, type Journey, type LatLon } from "@orloj/common";
 import { BACKWARD, FORWARD, type Direction } from "../direction";
 import type { LiveState } from "../live/live-state";
 import type { Timetable } from "../timetable";
@@ -13,7 +6,6 @@ import { easeChanges } from "./ease-changes";
 import { JourneyWriter } from "./journey-writer";
 import { deriveNetwork } from "./network";
 import { byPossibleEnds } from "./possible-ends";
-import { rideStatus } from "./ride-status";
 import type { SearchSpace } from "./search-space";
 import { HORIZON } from "./search-time";
 import { shortlist, type Breadth } from "./shortlist";
@@ -99,10 +91,6 @@ export class Planner {
 
   serves(place: LatLon): boolean {
     return this.#network.walking(false).isServed(place);
-  }
-
-  rideStatus(ride: RideQuery, live: LiveState): RideStatus {
-    return rideStatus(this.timetable, this.#network.live(live), ride);
   }
 
   /** Takes a short step in making the commonest search's tables, and tells whether more remain. */

@@ -1,8 +1,7 @@
 import { SECOND_MS, type RideDelays, type RideQuery, type RideStatus } from "@orloj/common";
-import type { LiveTrip } from "../live/live-state";
+import type { LiveState, LiveTrip } from "../live/live-state";
 import type { Timetable } from "../timetable";
 import type { CallIndex } from "../timetable-data";
-import type { LiveTables } from "./live-tables";
 
 export const rideDelays = (
   live: LiveTrip | undefined,
@@ -14,7 +13,7 @@ export const rideDelays = (
 });
 
 /** What is known by now of a ride that was planned earlier. Of an unknown ride, that is nothing. */
-export function rideStatus(timetable: Timetable, live: LiveTables, ride: RideQuery): RideStatus {
+export function rideStatus(timetable: Timetable, live: LiveState, ride: RideQuery): RideStatus {
   const departMs = Date.parse(ride.departAt);
   const entry = timetable.findStop(ride.fromStopId);
   const exit = timetable.findStop(ride.toStopId);

@@ -6,8 +6,8 @@ import type { LiveTrip } from "./live-state";
 import type { CallReport, Forecast, TripReport } from "./reports";
 
 // A delay outside these bounds is a fault of the feed, and counts as unknown.
-export const MIN_DELAY_SEC = -10 * 60;
-export const MAX_DELAY_SEC = 6 * 3600;
+const MIN_DELAY_SEC = -10 * 60;
+const MAX_DELAY_SEC = 6 * 3600;
 const MAX_MEASUREMENT_AGE_MS = 30 * MINUTE_MS;
 
 type NumberedCall = CallReport & { sequence: number };
