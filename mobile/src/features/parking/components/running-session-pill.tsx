@@ -20,8 +20,11 @@ import { SmallCountdown } from "./countdown";
 export function RunningSessionPill() {
   const openZoneCode = useOpenZoneCode();
   const attempt = useAttempt(({ zoneCode }) => zoneCode !== openZoneCode);
-  // A new session opens its own page over the map, and that page comes first.
-  const [session, ...others] = soonestFirst(useDeferredValue(useRunningSessions()) ?? []);
+  const running = useRunningSessions();
+  // A new session's own page comes first. One that has gone, as with its user, mustn't linger.
+  const deferred = useDeferredValue(running);
+  const shown = running?.filter(({ id }) => deferred?.some((each) => each.id === id));
+  const [session, ...others] = soonestFirst(shown ?? []);
   if (attempt) return <PaymentPill attempt={attempt} />;
   return session ? <SessionPill session={session} otherCount={others.length} /> : null;
 }
