@@ -52,7 +52,8 @@ test("a driver signs in, gets the Mapbox map and can open every tab", async () =
   expect(await getItemAsync("orloj.tokens")).toContain("refresh");
 
   const layout = { nativeEvent: { layout: { width: 390, height: 800 } } };
-  fireEvent(screen.UNSAFE_getByType(MapView).children[0], "layout", layout);
+  const map = await waitFor(() => screen.UNSAFE_getByType(MapView));
+  fireEvent(map.children[0], "layout", layout);
   await waitFor(() => {
     expect(screen.UNSAFE_getAllByType(FillLayer).map(({ props }) => props.id)).toContain(
       "zone-fills",
