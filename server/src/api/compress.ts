@@ -1,6 +1,7 @@
 import { promisify } from "node:util";
 import { brotliCompress, brotliCompressSync, constants, gzip, gzipSync } from "node:zlib";
 import type { Request } from "express";
+import { JsonText } from "./route";
 
 const SHORTEST_COMPRESSED = 1024;
 // Up to here it takes a millisecond or two, and a stream or another thread costs more than it saves.
@@ -17,20 +18,14 @@ const ENCODINGS = [
   { name: "gzip", options: { level: 1 }, atOnce: gzipSync, offThread: promisify(gzip) },
 ];
 
-export interface Body {
-  content: string | Buffer;
-  /** The Content-Encoding, once it is compressed. */
-  encoding?: string;
-}
-
-export const isCompressible = ({ content, encoding }: Body): boolean =>
+export const isCompressible = ({ content, encoding }: JsonText): boolean =>
   !encoding && content.length >= SHORTEST_COMPRESSED;
 
-export async function compressFor(request: Request, body: Body): Promise<Body> {
+export async function compressFor(request: Request, json: JsonText): Promise<JsonText> {
   const encoding =
-    isCompressible(body) && ENCODINGS.find(({ name }) => request.acceptsEncodings(name));
-  if (!encoding) return body;
+    isCompressible(json) && ENCODINGS.find(({ name }) => request.acceptsEncodings(name));
+  if (!encoding) return json;
   const { name, options, atOnce, offThread } = encoding;
-  const compress = body.content.length > LONGEST_COMPRESSED_AT_ONCE ? offThread : atOnce;
-  return { content: await compress(body.content, options), encoding: name };
+  const compress = json.content.length > LONGEST_COMPRESSED_AT_ONCE ? offThread : atOnce;
+  return new JsonText(await compress(json.content, options), name);
 }

@@ -9,7 +9,6 @@ import type {
 import type { Request, Response } from "express";
 import type Joi from "joi";
 import type { Caller } from "../services/access-token.service";
-import type { Body } from "./compress";
 
 /** The answer of a route whose response is `FileContent`. With a name, it is a download. */
 export class FileReply {
@@ -19,9 +18,10 @@ export class FileReply {
 }
 
 /** JSON that is already written out, for large answers whose parts rarely change. */
-export class JsonText implements Body {
+export class JsonText {
   constructor(
     readonly content: string | Buffer,
+    /** The Content-Encoding, once it is compressed. */
     readonly encoding?: string,
   ) {}
 

@@ -1,6 +1,6 @@
 import { promisify } from "node:util";
 import type { Response } from "express";
-import { compressFor, isCompressible, type Body } from "./compress";
+import { compressFor, isCompressible } from "./compress";
 import { documentHeaders } from "./middleware/security-headers";
 import { FileReply, JsonText } from "./route";
 
@@ -13,18 +13,13 @@ export async function sendAnswer(response: Response, answer: unknown): Promise<v
     await promisify(documentHeaders)(response.req, response);
     if (filename) response.attachment(filename);
     response.type(contentType);
-    response.send(
-      contentType.startsWith("text/") ? await encodeFor(response, { content }) : content,
-    );
+    // Never compressed, since only its length tells Android that a download broke off.
+    response.send(content);
   } else {
+    const json = await compressFor(response.req, JsonText.of(answer));
     response.setHeader("Content-Type", "application/json; charset=utf-8");
-    response.end(await encodeFor(response, JsonText.of(answer)));
+    if (json.encoding) response.setHeader("Content-Encoding", json.encoding);
+    if (json.encoding ?? isCompressible(json)) response.vary("Accept-Encoding");
+    response.end(json.content);
   }
-}
-
-async function encodeFor(response: Response, plain: Body): Promise<string | Buffer> {
-  const body = await compressFor(response.req, plain);
-  if (body.encoding) response.setHeader("Content-Encoding", body.encoding);
-  if (body.encoding ?? isCompressible(body)) response.vary("Accept-Encoding");
-  return body.content;
 }

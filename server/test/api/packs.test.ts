@@ -116,3 +116,11 @@ test("a pack too large to mail can be downloaded, up to a limit of its own", asy
   await copyInvoice(backend.db, id, 4000);
   expect((await exported("month=2027-01", fleet)).body.code).toBe("PACK_TOO_LARGE");
 });
+
+test("a long table states its own length, so that a phone can tell if it broke off", async () => {
+  const fleet = await registerDriver(backend);
+  await fleet.park();
+  await copyInvoice(backend.db, (await fleet.get("/invoices")).body[0].id, 50);
+  const { headers, body } = await exported("format=csv&month=2027-01", fleet);
+  expect(Number(headers.get("Content-Length"))).toBe(body.length);
+});
