@@ -187,6 +187,26 @@ test("a line leads to a stop's board, its other days and the favourites", async 
   await expect(button(page, /Tram \d+ .*10:\d\d/)).toBeVisible();
 });
 
+test("a place's English name finds the stops near it, but a line's number means the line", async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ as: "guest" });
+  await showTab(page, "Transport");
+  const search = page.getByRole("textbox", { name: "Search lines and stops" });
+  await search.fill("airport");
+  await expect(page.getByText("Stops near Václav Havel Airport")).toBeVisible();
+  await expect(button(page, /^Letiště/)).toBeVisible();
+
+  // No place in the sample city has a line's number in its name.
+  await page.route("**/stops?q=22", (route) =>
+    route.continue({ url: route.request().url().replace("q=22", "q=airport") }),
+  );
+  await Promise.all([page.waitForResponse(/\/stops\?/), search.fill("22")]);
+  await expect(button(page, /^Tram 22/)).toBeVisible();
+  await expect(button(page, /^Letiště/)).toBeHidden();
+});
+
 test("in airplane mode a timetable viewed earlier opens with its age, and Pay is disabled", async ({
   page,
   context,

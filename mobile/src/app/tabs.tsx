@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/icon";
+import { column } from "@/constants/metrics";
 import { AccountPage } from "@/features/account";
 import { MapPage } from "@/features/map";
 import { ParkingPage } from "@/features/parking";
@@ -27,6 +29,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const margin = (useWindowDimensions().width - column.maxWidth) / 2;
   return (
     <>
       <Tab.Navigator
@@ -45,6 +48,7 @@ export function Tabs() {
             height: BAR_HEIGHT + bottom,
             paddingTop: BAR_PADDING,
             paddingBottom: BAR_PADDING + bottom,
+            ...(margin > 0 && { paddingHorizontal: margin }),
             elevation: 0,
           },
         }}

@@ -66,7 +66,7 @@ export function Page({ title, overline, action, footer, unscrolled, children }: 
         )}
         <Stack gap="none" grow style={styles.title}>
           {overline !== undefined && (
-            <Text variant="overline" colour="muted" numberOfLines={1}>
+            <Text variant="overline" colour="muted" numberOfLines={2}>
               {overline}
             </Text>
           )}

@@ -37,7 +37,7 @@ export const journeys = {
     stayAboard: "Nevystupujte: pokračuje jako linka {{line}}",
     guaranteed: "Garantovaný přestup: linka {{line}} čeká",
   },
-  offline: "Bez připojení — zpoždění nemusí být aktuální.",
+  offline: "Bez připojení – zpoždění nemusí být aktuální.",
   trouble: {
     cancelled: "{{line}}: spoj ze zastávky {{stop}} byl zrušen.",
     skipped: "{{line}}: spoj ze zastávky {{stop}} jednu z vašich zastávek vynechá.",

@@ -11,8 +11,8 @@ export const map = {
     dismiss: "Skrýt upozornění",
   },
   notice: {
-    offline: "Bez připojení — vidíte uložené zóny",
-    offlineWithGaps: "Bez připojení — zóny tu mohou chybět",
+    offline: "Bez připojení – vidíte uložené zóny",
+    offlineWithGaps: "Bez připojení – zóny tu mohou chybět",
     failed: "Zóny se nenačetly. Zkusit znovu",
     zoomIn: "Zóny uvidíte po přiblížení",
   },

@@ -51,7 +51,7 @@ export const transport = {
     linesByName: "Linky podle názvu",
     nothing: "Takovou linku ani zastávku neznáme",
     nothingHint: "Zkuste číslo linky nebo začátek názvu zastávky.",
-    offline: "Bez připojení — najdete jen zastávky, které jste už otevřeli.",
+    offline: "Bez připojení – najdete jen zastávky, které jste už otevřeli.",
   },
   favourites: {
     title: "Oblíbené zastávky",

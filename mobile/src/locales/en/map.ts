@@ -38,7 +38,7 @@ export const map = {
     car: "Shared cars",
     charger: "Charging station",
     grey: "Grey",
-    greyHint: "Nothing is free, or we lack the count or price.",
+    greyHint: "Nothing is available, or we lack the count or price.",
   },
   credits: {
     title: "Data credits",

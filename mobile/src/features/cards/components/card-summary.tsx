@@ -33,7 +33,7 @@ function Detail({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Inline>
       <Icon name={icon} size={16} colour="muted" />
-      <Text variant="caption" colour="soft" numberOfLines={1}>
+      <Text variant="caption" colour="soft">
         {text}
       </Text>
     </Inline>

@@ -29,7 +29,7 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
   const endDay =
     pragueDate(endAt) === pragueDate(startAt)
       ? "–"
-      : ` – ${format.weekday(inPrague(endAt).isoWeekday())} `;
+      : ` – ${format.weekday(inPrague(endAt).isoWeekday())}\u00a0`;
   const end = neverCovered ? "" : endDay + format.clockTime(endAt);
 
   return (
@@ -56,9 +56,11 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
             </Inline>
           )}
         </Stack>
-        <Text variant="strong" tabular>
-          {format.money(session.amountMinor - session.refundedMinor)}
-        </Text>
+        {state !== "pending" && (
+          <Text variant="strong" tabular>
+            {format.money(session.amountMinor - session.refundedMinor)}
+          </Text>
+        )}
       </Touchable>
       <Inline wrap gap="none" style={styles.foot}>
         <Text variant="label" colour="soft" tabular>

@@ -25,10 +25,11 @@ export function SearchResults({ typed, lines }: { typed: string; lines: Line[] |
   const loadStop = useLoadStopAhead();
   const search = useStopSearch(typed);
   const savedStops = useSavedStops();
+  const { byCode, byName } = useMemo(() => findLines(lines ?? [], typed), [lines, typed]);
+  // "97" means the tram, though some place has that number in its name.
   const stops = search.isError
     ? savedStops().filter(({ name }) => matchesName(name, typed))
-    : (search.data ?? []);
-  const { byCode, byName } = useMemo(() => findLines(lines ?? [], typed), [lines, typed]);
+    : (search.data ?? []).filter((stop) => !stop.near || byCode.length === 0);
   const near = search.data?.[0]?.near;
   const place = locale === "en" ? (near?.nameEn ?? near?.name) : near?.name;
   const isEmpty = byCode.length + stops.length + byName.length === 0;

@@ -52,6 +52,6 @@ export function WeekHours({ tariff }: { tariff: Tariff }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "flex-start" },
+  row: { alignItems: "baseline" },
   hours: { textAlign: "right" },
 });
