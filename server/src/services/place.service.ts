@@ -56,13 +56,13 @@ export class PlaceService implements Dataset {
     this.#listedSources = [listedSource(list), addressSource(list.streets)];
     this.#districtAt = districtFinder(list.places);
     // Indexes the stops now, so that the first search doesn't wait for it.
-    this.#sources();
+    this.sources();
   }
 
   suggest({ q, limit = USUAL_LIMIT, ...position }: PlaceQuery): Place[] {
     const asker = { ...CITY_CENTRE, ...position };
     const near = distanceM(asker, CITY_CENTRE) < LOCAL_RADIUS_M ? asker : CITY_CENTRE;
-    return suggest(this.#sources(), { typed: q, near, limit }).map((place) => ({
+    return suggest(this.sources(), { typed: q, near, limit }).map((place) => ({
       ...place,
       district: place.district ?? this.#districtAt(place),
     }));
@@ -75,7 +75,8 @@ export class PlaceService implements Dataset {
     return best;
   }
 
-  #sources(): PlaceSource[] {
+  /** A search finds the same until one of these is replaced. */
+  sources(): PlaceSource[] {
     return [
       this.#stopSource(this.#timetables.current),
       this.#zoneSource(this.#zones.all()),

@@ -62,6 +62,10 @@ export class StopService {
     this.#places = placeService;
   }
 
+  searchSources(): object[] {
+    return [this.#timetables.current, ...this.#places.sources()];
+  }
+
   search({ q }: StopSearchQuery): FoundStop[] {
     const timetable = this.#timetables.current;
     const groups = this.#searchOf(timetable).find(q, SEARCH_RESULTS);

@@ -74,6 +74,7 @@ describe("an answer that was given before", () => {
       await importContent(backend, "timetable", tinyFeedZip(feedTo(terminus)));
       expect((await get("/zones")).features).toMatchObject([{ properties: { code } }]);
       expect((await get("/lines/22")).directions[0].stops.at(-1).stopId).toBe(terminus);
+      expect(await get("/stops?q=C")).toHaveLength(terminus === "C" ? 1 : 0);
     }
   });
 });

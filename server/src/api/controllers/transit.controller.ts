@@ -30,6 +30,8 @@ export class TransitController {
 
   lineSources = (): object[] => this.#lines.sources();
 
+  searchSources = (): object[] => this.#stops.searchSources();
+
   timetableSources = (): object[] => [...this.lineSources(), this.#tripUpdates.current];
 
   listLines: Handler<"GET /lines"> = () => this.#lines.list();

@@ -27,6 +27,7 @@ export const transitRouter = ({
   route("GET /stops", {
     summary: "Find stops by name",
     query: stopSearchQuery,
+    madeFrom: transitController.searchSources,
     handle: transitController.searchStops,
   }),
   route("GET /stops/:id/timetable", {
