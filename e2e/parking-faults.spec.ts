@@ -148,6 +148,25 @@ test("only the server decides what came of the bank's approval", async ({
   expect(moved()).toEqual([40, 10, 10]);
 });
 
+test("a payment approved while its tab is hidden moves from the list to the running ones", async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  const driver = await registerDriver(backend, { card: { number: TEST_CARDS.asksApproval } });
+  const { payments } = await driver.park();
+  await openApp({ as: driver });
+  await showTab(page, "Parking");
+  await expect(button(page, /Not covered yet$/)).toBeVisible();
+
+  await showTab(page, "Map");
+  await submitGatewayPage(payments[0].approvalUrl, { decision: "approve" });
+  await expect(page.getByRole("timer")).toBeVisible();
+  await showTab(page, "Parking");
+  await expect(page.getByRole("heading", { name: "Running" })).toBeVisible();
+  await expect(button(page, /Not covered yet$/)).toBeHidden();
+});
+
 test("offline, nothing can be paid or is sent later, and a session counts down from the cache", async ({
   page,
   context,

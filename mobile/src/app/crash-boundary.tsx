@@ -2,7 +2,7 @@ import { Component, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/empty-state";
-import { space } from "@/constants/metrics";
+import { column, space } from "@/constants/metrics";
 import { themed } from "@/hooks/use-theme";
 
 interface Props {
@@ -31,13 +31,15 @@ function CrashNotice({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
     <View style={useStyles().page}>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t("crashed")}
-        hint={t("crashedHint")}
-        action={{ label: t("retry"), onPress: onRetry }}
-      />
+      <View style={column}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t("crashed")}
+          hint={t("crashedHint")}
+          action={{ label: t("retry"), onPress: onRetry }}
+        />
+      </View>
     </View>
   );
 }
