@@ -68,6 +68,26 @@ test("a changed price is shown first, a refusal is refunded, and a slow payment 
   expect(moved()).toEqual([40, -40, 40]);
 });
 
+test("a history that the phone has kept takes in new sessions after a restart", async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  const driver = await registerDriver(backend);
+  await driver.end(await driver.park());
+  await openApp({ as: driver });
+  await showTab(page, "Parking");
+  await expect(button(page, "Park again")).toHaveCount(1);
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem("orloj.queries")))
+    .toContain('"past"');
+
+  await driver.end(await driver.park());
+  await page.reload();
+  await showTab(page, "Parking");
+  await expect(button(page, "Park again")).toHaveCount(2);
+});
+
 test("a lost reply and a restart charge once, for Pay and for Extend", async ({
   page,
   openApp,

@@ -79,7 +79,8 @@ function addressOf(key: RouteKey, { params = {}, query = {} }: ApiRequest): stri
     encode((params as Record<string, unknown>)[name]),
   );
   const pairs = Object.entries(query)
-    .filter(([, value]) => value !== undefined)
+    // Kept on the phone as JSON, a first page's undefined cursor comes back as null.
+    .filter(([, value]) => value !== undefined && value !== null)
     .map(([name, value]) => `${name}=${encode(value)}`);
   return pairs.length > 0 ? `${path}?${pairs.join("&")}` : path;
 }
