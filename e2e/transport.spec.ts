@@ -262,3 +262,21 @@ test("the list of lines keeps its place under a line's page", async ({ page, ope
   await expect(tram).toBeInViewport();
   await expect(button(page, "Metro A")).not.toBeInViewport();
 });
+
+test("trying a stop again brings back its live board too", async ({ page, openApp }) => {
+  await openApp({ as: "guest" });
+  const failure = { status: "error", code: "INTERNAL", message: "Failed" };
+  const headers = { "Access-Control-Allow-Origin": "*" };
+  await page.route("**/stops/*/*", (route) =>
+    route.fulfill({ status: 500, headers, json: failure }),
+  );
+  await openStop(page, "andel", "Anděl");
+  await expect(button(page, "Try again")).toBeVisible();
+
+  await page.unrouteAll();
+  const asked = [];
+  page.on("request", (request) => asked.push(request.url().match(/departures|timetable/)?.[0]));
+  await button(page, "Try again").click();
+  await expect(departures(page).first()).toBeVisible();
+  expect(asked).toEqual(expect.arrayContaining(["departures", "timetable"]));
+});

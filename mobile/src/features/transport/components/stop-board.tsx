@@ -28,7 +28,7 @@ interface Props {
 export function StopBoard({ stopId, date, line, lineId }: Props) {
   const { t } = useTranslation("transport");
   const format = useFormat();
-  const { now, day, rows, alerts } = useStopBoard(stopId, date);
+  const { now, day, rows, alerts, refetch } = useStopBoard(stopId, date);
 
   // A busy stop has thousands of departures a day, too many to scroll through.
   const [fromTime, setFromTime] = useState("00:00");
@@ -66,7 +66,7 @@ export function StopBoard({ stopId, date, line, lineId }: Props) {
         </Stack>
       }
       whenEmpty={
-        <QueryView query={day} skeletonRows={6}>
+        <QueryView query={{ data: day.data, error: day.error, refetch }} skeletonRows={6}>
           {(timetable) => <NoDepartures timetable={timetable} fromNow={!date} />}
         </QueryView>
       }

@@ -28,5 +28,6 @@ export function useStopBoard(stopId: string, date: CalendarDate | undefined) {
     return scheduled.map((row) => known.get(rowKey(row)) ?? row);
   }, [live.rows, scheduled, date, now]);
 
-  return { now, day, rows, alerts: live.board?.alerts ?? [] };
+  const refetch = () => Promise.all([day.refetch(), live.refetch()]);
+  return { now, day, rows, alerts: live.board?.alerts ?? [], refetch };
 }
