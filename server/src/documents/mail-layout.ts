@@ -29,6 +29,13 @@ const STYLE = {
   footnote: "margin:24px 0 0;color:#4b5563;font-size:13px",
 };
 
+// For browsers, and the mail clients that do keep a style sheet.
+const DARK_THEME = `@media (prefers-color-scheme:dark){
+body{background:#010102!important;color:#f7f8f8!important}
+[role=main]{background:#0f1011!important}
+[role=main],td{border-color:#34343a!important}
+td,p{color:inherit!important}}`;
+
 const element = (tag: string, style: keyof typeof STYLE, text: string): string =>
   `<${tag} style="${STYLE[style]}">${escapeHtml(text)}</${tag}>`;
 
@@ -41,7 +48,8 @@ export function noticeHtml(notice: Notice): string {
   return [
     `<!doctype html><html lang="${locale}"><head><meta charset="utf-8">`,
     `<meta name="viewport" content="width=device-width,initial-scale=1">`,
-    `<link rel="icon" href="data:,"><title>${escapeHtml(subject)}</title></head>`,
+    `<link rel="icon" href="data:,"><title>${escapeHtml(subject)}</title>`,
+    `<style>${DARK_THEME}</style></head>`,
     `<body style="${STYLE.body}"><div role="main" style="${STYLE.card}">`,
     `<p style="${STYLE.brand}"><span style="${STYLE.mark}"></span>Orloj</p>`,
     element("h1", "heading", subject),
