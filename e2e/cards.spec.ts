@@ -1,4 +1,4 @@
-import { newFleetNumber, registerDriver } from "../server/test/support/driver";
+import { newFleetNumber, registerDriver, submitGatewayPage } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
 import { agree, button, field, openFromAccount, showTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
@@ -12,7 +12,6 @@ async function openGateway(page) {
 
 test("only the server decides whether the gateway's page saved a bank card", async ({
   page,
-  context,
   openApp,
   backend,
 }) => {
@@ -34,22 +33,53 @@ test("only the server decides whether the gateway's page saved a bank card", asy
   )
     .getByRole("link", { name: "Cancel" })
     .click({ noWaitAfter: true });
-  await expect(page.getByText("No card was entered, so nothing was saved.")).toBeVisible();
+  await expect(page.getByText("No card was entered.")).toBeVisible();
 
   // The card is entered, but the first question about it gets no answer.
-  await context.route("**/finish", (route) => route.abort(), { times: 1 });
   const gateway = await openGateway(page);
+  backend.setSwitches({ gatewayDown: true });
   await gateway.getByLabel("Card number").fill("4242 4242 4242 4242");
   await gateway.getByLabel("Expiry").fill("12/30");
   await gateway.getByLabel("Security code").fill("123");
   await button(gateway, "Save card").click({ noWaitAfter: true });
-  await expect(page.getByRole("alert")).toContainText("Check your connection");
+  await expect(page.getByRole("alert")).toContainText("The payment service isn't answering");
+  backend.setSwitches();
   await field(page, /^Label/).fill("Visa");
   await button(page, "Continue to card entry").click();
 
   await expect(button(page, /^Visa.*4242 · Private/)).toContainText(user.email);
   expect((await user.get("/cards")).body).toMatchObject([{ kind: "card", label: "Visa" }]);
   await expectAccessible(page);
+});
+
+test("a card entered after the form stopped waiting is saved, even across a restart", async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  // As on Android, where any return to the app is reported as the page's closing.
+  async function enterLate(number) {
+    await button(page, "Add card").click();
+    const gateway = await openGateway(page);
+    await gateway.waitForURL("**/card/*");
+    await gateway.close();
+    await expect(page.getByText("No card was entered.")).toBeVisible();
+    await submitGatewayPage(gateway.url(), { number, expiry: "12/30", code: "123" });
+  }
+  const user = await backend.register();
+  await openApp({ as: user });
+  await openFromAccount(page, "Cards");
+
+  await enterLate("4242424242424242");
+  await field(page, /^Label/).fill("Visa");
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expect(button(page, /^Visa.*4242/)).toBeVisible();
+
+  await enterLate("5555555555554444");
+  await page.reload();
+  await openFromAccount(page, "Cards");
+  await expect(button(page, /^My card.*4444/)).toBeVisible();
+  expect((await user.get("/cards")).body).toHaveLength(2);
 });
 
 test("a fleet card takes checked company details, and its PIN is kept nowhere", async ({

@@ -1,5 +1,6 @@
 import type { PaymentCard } from "@orloj/common";
 import type { Feature } from "@/lib/navigation";
+import { useLateCards } from "./hooks/use-late-cards";
 import { CardFormPage } from "./pages/card-form-page";
 import { CardsPage } from "./pages/cards-page";
 
@@ -10,4 +11,10 @@ declare module "@/lib/navigation" {
   }
 }
 
-export const cardsFeature: Feature = { pages: { Cards: CardsPage, CardForm: CardFormPage } };
+export const cardsFeature: Feature = {
+  pages: { Cards: CardsPage, CardForm: CardFormPage },
+  Background() {
+    useLateCards();
+    return null;
+  },
+};

@@ -25,6 +25,8 @@ export const cards = {
     invoiceEmail: "E-mail pro faktury",
     badEmail: "Zadejte adresu ve tvaru jmeno@example.com.",
     popUpBlocked: "Prohlížeč zablokoval stránku platební brány. Otevřete ji dalším klepnutím.",
+    notEnteredYet:
+      "Karta nebyla zadána. Máte-li stránku brány ještě otevřenou, můžete zadání dokončit.",
     submit: { card: "Pokračovat k zadání karty", fleet: "Uložit kartu" },
   },
   company: {

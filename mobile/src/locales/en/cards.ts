@@ -27,6 +27,7 @@ export const cards = {
     badEmail: "Enter an address such as name@example.com.",
     popUpBlocked:
       "The browser blocked the payment service's page. Tap the button again to open it.",
+    notEnteredYet: "No card was entered. If its page is still open, you can finish there.",
     submit: { card: "Continue to card entry", fleet: "Save card" },
   },
   company: {

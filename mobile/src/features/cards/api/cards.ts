@@ -1,6 +1,7 @@
 import type { PaymentCard } from "@orloj/common";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { toast } from "@/components/toast";
 import { useDeletion } from "@/components/use-deletion";
 import { useCachedList } from "@/hooks/use-cached-list";
 import { useRuntime } from "@/hooks/use-runtime";
@@ -21,6 +22,15 @@ export function useCards() {
 }
 
 export const useCardList = () => useCachedList<PaymentCard>(CARDS);
+
+export function useShowSavedCard(): (card: PaymentCard) => void {
+  const { t } = useTranslation("cards");
+  const list = useCardList();
+  return (card) => {
+    list.put(card);
+    toast({ tone: "success", title: t("saved") });
+  };
+}
 
 export function useCardDeletion() {
   const { t } = useTranslation("cards");

@@ -1,4 +1,5 @@
 import { CARD_LABEL_MAX_LENGTH, type PaymentCard } from "@orloj/common";
+import { useEffect, useEffectEvent } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/banner";
@@ -23,7 +24,7 @@ import { NewCardFields } from "./new-card-fields";
 export function CardForm({ card, accountEmail }: { card?: PaymentCard; accountEmail: string }) {
   const { t } = useTranslation(["cards", "general"]);
   const errorText = useErrorText();
-  const save = useSaveCard(card?.id);
+  const { save, hasLateCard } = useSaveCard(card?.id);
   const deletion = useCardDeletion();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: formValuesOf(card, accountEmail),
@@ -37,13 +38,29 @@ export function CardForm({ card, accountEmail }: { card?: PaymentCard; accountEm
     done: isSaved || deletion.isSuccess,
   });
 
+  function explain(error: unknown): string {
+    if (isBlockedPopUp(error)) return t("form.popUpBlocked");
+    return isRefusal(error, "CARD_ENTRY_UNFINISHED") ? t("form.notEnteredYet") : errorText(error);
+  }
+
   const submit = handleSubmit((values) =>
     save(values).catch((error: unknown) => {
-      const message = isBlockedPopUp(error) ? t("form.popUpBlocked") : errorText(error);
       const isAboutPin = isRefusal(error) && error.body.field === "pin";
-      setError(isAboutPin ? "pin" : "root", { message }, { shouldFocus: isAboutPin });
+      setError(
+        isAboutPin ? "pin" : "root",
+        { message: explain(error) },
+        { shouldFocus: isAboutPin },
+      );
     }),
   );
+
+  // The card came with the details as they were when its page opened, and they may have changed.
+  const adoptLateCard = useEffectEvent(() => {
+    if (kind === "card" && !isSubmitting && !isSaved) void submit();
+  });
+  useEffect(() => {
+    if (hasLateCard) adoptLateCard();
+  }, [hasLateCard]);
 
   const footer = (
     <>

@@ -4,14 +4,14 @@ import {
   type CardEntry,
   type PaymentCard,
 } from "@orloj/common";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "@/components/toast";
 import { useRuntime } from "@/hooks/use-runtime";
 import { isRefusal } from "@/lib/api/errors";
-import { useCardList } from "../api/cards";
+import { useCardList, useCards, useShowSavedCard } from "../api/cards";
+import { beginEntry, finishEntry } from "../api/entries";
 import { detailsOf, type CardFormValues } from "../lib/card-form";
-import { gatewayReturnUrl, openGatewayPage } from "../lib/gateway-page";
+import { openGatewayPage } from "../lib/gateway-page";
 
 /** A bank card's entry that has had no verdict yet. The next try carries on from where it stopped. */
 interface OpenEntry extends CardEntry {
@@ -24,25 +24,26 @@ export function useSaveCard(cardId: string | undefined) {
   const { t } = useTranslation("cards");
   const { api } = useRuntime();
   const list = useCardList();
+  const showSaved = useShowSavedCard();
   const openEntry = useRef<OpenEntry>(undefined);
+  const [givenUpIds, setGivenUpIds] = useState<string[]>([]);
+  const lateCardId = useCards().data?.find(({ id }) => givenUpIds.includes(id))?.id;
 
   const update = (id: string, body: CardDetails) =>
     api.callAsUser("PATCH /cards/:id", { params: { id }, body });
 
   async function enterAtGateway(details: CardDetails): Promise<PaymentCard> {
-    const body = { ...details, returnUrl: gatewayReturnUrl() };
-    openEntry.current ??= { ...(await api.callAsUser("POST /cards/entries", { body })), details };
+    if (lateCardId) return update(lateCardId, details);
+    openEntry.current ??= { ...(await beginEntry(api, details)), details };
     const entry = openEntry.current;
     if (!entry.wasVisited) await openGatewayPage(entry.url);
     entry.wasVisited = true;
 
-    const params = { id: entry.id };
-    const card = await api
-      .callAsUser("POST /cards/entries/:id/finish", { params })
-      .catch((error: unknown) => {
-        if (isRefusal(error) && error.status < 500) openEntry.current = undefined;
-        throw error;
-      });
+    const card = await finishEntry(api, entry.id).catch((error: unknown) => {
+      if (isRefusal(error) && error.status < 500) openEntry.current = undefined;
+      setGivenUpIds((ids) => [...ids, entry.id]);
+      throw error;
+    });
     // The form may have changed since an earlier try opened the entry.
     return entry.details === details ? card : update(card.id, details);
   }
@@ -56,8 +57,9 @@ export function useSaveCard(cardId: string | undefined) {
     return api.callAsUser("POST /cards", { body });
   }
 
-  return async (values: CardFormValues): Promise<void> => {
-    list.put(await send(values).finally(list.refetch));
-    toast({ tone: "success", title: t("saved") });
+  return {
+    save: (values: CardFormValues) => send(values).finally(list.refetch).then(showSaved),
+    /** A page that this form opened has yielded a card after all. */
+    hasLateCard: lateCardId !== undefined,
   };
 }

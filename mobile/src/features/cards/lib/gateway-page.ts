@@ -5,8 +5,8 @@ import { openAuthSessionAsync } from "expo-web-browser";
 export const gatewayReturnUrl = (): string => createURL("/");
 
 /**
- * Resolves once the page has closed. What the browser reports is left unread, since it may say
- * "cancelled" after a success: ask the server what happened.
+ * Resolves once the page has closed, or on Android once the app is in front again. What the browser
+ * reports is left unread, since it may say "cancelled" after a success: ask the server what happened.
  */
 export async function openGatewayPage(url: string): Promise<void> {
   await openAuthSessionAsync(url, gatewayReturnUrl(), {
