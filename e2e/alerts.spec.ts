@@ -1,7 +1,7 @@
 import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
-import { button, openFromAccount } from "./support/controls";
+import { agree, button, openFromAccount, showTab } from "./support/controls";
 import { expect, storedState, test } from "./support/fixtures";
 import { moveMap, tapMap, waitForMap } from "./support/map";
 import { passMinutes } from "./support/parking";
@@ -40,6 +40,26 @@ test("the expiry warning comes ten minutes ahead, and extending moves it", async
 
   await button(page, "End now").click();
   await button(page, "End parking").click();
+  await expect.poll(() => scheduled(page)).toEqual([]);
+});
+
+test("signing out takes away the alerts that were shown and those still to come", async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const driver = await registerDriver(backend);
+  await driver.park({ minutes: 15 });
+  await page.clock.install();
+  await openApp({ as: driver, stored: withPermission("granted") });
+  await showTab(page, "Account");
+  await expect.poll(() => scheduled(page)).toHaveLength(2);
+  await passMinutes(page, backend, 5);
+  await expect(shown(page)).toContainText("1AB2345");
+
+  await button(page, "Sign out").click();
+  await agree(page, "Sign out");
+  await expect(shown(page)).toBeEmpty();
   await expect.poll(() => scheduled(page)).toEqual([]);
 });
 

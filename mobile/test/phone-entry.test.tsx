@@ -3,6 +3,7 @@ import { FillLayer, MapView } from "@rnmapbox/maps";
 import * as Sentry from "@sentry/react-native";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
+import { dismissAllNotificationsAsync } from "expo-notifications";
 import { getItemAsync } from "expo-secure-store";
 import { defineTask } from "expo-task-manager";
 import { Linking } from "react-native";
@@ -86,7 +87,7 @@ test("the gateway's page, returning by a link, leaves the card form where it was
   expect(screen.getByText("New card")).toBeOnTheScreen();
 });
 
-test("a link into another account leaves nothing of the first on any tab", async () => {
+test("a link into another account leaves nothing of the first on any tab or in the tray", async () => {
   const [[Root]] = registerRootComponent.mock.calls;
   const parked = {
     id: "session",
@@ -111,9 +112,11 @@ test("a link into another account leaves nothing of the first on any tab", async
   openLink("orloj://link?token=secret");
   const signIn = await screen.findByRole("button", { name: "Sign in" });
   Object.assign(answers, { "/me": next, "/sessions": [] });
+  expect(dismissAllNotificationsAsync).not.toHaveBeenCalled();
   fireEvent.press(signIn);
 
   await screen.findByText("Where to?", { exact: false });
   expect(screen.queryByText(/1AB2345|driver.?@/, ANYWHERE)).not.toBeOnTheScreen();
   expect(await screen.findByText(/next.?@/, ANYWHERE)).toBeOnTheScreen();
+  expect(dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });

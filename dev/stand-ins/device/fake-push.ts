@@ -76,6 +76,7 @@ export function createFakePush(): PushGateway {
       }));
     },
     cancel: (id) => record(`cancel ${id}`, ({ pending }) => ({ pending: without(pending, id) })),
+    forgetAll: () => record("forgetAll", () => ({ pending: [], fired: [] })),
     pending: () => Promise.resolve(useFakePush.getState().pending),
     onOpen(listener) {
       function deliver({ tapped }: FakePushState) {

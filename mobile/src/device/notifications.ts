@@ -78,6 +78,11 @@ export function createPushGateway(): PushGateway {
 
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
+    async forgetAll() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+
     async pending() {
       const alerts = (await Notifications.getAllScheduledNotificationsAsync()).map(alertIn);
       if (alarmsMayBeLost) {

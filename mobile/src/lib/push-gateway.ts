@@ -36,6 +36,8 @@ export interface PushGateway {
   /** Replaces any alert with the same `alertId`. A time that has passed means at once. */
   schedule(subjectId: string, kind: AlertKind, sendAt: Date, content: AlertContent): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Cancels every alert, and takes those already shown out of the system's tray. */
+  forgetAll(): Promise<void>;
   pending(): Promise<ScheduledAlert[]>;
   /** Reports taps, including the one that launched the app, until its result is called. */
   onOpen(listener: (alert: OpenedAlert) => void): () => void;

@@ -9,7 +9,7 @@ import { useIdentity } from "@/lib/identity";
 import { useClockOffset } from "@/lib/server-clock";
 import { usePermission } from "../api/permissions";
 import { useArrival } from "../lib/arrival-state";
-import { cancelAllAlerts, reconcileAlerts } from "../lib/reconcile";
+import { reconcileAlerts } from "../lib/reconcile";
 import { planSessionAlerts, type ParkingFacts } from "../lib/session-plan";
 
 /** Keeps the phone's scheduled alerts in step with the server's rows. */
@@ -41,7 +41,7 @@ export function useSessionAlerts(facts: ParkingFacts): void {
       if (state === "active") reconcile();
     });
     const stopFollowingIdentity = useIdentity.subscribe(({ userId }, before) => {
-      if (before.userId !== null && before.userId !== userId) inTurn(() => cancelAllAlerts(push));
+      if (before.userId !== null && before.userId !== userId) inTurn(() => push.forgetAll());
     });
     return () => {
       waking.remove();

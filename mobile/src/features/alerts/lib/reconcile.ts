@@ -55,7 +55,3 @@ export async function reconcileAlerts(
     else if (held) await push.cancel(alertId(held));
   }
 }
-
-export async function cancelAllAlerts(push: PushGateway): Promise<void> {
-  for (const alert of await push.pending()) await push.cancel(alertId(alert));
-}
