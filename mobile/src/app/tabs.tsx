@@ -38,6 +38,8 @@ export function Tabs() {
           tabBarActiveTintColor: palette.text,
           tabBarInactiveTintColor: palette.muted,
           tabBarLabelPosition: "below-icon",
+          // The bar has a fixed height. This is already so on iOS, but Android would clip the labels.
+          tabBarAllowFontScaling: false,
           tabBarLabelStyle: {
             fontFamily: "System",
             fontSize: 12,

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { corner, space } from "@/constants/metrics";
+import { corner, space, textGrowth } from "@/constants/metrics";
 import { tinted, type Tone } from "@/constants/palette";
 import { usePalette } from "@/hooks/use-theme";
 import { Icon, type IconName } from "./icon";
@@ -18,7 +18,7 @@ export function Badge({
   return (
     <Inline gap="xs" style={[styles.badge, tinted(usePalette()[tone])]}>
       {icon && <Icon name={icon} size={13} colour={tone} />}
-      <Text variant="label" colour={tone}>
+      <Text variant="label" colour={tone} maxFontSizeMultiplier={textGrowth.tight}>
         {label}
       </Text>
     </Inline>

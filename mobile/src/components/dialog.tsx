@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { column, space } from "@/constants/metrics";
 import { useUserId } from "@/hooks/use-signed-in";
@@ -36,6 +37,7 @@ export function confirm(question: Question): Promise<boolean> {
 export function DialogHost() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   const { open } = useDialog();
   const userId = useUserId();
   // A question for one user is not for the next to read or answer.
@@ -45,7 +47,12 @@ export function DialogHost() {
   return (
     <Overlay onBack={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.frame}>
-        <Card role="alertdialog" aria-modal aria-label={open.title} style={styles.dialog}>
+        <Card
+          role="alertdialog"
+          aria-modal
+          aria-label={open.title}
+          style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}
+        >
           <Text variant="title" role="heading">
             {open.title}
           </Text>

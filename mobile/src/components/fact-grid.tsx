@@ -1,7 +1,10 @@
-import { StyleSheet, View } from "react-native";
-import { corner, space } from "@/constants/metrics";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { corner, space, textGrowth } from "@/constants/metrics";
 import { themed } from "@/hooks/use-theme";
 import { Text } from "./text";
+
+// Fits the longest label, so large text gets one tile to a line and no broken words.
+const NARROWEST_TILE = 104;
 
 export interface Fact {
   label: string;
@@ -11,10 +14,11 @@ export interface Fact {
 
 export function FactGrid({ facts }: { facts: Fact[] }) {
   const styles = useStyles();
+  const minWidth = NARROWEST_TILE * Math.min(useWindowDimensions().fontScale, textGrowth.full);
   return (
     <View style={styles.grid}>
       {facts.map(({ label, value, note }) => (
-        <View key={label} accessible style={styles.tile}>
+        <View key={label} accessible style={[styles.tile, { minWidth }]}>
           <Text variant="overline" colour="muted">
             {label}
           </Text>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { CONTROL_HEIGHT, corner, space } from "@/constants/metrics";
+import { CONTROL_HEIGHT, corner, space, textGrowth } from "@/constants/metrics";
 import { withOpacity } from "@/constants/palette";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { themed, usePalette, useScheme } from "@/hooks/use-theme";
@@ -56,7 +56,7 @@ export function Field({
           placeholderTextColor={palette.muted}
           selectionColor={palette.accentFill}
           keyboardAppearance={useScheme()}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textGrowth.full}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { corner, space } from "@/constants/metrics";
+import { corner, space, textGrowth } from "@/constants/metrics";
 import { plateColours } from "@/constants/palette";
 import { Text } from "./text";
 
@@ -13,7 +13,7 @@ export function NumberPlate({ plate, large }: { plate: string; large?: boolean }
         <Text
           variant={large ? "title" : "strong"}
           tabular
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={textGrowth.tight}
           style={styles.characters}
         >
           {plate}

@@ -15,7 +15,7 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { themed } from "@/hooks/use-theme";
 import { IconButton } from "./button";
 import { Inline, Stack } from "./stack";
-import { Text } from "./text";
+import { FixedText, Text } from "./text";
 
 interface Props {
   /** Text, or something that takes the heading's place, such as a search field. */
@@ -60,26 +60,31 @@ export function Page({ title, overline, action, footer, unscrolled, children }: 
       keyboardVerticalOffset={-bottomInset}
       style={styles.page}
     >
-      <Inline gap="md" style={[styles.header, { paddingTop: top + (isTab ? space.lg : space.md) }]}>
-        {!isTab && (
-          <IconButton label={t("back")} icon="chevron-back" onPress={() => navigation.goBack()} />
-        )}
-        <Stack gap="none" grow style={styles.title}>
-          {overline !== undefined && (
-            <Text variant="overline" colour="muted" numberOfLines={2}>
-              {overline}
-            </Text>
+      <FixedText>
+        <Inline
+          gap="md"
+          style={[styles.header, { paddingTop: top + (isTab ? space.lg : space.md) }]}
+        >
+          {!isTab && (
+            <IconButton label={t("back")} icon="chevron-back" onPress={() => navigation.goBack()} />
           )}
-          {typeof title === "string" ? (
-            <Text variant={isTab ? "headline" : "title"} role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
-        </Stack>
-        {action}
-      </Inline>
+          <Stack gap="none" grow style={styles.title}>
+            {overline !== undefined && (
+              <Text variant="overline" colour="muted" numberOfLines={2}>
+                {overline}
+              </Text>
+            )}
+            {typeof title === "string" ? (
+              <Text variant={isTab ? "headline" : "title"} role="heading" numberOfLines={2}>
+                {title}
+              </Text>
+            ) : (
+              title
+            )}
+          </Stack>
+          {action}
+        </Inline>
+      </FixedText>
       {unscrolled ? (
         <View style={styles.body}>{children}</View>
       ) : (
@@ -94,7 +99,7 @@ export function Page({ title, overline, action, footer, unscrolled, children }: 
       {footer ? (
         <View style={[styles.footer, { paddingBottom: space.md + bottomInset }]}>
           <Stack gap="sm" style={styles.footerContent}>
-            {footer}
+            <FixedText>{footer}</FixedText>
           </Stack>
         </View>
       ) : null}

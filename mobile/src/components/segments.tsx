@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { corner, space, TOUCH_SIZE } from "@/constants/metrics";
+import { corner, space, textGrowth, TOUCH_SIZE } from "@/constants/metrics";
 import { tinted } from "@/constants/palette";
 import { themed } from "@/hooks/use-theme";
 import { Icon, type IconName } from "./icon";
@@ -32,7 +32,14 @@ export function Segments<Value extends string | number>({
             style={[styles.segment, chosen && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} size={18} colour={colour} />}
-            <Text variant="label" colour={colour} centred numberOfLines={2} style={styles.label}>
+            <Text
+              variant="label"
+              colour={colour}
+              centred
+              numberOfLines={2}
+              maxFontSizeMultiplier={textGrowth.tight}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Touchable>

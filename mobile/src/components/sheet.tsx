@@ -24,12 +24,14 @@ import { themed } from "@/hooks/use-theme";
 import { IconButton } from "./button";
 import { Overlay } from "./overlay";
 import { Inline, Stack } from "./stack";
-import { Text } from "./text";
+import { FixedText, Text } from "./text";
 
 const SLIDE_IN = { duration: 340, easing: Easing.out(Easing.cubic) };
 const SLIDE_OUT = { duration: 280, easing: Easing.in(Easing.cubic) };
 const CLOSING_DRAG = 100;
 const CLOSING_SPEED = 900;
+// A footer that long notices swell beyond this scrolls, so that the content above stays within reach.
+const FOOTER_SHARE = 0.6;
 
 interface Props {
   title: string;
@@ -93,22 +95,24 @@ function OpenSheet({ title, subtitle, leading, footer, onClose, children }: Prop
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
-              <Inline gap="md">
-                {leading}
-                <Stack gap="xs" grow>
-                  <Text variant="title" role="heading">
-                    {title}
-                  </Text>
-                  {typeof subtitle === "string" ? (
-                    <Text variant="small" colour="muted">
-                      {subtitle}
+              <FixedText>
+                <Inline gap="md">
+                  {leading}
+                  <Stack gap="xs" grow>
+                    <Text variant="title" role="heading">
+                      {title}
                     </Text>
-                  ) : (
-                    subtitle
-                  )}
-                </Stack>
-                <IconButton label={t("close")} icon="close" onPress={close} />
-              </Inline>
+                    {typeof subtitle === "string" ? (
+                      <Text variant="small" colour="muted">
+                        {subtitle}
+                      </Text>
+                    ) : (
+                      subtitle
+                    )}
+                  </Stack>
+                  <IconButton label={t("close")} icon="close" onPress={close} />
+                </Inline>
+              </FixedText>
             </View>
           </GestureDetector>
           <ScrollView
@@ -120,9 +124,14 @@ function OpenSheet({ title, subtitle, leading, footer, onClose, children }: Prop
             {children}
           </ScrollView>
           {footer ? (
-            <Stack gap="sm" style={styles.footer}>
-              {footer}
-            </Stack>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              style={[styles.footer, { maxHeight: height * FOOTER_SHARE }]}
+              contentContainerStyle={styles.footerContent}
+            >
+              <FixedText>{footer}</FixedText>
+            </ScrollView>
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -160,11 +169,7 @@ const useStyles = themed((palette) =>
     },
     scroller: { flexGrow: 0 },
     content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
-    footer: {
-      paddingHorizontal: space.lg,
-      paddingVertical: space.md,
-      borderTopWidth: 1,
-      borderTopColor: palette.border,
-    },
+    footer: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1, borderTopColor: palette.border },
+    footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   }),
 );

@@ -1,5 +1,6 @@
+import { createContext, use, type ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
-import { textStyles } from "@/constants/metrics";
+import { textGrowth, textStyles } from "@/constants/metrics";
 import type { ColourName } from "@/constants/palette";
 import { themed } from "@/hooks/use-theme";
 import { stylesFor } from "@/lib/styles";
@@ -12,6 +13,13 @@ interface Props extends TextProps {
   tabular?: boolean;
 }
 
+const GrowthContext = createContext(textGrowth.full);
+
+/** Holds back the text of what doesn't scroll, which at the largest sizes would fill the screen. */
+export function FixedText({ children }: { children: ReactNode }) {
+  return <GrowthContext value={textGrowth.tight}>{children}</GrowthContext>;
+}
+
 export function Text({
   variant = "body",
   colour = "text",
@@ -21,9 +29,10 @@ export function Text({
   ...props
 }: Props) {
   const colours = useColours();
+  const growth = use(GrowthContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={textStyles[variant].fontSize > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={textStyles[variant].fontSize > 20 ? textGrowth.tight : growth}
       style={[
         variants[variant],
         colours[colour],

@@ -15,7 +15,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { themed, usePalette } from "@/hooks/use-theme";
 import { IconTile, type IconName } from "./icon";
 import { Inline, Stack } from "./stack";
-import { Text } from "./text";
+import { FixedText, Text } from "./text";
 
 const KINDS = {
   success: { icon: "checkmark-circle", shownMs: 3200 },
@@ -38,7 +38,11 @@ export const toast = (notice: Notice): void =>
 
 export function ToastHost() {
   const { notice, serial } = useToast();
-  return notice ? <Toast key={serial} {...notice} /> : null;
+  return notice ? (
+    <FixedText>
+      <Toast key={serial} {...notice} />
+    </FixedText>
+  ) : null;
 }
 
 function Toast({ tone, title, message }: Notice) {

@@ -10,6 +10,9 @@ export const CONTROL_HEIGHT = 48;
 /** Keeps content tidy in a wide window. */
 export const column = { width: "100%", maxWidth: 800, alignSelf: "center" } satisfies ViewStyle;
 
+/** How far text follows the system's size. It is `tight` where it has no room to wrap or scroll. */
+export const textGrowth = { full: 2, tight: 1.4 };
+
 export const textStyles = {
   display: { fontSize: 34, lineHeight: 40, fontWeight: "600", letterSpacing: -0.8 },
   figure: { fontSize: 32, lineHeight: 38, fontWeight: "700", letterSpacing: -0.6 },

@@ -70,4 +70,4 @@ const useLayers = themedLayers((colours, palette) => [
   },
 ]);
 
-const styles = StyleSheet.create({ map: { flex: 1, minHeight: 160 } });
+const styles = StyleSheet.create({ map: { flex: 1 } });

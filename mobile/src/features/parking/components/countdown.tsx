@@ -10,6 +10,8 @@ import { useByClock } from "@/hooks/use-now";
 import { boughtMin, countdownText, minutesLeft } from "../lib/session-facts";
 
 const USUAL_LEAD_MIN = 10;
+// Any larger, "24:00" would cross the ring.
+const GROWTH_IN_DIAL = 1.2;
 
 interface Props {
   session: ParkingSession;
@@ -44,12 +46,17 @@ export function CountdownDial({ session }: Props) {
           colour={isEndNear ? "warning" : "text"}
           centred
           tabular
+          maxFontSizeMultiplier={GROWTH_IN_DIAL}
           style={styles.large}
         >
           {text}
         </Text>
       </Stack>
-      <Text variant="overline" colour={isEndNear ? "warning" : "muted"} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="overline"
+        colour={isEndNear ? "warning" : "muted"}
+        maxFontSizeMultiplier={GROWTH_IN_DIAL}
+      >
         {isEndNear ? t("session.endsSoon") : t("session.remaining")}
       </Text>
     </Dial>

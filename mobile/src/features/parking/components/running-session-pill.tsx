@@ -2,7 +2,8 @@ import type { ParkingSession } from "@orloj/common";
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Row } from "@/components/row";
+import { Row, type RowProps } from "@/components/row";
+import { FixedText } from "@/components/text";
 import { corner } from "@/constants/metrics";
 import { floating } from "@/constants/palette";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -34,13 +35,12 @@ function PaymentPill({ attempt }: { attempt: Attempt }) {
   const navigation = useAppNavigation();
   const isWaiting = isUndecided(attempt);
   return (
-    <Row
+    <Pill
       icon={isWaiting ? "hourglass-outline" : "alert-circle-outline"}
       tone={isWaiting ? "warning" : "danger"}
       title={wording.standing(attempt).title}
       subtitle={wording.cover(attempt)}
       onPress={() => navigation.navigate("Tabs", { screen: "Parking" })}
-      style={useStyles().pill}
     />
   );
 }
@@ -56,7 +56,7 @@ function SessionPill({ session, otherCount }: { session: ParkingSession; otherCo
   ];
   const more = otherCount > 0 ? ` ${t("moreRunning", { count: otherCount })}` : "";
   return (
-    <Row
+    <Pill
       leading={<SmallCountdown session={session} />}
       title={session.plateSnapshot + more}
       subtitle={facts.join(" · ")}
@@ -65,8 +65,15 @@ function SessionPill({ session, otherCount }: { session: ParkingSession; otherCo
           ? navigation.navigate("Tabs", { screen: "Parking" })
           : navigation.navigate("Session", { sessionId: session.id })
       }
-      style={useStyles().pill}
     />
+  );
+}
+
+function Pill(props: RowProps) {
+  return (
+    <FixedText>
+      <Row {...props} style={useStyles().pill} />
+    </FixedText>
   );
 }
 

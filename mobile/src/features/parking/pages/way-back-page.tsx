@@ -32,14 +32,16 @@ export function WayBackPage({ route: { params } }: PageProps<"WayBack">) {
       <QueryView query={query}>
         {(session) => (
           <>
-            <Stack gap="sm" grow style={styles.map}>
+            <Stack grow style={styles.map}>
               <CarMap car={spot ?? session.position} lastSeen={driverLastSeen} />
-              <Text variant="caption" colour="muted">
-                {t(spot ? "wayBack.exactSpot" : "wayBack.zoneOnly", { place: placeOf(session) })}
-              </Text>
             </Stack>
             <ScrollView style={styles.directions} contentContainerStyle={contentStyle}>
-              <Directions session={session} />
+              <Stack>
+                <Text variant="caption" colour="muted">
+                  {t(spot ? "wayBack.exactSpot" : "wayBack.zoneOnly", { place: placeOf(session) })}
+                </Text>
+                <Directions session={session} />
+              </Stack>
             </ScrollView>
           </>
         )}
@@ -105,6 +107,6 @@ function WhereAreYou() {
 }
 
 const styles = StyleSheet.create({
-  map: { minHeight: 220, paddingHorizontal: space.lg, paddingBottom: space.md },
+  map: { minHeight: 168, paddingHorizontal: space.lg, paddingBottom: space.xs },
   directions: { flexGrow: 0 },
 });
