@@ -2,7 +2,7 @@ import { distanceM } from "@orloj/common";
 import { strToU8, zipSync } from "fflate";
 import Papa from "papaparse";
 import type { SampleFiles } from "../sample-files";
-import { LINES, type SampleLine } from "./lines";
+import { LINES, runsAtNight, type SampleLine } from "./lines";
 import { platformRows } from "./platforms";
 
 const MODES = {
@@ -75,13 +75,14 @@ function gtfsTables(): Record<string, object[]> {
     ],
     calendar: [service("daily", WEEK), service("workdays", WORKDAYS)],
     stops: [...new Map(stopRows.map((row) => [row.stop_id, row])).values()],
-    routes: LINES.map(({ code, mode, colour, stops }) => ({
+    routes: LINES.map(({ code, mode, colour, stops, hours }) => ({
       route_id: `L${code}`,
       route_short_name: code,
       route_long_name: [stops[0]?.name, stops.at(-1)?.name].join(" - "),
       route_type: MODES[mode].routeType,
       route_color: colour,
       route_text_color: code === "B" ? "000000" : "FFFFFF",
+      is_night: Number(runsAtNight({ hours })),
     })),
     shapes: courses.flatMap(({ id, calls }) =>
       calls.map(({ stop, km }, index) => ({

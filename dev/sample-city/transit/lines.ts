@@ -19,6 +19,8 @@ const DAY: SampleLine["hours"] = [4.5, 24.25];
 const NIGHT: SampleLine["hours"] = [24, 28.75];
 const ROUND_THE_CLOCK: SampleLine["hours"] = [4, 28];
 
+export const runsAtNight = ({ hours }: Pick<SampleLine, "hours">): boolean => hours === NIGHT;
+
 const metro = (code: string, colour: string, stations: Map<string, LatLon>): SampleLine => ({
   code,
   mode: "metro",
@@ -38,7 +40,7 @@ const along = (route: string): SampleStop[] =>
 const tram = (code: string, route: string, everyMin = 10, hours = DAY): SampleLine => ({
   code,
   mode: "tram",
-  colour: hours === NIGHT ? "1F2A44" : "7A0603",
+  colour: runsAtNight({ hours }) ? "1F2A44" : "7A0603",
   stops: along(route),
   everyMin,
   hours,
