@@ -55,6 +55,11 @@ test("the map follows the driver, and a vague fix asks which zone", async ({
   await expect(button(sheet(page, "Which zone?"), purple.code)).toBeVisible();
   await button(sheet(page, "Which zone?"), blue.code).click();
   await expect(sheet(page, blue.code)).toBeVisible();
+  await expect.poll(() => codesOn(page, "open-zone-fill")).toContain(blue.code);
+  const bottomUp = await page
+    .getByTestId("map")
+    .evaluate(({ maplibre }) => maplibre.getLayersOrder());
+  expect(bottomUp.indexOf("zone-codes")).toBeGreaterThan(bottomUp.indexOf("open-zone-fill"));
 });
 
 test("a guest who denies location gets the centre and a banner, and taps tell strips 8 m apart", async ({

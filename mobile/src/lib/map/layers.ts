@@ -25,8 +25,9 @@ export type MapLayer =
 
 /** From the bottom up. Each source of a map takes a level of its own. */
 export const MAP_LEVELS = [
-  "areas",
+  // Under the areas, whose labels it would hide.
   "highlight",
+  "areas",
   "routes",
   "stops",
   "vehicles",
