@@ -10,13 +10,14 @@ import {
   type ReactNode,
   type Ref,
 } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View, type LayoutChangeEvent, type ViewStyle } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { mapColours } from "@/constants/map-colours";
 import { corner } from "@/constants/metrics";
 import { useHasPainted } from "@/hooks/use-has-painted";
 import { useRuntime } from "@/hooks/use-runtime";
 import { themed, useScheme } from "@/hooks/use-theme";
+import { afterPaint } from "@/lib/after-paint";
 import { ZOOM, type MapCamera } from "@/lib/map/camera";
 import type { EngineHandle, MapHandle, Viewport } from "@/lib/map/map-engine";
 import { MapContext } from "./map-context";
@@ -28,7 +29,7 @@ interface Props {
   ref?: Ref<MapHandle>;
   /** Read out in place of the picture. */
   label: string;
-  /** The map opens here, and flies here again whenever the value changes. */
+  /** The map opens here and flies here whenever the value changes. A new size fits bounds again. */
   camera: MapCamera;
   onViewportChange?: (viewport: Viewport) => void;
   /** A press that no source took. */
@@ -69,6 +70,17 @@ export function MapView({ ref, camera, onViewportChange, style, ...props }: Prop
     followed.current = camera;
   }, [camera, flyTo]);
 
+  const fittedSize = useRef<string>(undefined);
+  function refit({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A covered page may have no size, and comes back with its map as the user left it.
+    if (layout.width === 0) return;
+    const size = [layout.width, layout.height].map(Math.round).join();
+    // The engine has its new size only once this layout is on the screen.
+    if (fittedSize.current && fittedSize.current !== size)
+      afterPaint(() => engine.current?.moveTo(followed.current, 0));
+    fittedSize.current = size;
+  }
+
   const context = useMemo(
     () => ({
       inFront,
@@ -80,6 +92,7 @@ export function MapView({ ref, camera, onViewportChange, style, ...props }: Prop
 
   return (
     <View
+      onLayout={"bounds" in camera ? refit : undefined}
       style={[
         style ? [styles.card, style] : StyleSheet.absoluteFill,
         { backgroundColor: mapColours[scheme].land },
