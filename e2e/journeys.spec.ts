@@ -1,6 +1,7 @@
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { drawnOn, waitForMap } from "./support/map";
+import { passMinutes } from "./support/parking";
 import { chooseDestination } from "./support/search";
 
 const NEAR_KLAMOVKA = { lat: 50.0712, lon: 14.378 };
@@ -78,4 +79,25 @@ test("journeys can be later, arrive by a time, or be step-free", async ({ page, 
   await expect(page.getByText("No step-free journey found")).toBeVisible();
   await button(page, "Show all journeys").click();
   await expect(optionsOn(page).first()).toContainText(/^10:0\d/);
+});
+
+test("a journey that leaves just after midnight names its day until that day comes", async ({
+  backend,
+  page,
+  openApp,
+}) => {
+  await backend.clock.moveTo(new Date("2027-01-11T23:50:00+01:00"));
+  await page.clock.install();
+  await openApp({ as: "guest" });
+  await chooseDestination(page, "krizikova", "Křižíkova");
+  await expect(optionsOn(page).first()).toContainText(/^23:5\d/);
+  await expect(optionsOn(page).first()).not.toContainText("Tomorrow");
+  const afterMidnight = button(page, /^00:\d\d – /).first();
+  await expect(afterMidnight).toContainText(/Tomorrow · Leaves in \d+ min/);
+
+  await afterMidnight.click();
+  const tomorrow = page.getByText("Tomorrow").filter({ visible: true });
+  await expect(tomorrow).toHaveCount(1);
+  await passMinutes(page, backend, 10);
+  await expect(tomorrow).toHaveCount(0);
 });

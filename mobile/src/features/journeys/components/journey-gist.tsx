@@ -1,4 +1,4 @@
-import { addMinutes, MINUTE_MS, pragueDate, type Instant, type Journey } from "@orloj/common";
+import { MINUTE_MS, pragueDate, type Instant, type Journey } from "@orloj/common";
 import { Inline } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useFormat } from "@/hooks/use-format";
@@ -20,26 +20,25 @@ export function JourneyGist({ journey }: { journey: Journey }) {
   );
 }
 
-/** Counts down to a journey that is near, names another day's, and owns up to one that has gone. */
+/** Names any day but today, counts down to a journey that is near, and owns up to one that has gone. */
 function LeavesIn({ departAt }: { departAt: Instant }) {
   const t = useRowTranslation("journeys");
   const format = useFormat();
-  const minutes = useByClock((now) => Math.trunc((Date.parse(departAt) - now) / MINUTE_MS));
   const day = pragueDate(departAt);
+  const isToday = useByClock((now) => pragueDate(now) === day);
+  const minutes = useByClock((now) => Math.trunc((Date.parse(departAt) - now) / MINUTE_MS));
 
-  if (minutes < 0) {
-    return (
-      <Text variant="label" colour="warning">
-        {t("left", { age: format.age(-minutes * MINUTE_MS) })}
-      </Text>
-    );
+  function countdown() {
+    if (minutes < 0) return t("left", { age: format.age(-minutes * MINUTE_MS) });
+    if (minutes === 0) return t("leavesNow");
+    return minutes < COUNTED_FROM_MIN && t("leavesIn", { minutes });
   }
-  const isNear = minutes < COUNTED_FROM_MIN;
-  if (!isNear && day === pragueDate(addMinutes(departAt, -minutes))) return null;
-  const countdown = minutes === 0 ? t("leavesNow") : t("leavesIn", { minutes });
+
+  const notes = [!isToday && format.day(day), countdown()].filter(Boolean);
+  if (notes.length === 0) return null;
   return (
-    <Text variant="label" colour="accent">
-      {isNear ? countdown : format.day(day)}
+    <Text variant="label" colour={minutes < 0 ? "warning" : "accent"}>
+      {notes.join(" · ")}
     </Text>
   );
 }
