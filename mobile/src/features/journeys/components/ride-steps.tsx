@@ -9,6 +9,7 @@ import { Touchable } from "@/components/touchable";
 import { space, TOUCH_SIZE } from "@/constants/metrics";
 import { DelayLabel, LineBadge, ModeIcon, WheelchairMark } from "@/features/transport";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useFormat } from "@/hooks/use-format";
 import {
   expectedArrival,
@@ -28,6 +29,7 @@ interface Props {
 export function RideSteps({ ride, above, below }: Props) {
   const { t } = useTranslation("transport");
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   const { colour, lineId, headsign } = ride;
   return (
     <>
@@ -40,7 +42,7 @@ export function RideSteps({ ride, above, below }: Props) {
       />
       <Touchable onPress={() => navigation.navigate("Line", { lineId, headsign })}>
         <TimelineRow above={colour} below={colour} time={<ModeIcon mode={ride.mode} size={20} />}>
-          <Inline>
+          <Inline wrap={isCramped}>
             <LineBadge line={ride} />
             <Text variant="small">{t("towards", { headsign })}</Text>
           </Inline>

@@ -6,6 +6,7 @@ import { Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
 import { useLineName } from "@/features/transport";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useOnline } from "@/hooks/use-online";
 import type { PageProps } from "@/lib/navigation";
 import { useDiscardPlans, useLiveJourney } from "../api/journey-queries";
@@ -19,6 +20,7 @@ export function JourneyPage({ route: { params }, navigation }: PageProps<"Journe
   const { t } = useTranslation("journeys");
   const lineName = useLineName();
   const isOnline = useOnline();
+  const isCramped = useIsCramped();
   const journey = useLiveJourney(params.journey);
   const { times, duration } = useJourneyWording(journey);
   const trouble = findTrouble(journey);
@@ -27,18 +29,15 @@ export function JourneyPage({ route: { params }, navigation }: PageProps<"Journe
     discardPlans();
     navigation.goBack();
   };
+  const length = <Text variant="strong">{duration}</Text>;
 
   return (
-    <Page
-      overline={params.destination.name}
-      title={times}
-      action={<Text variant="strong">{duration}</Text>}
-      unscrolled
-    >
+    <Page overline={params.destination.name} title={times} action={!isCramped && length} unscrolled>
       <Stack style={styles.top}>
         <JourneyMap journey={params.journey} />
       </Stack>
       <ScrollView tabIndex={0} contentContainerStyle={[usePageContentStyle(), styles.content]}>
+        {isCramped && length}
         <JourneyGist journey={journey} />
         {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={t("offline")} />}
         {trouble && (

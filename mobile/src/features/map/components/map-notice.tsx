@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Chip } from "@/components/chip";
-import { Icon } from "@/components/icon";
+import { StyleSheet, View } from "react-native";
+import { Icon, type IconName } from "@/components/icon";
 import { Text } from "@/components/text";
-import { space } from "@/constants/metrics";
+import { Touchable } from "@/components/touchable";
+import { space, TOUCH_SIZE } from "@/constants/metrics";
+import type { Tone } from "@/constants/palette";
 import { useOnline } from "@/hooks/use-online";
 import { FloatingCard } from "./floating-card";
 
@@ -18,27 +19,41 @@ interface Props {
 /** Says why the map may lack zones, so that a bare street is never taken for a free one. */
 export function MapNotice({ hasAllZones, onRetry, onZoomIn }: Props) {
   const { t } = useTranslation("map");
-  if (!useOnline())
-    return (
-      <FloatingCard aria-live="polite" style={[styles.notice, styles.offline]}>
-        <Icon name="cloud-offline-outline" size={16} colour="warning" />
-        <Text variant="label" colour="soft">
-          {t(hasAllZones ? "notice.offline" : "notice.offlineWithGaps")}
-        </Text>
-      </FloatingCard>
-    );
+  if (!useOnline()) {
+    const text = t(hasAllZones ? "notice.offline" : "notice.offlineWithGaps");
+    return <Notice icon="cloud-offline-outline" tone="warning" text={text} />;
+  }
   if (onRetry)
-    return (
-      <Chip icon="refresh" label={t("notice.failed")} onPress={onRetry} style={styles.notice} />
-    );
+    return <Notice icon="refresh" tone="warning" text={t("notice.failed")} onPress={onRetry} />;
   if (onZoomIn)
-    return <Chip icon="add" label={t("notice.zoomIn")} onPress={onZoomIn} style={styles.notice} />;
+    return <Notice icon="add" tone="accent" text={t("notice.zoomIn")} onPress={onZoomIn} />;
   return null;
 }
 
+interface NoticeProps {
+  icon: IconName;
+  tone: Tone;
+  text: string;
+  onPress?: () => void;
+}
+
+function Notice({ icon, tone, text, ...press }: NoticeProps) {
+  const Frame = press.onPress ? Touchable : View;
+  return (
+    <Frame aria-live="polite" style={styles.target} {...press}>
+      <FloatingCard style={styles.notice}>
+        <Icon name={icon} size={16} colour={tone} />
+        <Text variant="label" colour="soft">
+          {text}
+        </Text>
+      </FloatingCard>
+    </Frame>
+  );
+}
+
 const styles = StyleSheet.create({
-  notice: { alignSelf: "center", maxWidth: "100%" },
-  offline: {
+  target: { alignSelf: "center", maxWidth: "100%", minHeight: TOUCH_SIZE },
+  notice: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,

@@ -98,10 +98,10 @@ function ZoneUnderfoot({ zone }: { zone: Candidate }) {
 
 function Heading({ tile, title, note }: { tile: ReactNode; title: string; note: string }) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Inline gap="md" style={styles.heading}>
-      {width >= NARROWEST_WITH_TILE && tile}
+      {width / fontScale >= NARROWEST_WITH_TILE && tile}
       <Stack gap="none" grow>
         <Text variant="strong" numberOfLines={2}>
           {title}

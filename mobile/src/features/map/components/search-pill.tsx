@@ -6,21 +6,25 @@ import { SpringTouchable } from "@/components/touchable";
 import { CONTROL_HEIGHT, corner, space } from "@/constants/metrics";
 import { floating } from "@/constants/palette";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { themed } from "@/hooks/use-theme";
 
 export function SearchPill() {
   const { t } = useTranslation("map");
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   return (
     <SpringTouchable onPress={() => navigation.navigate("Search")} style={styles.pill}>
       <Icon name="search" />
       <Text variant="strong" style={styles.question}>
         {t("search.question")}
       </Text>
-      <Text variant="small" colour="muted" numberOfLines={1}>
-        {t("search.hint")}
-      </Text>
+      {!isCramped && (
+        <Text variant="small" colour="muted" numberOfLines={1}>
+          {t("search.hint")}
+        </Text>
+      )}
     </SpringTouchable>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/button";
 import { MapView } from "@/components/map/map-view";
 import { Stack } from "@/components/stack";
+import { FixedText } from "@/components/text";
 import { column, space } from "@/constants/metrics";
 import { MobilityPins } from "@/features/mobility";
 import { openZoneSheet, RunningSessionPill, ZoneSheet } from "@/features/parking";
@@ -14,6 +15,7 @@ import { usePreciseFixes } from "@/hooks/use-position";
 import { ZOOM } from "@/lib/map/camera";
 import { CREDIT_STRIP_HEIGHT, type MapHandle } from "@/lib/map/map-engine";
 import { CarParkPins } from "../components/car-park-pins";
+import { CardPile } from "../components/card-pile";
 import { LayerChips } from "../components/layer-chips";
 import { LegendSheet } from "../components/legend-sheet";
 import { LocationBanner } from "../components/location-banner";
@@ -77,41 +79,43 @@ export function MapPage() {
         <UserPosition />
       </MapView>
 
-      <View style={[styles.controls, { paddingTop: top + space.md }]}>
-        <Stack gap="xs" style={styles.cards}>
-          <SearchPill />
-          <LayerChips />
-          <MapNotice
-            hasAllZones={zones.isComplete}
-            onRetry={zones.retry}
-            onZoomIn={isTooFarOut ? zoomToStreets : undefined}
-          />
-        </Stack>
-        <Stack gap="sm" style={styles.passThrough}>
-          <Stack gap="sm" style={styles.buttons}>
-            <IconButton
-              variant="floating"
-              icon="information"
-              label={t("legend.title")}
-              onPress={() => setLegendOpen(true)}
-            />
-            <IconButton
-              variant="floating"
-              icon={followsUser ? "navigate" : "navigate-outline"}
-              colour={followsUser ? "accent" : "text"}
-              label={t("locate")}
-              onPress={locate}
+      <FixedText>
+        <View style={[styles.controls, { paddingTop: top + space.md }]}>
+          <Stack gap="xs" style={styles.cards}>
+            <SearchPill />
+            <LayerChips />
+            <MapNotice
+              hasAllZones={zones.isComplete}
+              onRetry={zones.retry}
+              onZoomIn={isTooFarOut ? zoomToStreets : undefined}
             />
           </Stack>
-          <Stack gap="sm" style={styles.cards}>
-            {location.obstacle && (
-              <LocationBanner cause={location.obstacle} onDismiss={location.dismiss} />
-            )}
-            <ParkHere onDoubt={setCandidates} />
-            <RunningSessionPill />
+          <Stack gap="sm" style={styles.foot}>
+            <Stack gap="sm" style={styles.buttons}>
+              <IconButton
+                variant="floating"
+                icon="information"
+                label={t("legend.title")}
+                onPress={() => setLegendOpen(true)}
+              />
+              <IconButton
+                variant="floating"
+                icon={followsUser ? "navigate" : "navigate-outline"}
+                colour={followsUser ? "accent" : "text"}
+                label={t("locate")}
+                onPress={locate}
+              />
+            </Stack>
+            <CardPile style={styles.cards}>
+              {location.obstacle && (
+                <LocationBanner cause={location.obstacle} onDismiss={location.dismiss} />
+              )}
+              <ParkHere onDoubt={setCandidates} />
+              <RunningSessionPill />
+            </CardPile>
           </Stack>
-        </Stack>
-      </View>
+        </View>
+      </FixedText>
 
       {candidates.length > 0 && (
         <ZoneChoiceSheet candidates={candidates} onClose={() => setCandidates([])} />
@@ -130,7 +134,7 @@ const styles = StyleSheet.create({
     paddingBottom: CREDIT_STRIP_HEIGHT,
     pointerEvents: "box-none",
   },
-  passThrough: { pointerEvents: "box-none" },
+  foot: { flexShrink: 1, pointerEvents: "box-none" },
   cards: { ...column, maxWidth: 528, pointerEvents: "box-none" },
   buttons: { alignSelf: "flex-end" },
 });

@@ -32,13 +32,15 @@ export function ChargerSheet({ charger, onClose }: Props) {
           <Row
             key={index}
             title={type}
-            subtitle={t("charger.count", { count })}
+            subtitle={[t("charger.count", { count }), !powerKW && t("charger.powerUnknown")]
+              .filter(Boolean)
+              .join(" · ")}
             trailing={
-              <Text variant={powerKW ? "strong" : "caption"} tabular>
-                {powerKW
-                  ? t("charger.power", { power: powerKW.toLocaleString(locale) })
-                  : t("charger.powerUnknown")}
-              </Text>
+              powerKW ? (
+                <Text variant="strong" tabular>
+                  {t("charger.power", { power: powerKW.toLocaleString(locale) })}
+                </Text>
+              ) : null
             }
           />
         ))}

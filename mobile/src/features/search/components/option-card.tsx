@@ -8,6 +8,7 @@ import { Touchable } from "@/components/touchable";
 import { space } from "@/constants/metrics";
 import { DriveButton } from "@/features/journeys";
 import { useZoneWording, ZoneTile } from "@/features/zones";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useFormat } from "@/hooks/use-format";
 import { useRowTranslation } from "@/hooks/use-language";
 import { useWalkText } from "../hooks/use-walk-text";
@@ -27,6 +28,7 @@ export function OptionCard({ option, number, now, onOpenZone }: Props) {
   const format = useFormat();
   const wording = useZoneWording();
   const walkText = useWalkText();
+  const isCramped = useIsCramped();
   const { zone, alike, freeNow, totalMinor, tooShort } = option;
   const { tariff } = zone;
   const length = format.duration(zone.maxStayMin);
@@ -39,9 +41,12 @@ export function OptionCard({ option, number, now, onOpenZone }: Props) {
   return (
     <Card role="listitem" style={styles.card}>
       <Inline gap="none" style={styles.top}>
-        <Touchable onPress={() => onOpenZone(zone.code)} style={styles.main}>
+        <Touchable
+          onPress={() => onOpenZone(zone.code)}
+          style={[styles.main, !isCramped && styles.beside]}
+        >
           <ZoneTile type={zone.type} mark={String(number)} />
-          <Stack gap="xs" grow>
+          <Stack gap="xs" grow={!isCramped}>
             <Stack gap="none">
               <Text variant="strong">{zone.name}</Text>
               <Text variant="caption" colour="muted">
@@ -86,7 +91,8 @@ export function OptionCard({ option, number, now, onOpenZone }: Props) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   top: { alignItems: "flex-start" },
-  main: { flex: 1, flexDirection: "row", gap: space.md, padding: space.md, paddingRight: space.xs },
+  main: { flex: 1, gap: space.md, padding: space.md, paddingRight: space.xs },
+  beside: { flexDirection: "row" },
   terms: { rowGap: space.xs },
   drive: { paddingTop: space.md, paddingRight: space.md },
 });

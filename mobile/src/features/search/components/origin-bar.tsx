@@ -6,6 +6,7 @@ import { Inline } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { corner, space, TOUCH_SIZE } from "@/constants/metrics";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { themed } from "@/hooks/use-theme";
 
 interface Props {
@@ -17,15 +18,16 @@ interface Props {
 export function OriginBar({ name, onChange, onSwap }: Props) {
   const { t } = useTranslation("search");
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <Inline>
       <Touchable onPress={onChange} style={styles.origin}>
-        <Text variant="small" colour="muted" style={styles.label}>
-          {t("from")}
-        </Text>
-        <Text numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
+        <Inline gap="none" grow wrap={isCramped} style={styles.words}>
+          <Text variant="small" colour="muted" style={styles.label}>
+            {t("from")}
+          </Text>
+          <Text numberOfLines={isCramped ? 2 : 1}>{name}</Text>
+        </Inline>
         <Icon name="chevron-down" size={16} colour="muted" />
       </Touchable>
       <IconButton label={t("swap")} icon="swap-vertical" onPress={onSwap} />
@@ -47,7 +49,7 @@ const useStyles = themed((palette) =>
       borderColor: palette.border,
       backgroundColor: palette.card,
     },
+    words: { columnGap: space.sm },
     label: { flexShrink: 0 },
-    name: { flex: 1 },
   }),
 );

@@ -5,6 +5,7 @@ import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable, type TouchableProps } from "@/components/touchable";
 import { space } from "@/constants/metrics";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useFormat } from "@/hooks/use-format";
 import { useRowTranslation } from "@/hooks/use-language";
 import { useByClock } from "@/hooks/use-now";
@@ -22,6 +23,7 @@ interface Props extends Pick<TouchableProps, "style" | "onPressIn" | "onPress"> 
 export const DepartureRow = memo(function DepartureRow({ row, soon, style, ...press }: Props) {
   const t = useRowTranslation("transport");
   const format = useFormat();
+  const isCramped = useIsCramped();
   const time = format.clockTime(row.at);
   const countsDown = soon && !row.disruption;
   const colour = row.disruption ? "muted" : "text";
@@ -35,8 +37,8 @@ export const DepartureRow = memo(function DepartureRow({ row, soon, style, ...pr
     <Frame style={[styles.row, style]} {...press}>
       <LineBadge line={row} style={styles.line} />
       <Stack gap="none" grow>
-        <Inline spread>
-          <Text numberOfLines={2} colour={colour}>
+        <Inline gap="none" wrap={isCramped} style={styles.apart}>
+          <Text numberOfLines={isCramped ? undefined : 2} colour={colour}>
             {row.headsign}
           </Text>
           <Text
@@ -48,7 +50,7 @@ export const DepartureRow = memo(function DepartureRow({ row, soon, style, ...pr
             {countsDown ? <MinutesToGo until={expectedAt(row)} /> : time}
           </Text>
         </Inline>
-        <Inline gap="none" spread wrap style={styles.notes}>
+        <Inline gap="none" spread wrap style={styles.apart}>
           <Inline gap="xs">
             {notes.length > 0 && (
               <Text variant="caption" colour="muted" tabular>
@@ -82,7 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   line: { minWidth: 38 },
-  when: { flexShrink: 0 },
-  notes: { columnGap: space.sm },
+  when: { flexShrink: 0, marginLeft: "auto" },
+  apart: { columnGap: space.sm },
   struck: { textDecorationLine: "line-through" },
 });

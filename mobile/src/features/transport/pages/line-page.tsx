@@ -9,7 +9,7 @@ import { QueryView } from "@/components/query-view";
 import { SavedAge } from "@/components/saved-age";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
-import { space, TOUCH_SIZE } from "@/constants/metrics";
+import { space, textGrowth, TOUCH_SIZE } from "@/constants/metrics";
 import type { PageProps } from "@/lib/navigation";
 import { useLine } from "../api/transit";
 import { LineBadge, useLineName } from "../components/line-badge";
@@ -54,7 +54,7 @@ export function LinePage({ route: { params }, navigation }: PageProps<"Line">) {
       <Stack gap="sm" style={styles.top}>
         <LineMap line={line} direction={direction} onOpenStop={openStop} />
         <Inline spread style={styles.direction}>
-          <Text variant="subhead" aria-live="polite">
+          <Text variant="subhead" maxFontSizeMultiplier={textGrowth.tight} aria-live="polite">
             {t("towards", { headsign: direction.headsign })}
           </Text>
           {line.directions.length > 1 && (
