@@ -47,7 +47,7 @@ export const search = {
     moreOptions_few: "Zobrazit {{count}} další možnosti",
     moreOptions_other: "Zobrazit {{count}} dalších možností",
     none: "Do 1 km není žádná zóna ani parkoviště",
-    noneHint: "O placeném stání tam nevíme. Řiďte se značkami, nebo zkuste P+R níže.",
+    noneHint: "O placeném stání tam nevíme. Na místě se řiďte dopravními značkami.",
   },
   groups: {
     stop: "Zastávka",

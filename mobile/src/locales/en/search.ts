@@ -35,7 +35,7 @@ export const search = {
     moreOptions_one: "Show {{count}} more option",
     moreOptions_other: "Show {{count}} more options",
     none: "No zones or car parks within 1 km",
-    noneHint: "We know of no paid parking there. Follow the signs, or try park and ride below.",
+    noneHint: "We know of no paid parking there. Follow the street signs when you arrive.",
   },
   groups: {
     stop: "Stop",

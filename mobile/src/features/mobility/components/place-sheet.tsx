@@ -10,7 +10,7 @@ import { Text } from "@/components/text";
 import { useFormat } from "@/hooks/use-format";
 import { useNow } from "@/hooks/use-now";
 import { usePosition } from "@/hooks/use-position";
-import { MOBILITY_ICONS, type MobilityPlace } from "../lib/pins";
+import { MOBILITY_ICONS, pinOf, type MobilityPlace } from "../lib/pins";
 
 interface Props {
   place: MobilityPlace;
@@ -28,6 +28,7 @@ export function PlaceSheet({ place, subtitle, facts, children, ...sheet }: Props
   const format = useFormat();
   const position = usePosition();
   const now = useNow(15 * SECOND_MS);
+  const colour = pinOf(place).isGrey ? "unavailable" : place.kind;
 
   const distance = (metres: number): Fact => ({
     label: t("distance"),
@@ -41,7 +42,7 @@ export function PlaceSheet({ place, subtitle, facts, children, ...sheet }: Props
 
   return (
     <Sheet
-      leading={<Pin colour={place.kind} icon={MOBILITY_ICONS[place.kind]} size={44} />}
+      leading={<Pin colour={colour} icon={MOBILITY_ICONS[place.kind]} size={44} />}
       subtitle={subtitle.filter(Boolean).join(" · ")}
       {...sheet}
     >
