@@ -3,8 +3,8 @@ import { SAMPLE_ZONES } from "../dev/sample-city/parking";
 import { registerDriver } from "../server/test/support/driver";
 import { expectAccessible } from "./support/accessibility";
 import { showTab } from "./support/controls";
-import { expect, test } from "./support/fixtures";
-import { drawnOn, moveMap, tapMap, waitForMap } from "./support/map";
+import { expect, storedState, test } from "./support/fixtures";
+import { cameraOf, drawnOn, moveMap, tapMap, waitForMap } from "./support/map";
 import { parkHere, passMinutes } from "./support/parking";
 
 const SKIPPED = 1;
@@ -23,6 +23,13 @@ async function openStop(page, typed, name) {
 
 const departures = (page, line = "(Metro|Tram) \\w+") =>
   button(page, new RegExp(`^${line} .*\\d\\d:\\d\\d`));
+
+const fail = (route) =>
+  route.fulfill({
+    status: 500,
+    headers: { "Access-Control-Allow-Origin": "*" },
+    json: { status: "error", code: "INTERNAL", message: "Failed" },
+  });
 
 test.afterEach(({ backend }) => backend.standIns.transitFeeds.publish());
 
@@ -156,6 +163,7 @@ test("a line leads to a stop's board, its other days and the favourites", async 
   await backend.standIns.transitFeeds.publish();
   await showTab(page, "Transport");
   await expect(button(page, /^Tram/)).toContainText(["3", "8", "9", "11"]);
+  await expect(page.getByRole("heading", { name: "Trams at night" })).toBeVisible();
   await expectAccessible(page);
 
   await button(page, "Tram 22").click();
@@ -248,6 +256,21 @@ test("in airplane mode a timetable viewed earlier opens with its age, and Pay is
   await expect(departures(page).first()).toContainText(/12:0\d/);
 });
 
+test("a line's map fits its route again in a smaller window", async ({ page, openApp }) => {
+  const stopsInView = async () => (await drawnOn(page, "line-stops")).map(({ name }) => name);
+  const bothEnds = expect.arrayContaining(["Zličín", "Černý Most"]);
+  await page.setViewportSize({ width: 800, height: 900 });
+  await openApp({ as: "guest" });
+  await showTab(page, "Transport");
+  await button(page, "Metro B").click();
+  await expect.poll(stopsInView).toEqual(bothEnds);
+  const { zoom } = await cameraOf(page);
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await expect.poll(async () => (await cameraOf(page)).zoom).toBeLessThan(zoom);
+  await expect.poll(stopsInView).toEqual(bothEnds);
+});
+
 test("the list of lines keeps its place under a line's page", async ({ page, openApp }) => {
   await page.setViewportSize({ width: 320, height: 420 });
   await openApp({ as: "guest" });
@@ -265,11 +288,7 @@ test("the list of lines keeps its place under a line's page", async ({ page, ope
 
 test("trying a stop again brings back its live board too", async ({ page, openApp }) => {
   await openApp({ as: "guest" });
-  const failure = { status: "error", code: "INTERNAL", message: "Failed" };
-  const headers = { "Access-Control-Allow-Origin": "*" };
-  await page.route("**/stops/*/*", (route) =>
-    route.fulfill({ status: 500, headers, json: failure }),
-  );
+  await page.route("**/stops/*/*", fail);
   await openStop(page, "andel", "Anděl");
   await expect(button(page, "Try again")).toBeVisible();
 
@@ -279,4 +298,37 @@ test("trying a stop again brings back its live board too", async ({ page, openAp
   await button(page, "Try again").click();
   await expect(departures(page).first()).toBeVisible();
   expect(asked).toEqual(expect.arrayContaining(["departures", "timetable"]));
+});
+
+test("a failed search can be tried again, and a stop with no live board keeps its lines and star", async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ as: "guest" });
+  await page.route("**/stops?*", fail, { times: 1 });
+  await page.route("**/departures?*", fail);
+  await showTab(page, "Transport");
+  await page.getByRole("textbox", { name: "Search lines and stops" }).fill("andel");
+  await expect(button(page, "Try again")).toBeVisible();
+  await expect(page.getByText("No such line or stop")).toBeHidden();
+
+  await button(page, "Try again").click();
+  await button(page, /^Anděl/).click();
+  await expect(departures(page).first()).toContainText("No live data");
+  await expect(page.getByRole("radio", { name: "Tram 9", exact: true })).toBeVisible();
+  await expect(button(page, "Add to favourites")).toBeVisible();
+});
+
+test("a favourite that has left the timetable says so and can be removed, even if the lines fail", async ({
+  page,
+  openApp,
+}) => {
+  const stops = [{ id: "closed", name: "Old Depot" }];
+  await page.route("**/lines", fail);
+  await openApp({ as: "guest", stored: { "orloj.favourite-stops": storedState({ stops }) } });
+  await showTab(page, "Transport");
+  await button(page, "Old Depot This stop isn't in the current timetable.").click();
+  await button(page, "Remove from favourites").click();
+  await button(page, /^Back$/).click();
+  await expect(page.getByText(/^Tap the star on a stop/)).toBeVisible();
 });

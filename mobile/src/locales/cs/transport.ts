@@ -40,7 +40,9 @@ export const transport = {
     count_one: "{{count}} změna v provozu",
     count_few: "{{count}} změny v provozu",
     count_other: "{{count}} změn v provozu",
-    lines: "Linky: {{codes}}",
+    lines_one: "Linka {{codes}}",
+    lines_few: "Linky {{codes}}",
+    lines_other: "Linky {{codes}}",
     more: "Více informací",
   },
   search: {
@@ -52,6 +54,7 @@ export const transport = {
     nothing: "Takovou linku ani zastávku neznáme",
     nothingHint: "Zkuste číslo linky nebo začátek názvu zastávky.",
     offline: "Bez připojení – najdete jen zastávky, které jste už otevřeli.",
+    failed: "Hledání zastávek se nezdařilo, některé tu mohou chybět.",
   },
   favourites: {
     title: "Oblíbené zastávky",
@@ -80,6 +83,6 @@ export const transport = {
     noneThen: "V tu dobu nic nejede",
     noneHint: "Zkuste jiný čas, den nebo linku.",
     notCovered: "Pro toto datum jízdní řád nemáme",
-    notCoveredHint: "Platí od {{from}} do {{until}}",
+    notCoveredHint: "Platnost: {{from}} – {{until}}",
   },
 };

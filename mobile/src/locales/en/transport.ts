@@ -39,7 +39,8 @@ export const transport = {
     title: "Service changes",
     count_one: "{{count}} service change",
     count_other: "{{count}} service changes",
-    lines: "Lines: {{codes}}",
+    lines_one: "Line {{codes}}",
+    lines_other: "Lines {{codes}}",
     more: "Read more",
   },
   search: {
@@ -51,6 +52,7 @@ export const transport = {
     nothing: "No such line or stop",
     nothingHint: "Try a line's number or the start of a stop's name.",
     offline: "No connection — only stops that you have opened before can be found.",
+    failed: "The search for stops failed, so some may be missing.",
   },
   favourites: {
     title: "Favourite stops",

@@ -9,12 +9,13 @@ import {
 import { useIsFocused } from "@react-navigation/native";
 import {
   keepPreviousData,
+  notifyManager,
   queryOptions,
   useQuery,
   useQueryClient,
   type QueryClient,
 } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useCallback, useMemo, useSyncExternalStore } from "react";
 import { useLoadAhead } from "@/hooks/use-prefetch";
 import { useRuntime } from "@/hooks/use-runtime";
 import type { Api } from "@/lib/api/api";
@@ -124,13 +125,18 @@ export function useLoadStopAhead(): (id: string) => void {
   return useLoadAhead((client, id) => client.query(boardQuery(api, id)));
 }
 
-/** A stop's name and lines. They come with its board, or with no signal from a saved timetable. */
+/** A stop's name and lines. They come with its board, or failing that with any timetable of it. */
 export function useStop(id: string): StopSummary | undefined {
   const { api } = useRuntime();
   const queryClient = useQueryClient();
   // Only listens: the board does the polling.
   const { data } = useQuery({ ...boardQuery(api, id), select: ({ stop }) => stop, enabled: false });
-  return data ?? savedTimetableOf(queryClient, id)?.stop;
+  const followCache = useCallback(
+    (onChange: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    [queryClient],
+  );
+  return useSyncExternalStore(followCache, () => data ?? savedTimetableOf(queryClient, id)?.stop);
 }
 
 export function useLiveVehicles(query: LiveQuery) {

@@ -2,7 +2,6 @@ import { TRANSIT_MODES, type Line, type TransitMode } from "@orloj/common";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { EmptyState } from "@/components/empty-state";
 import { List } from "@/components/list";
 import { Section } from "@/components/section";
 import { Inline } from "@/components/stack";
@@ -31,22 +30,26 @@ function headingsAndRows(lines: Line[], columns: number): Item[] {
   });
 }
 
-export function LineGrid({ lines, header }: { lines: Line[]; header: ReactElement }) {
+interface Props {
+  lines: Line[] | undefined;
+  header: ReactElement;
+  whenEmpty: ReactElement;
+}
+
+export function LineGrid({ lines, header, whenEmpty }: Props) {
   const { t } = useTranslation("transport");
   const navigation = useAppNavigation();
   const loadLine = useLoadLineAhead();
   const width = Math.min(useWindowDimensions().width, column.maxWidth) - space.xl;
   const columns = Math.max(1, Math.floor(width / CELL_WIDTH));
-  const items = useMemo(() => headingsAndRows(lines, columns), [lines, columns]);
+  const items = useMemo(() => headingsAndRows(lines ?? [], columns), [lines, columns]);
 
   return (
     <List
       data={items}
       getItemType={(item) => (Array.isArray(item) ? "lines" : "heading")}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState icon="train-outline" title={t("noLines")} hint={t("noLinesHint")} />
-      }
+      ListEmptyComponent={whenEmpty}
       renderItem={({ item }) =>
         Array.isArray(item) ? (
           <Inline style={styles.row}>

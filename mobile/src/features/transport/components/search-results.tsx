@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Banner } from "@/components/banner";
 import { EmptyState } from "@/components/empty-state";
+import { ErrorState } from "@/components/error-state";
 import { usePageContentStyle } from "@/components/page";
 import { Row, RowGroup } from "@/components/row";
 import { Skeleton } from "@/components/skeleton";
 import { space } from "@/constants/metrics";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
+import { isRefusal } from "@/lib/api/errors";
 import { useLoadLineAhead, useLoadStopAhead, useSavedStops, useStopSearch } from "../api/transit";
 import { findLines, matchesName } from "../lib/find-lines";
 import { markOf } from "../lib/line-mark";
@@ -40,7 +42,7 @@ export function SearchResults({ typed, lines }: { typed: string; lines: Line[] |
       contentContainerStyle={[usePageContentStyle(), styles.content]}
     >
       {search.isError && (
-        <Banner tone="warning" icon="cloud-offline-outline" message={t("search.offline")} />
+        <SearchFailure error={search.error} standsAlone={isEmpty} onRetry={search.refetch} />
       )}
       <LineRows title={t("search.lines")} lines={byCode} />
       {stops.length > 0 && (
@@ -59,12 +61,34 @@ export function SearchResults({ typed, lines }: { typed: string; lines: Line[] |
       )}
       <LineRows title={t("search.linesByName")} lines={byName} />
       {isEmpty &&
+        !search.isError &&
         (search.isFetching ? (
           <Skeleton />
         ) : (
           <EmptyState icon="search" title={t("search.nothing")} hint={t("search.nothingHint")} />
         ))}
     </ScrollView>
+  );
+}
+
+interface FailureProps {
+  error: unknown;
+  /** Nothing was found on the phone either, which doesn't show that there is no such stop. */
+  standsAlone: boolean;
+  onRetry: () => unknown;
+}
+
+function SearchFailure({ error, standsAlone, onRetry }: FailureProps) {
+  const { t } = useTranslation(["transport", "general"]);
+  if (standsAlone) return <ErrorState error={error} onRetry={onRetry} />;
+  return isRefusal(error) ? (
+    <Banner
+      tone="warning"
+      message={t("search.failed")}
+      action={{ label: t("general:retry"), onPress: () => void onRetry() }}
+    />
+  ) : (
+    <Banner tone="warning" icon="cloud-offline-outline" message={t("search.offline")} />
   );
 }
 

@@ -36,7 +36,7 @@ export function ServiceAlerts({ alerts }: { alerts: ServiceAlert[] }) {
               <Text variant="strong">{title[locale]}</Text>
               {lineCodes.length > 0 && (
                 <Text variant="label" colour="warning">
-                  {t("alerts.lines", { codes: lineCodes.join(", ") })}
+                  {t("alerts.lines", { count: lineCodes.length, codes: lineCodes.join(", ") })}
                 </Text>
               )}
               {description && (

@@ -5,9 +5,9 @@ import { toRow } from "../lib/board";
 
 /** The next departures with their delays. Once they can't be refreshed there are none. */
 export function useLiveRows(stopId: string, limit?: number) {
-  const { data, isError, refetch } = useNextDepartures(stopId, limit);
+  const { data, isError, error, refetch } = useNextDepartures(stopId, limit);
   const isLost = !useOnline() || isError;
   const board = isLost ? undefined : data;
   const rows = useMemo(() => board?.departures.map(toRow) ?? [], [board]);
-  return { board, rows, isLost, refetch };
+  return { board, rows, isLost, error, refetch };
 }

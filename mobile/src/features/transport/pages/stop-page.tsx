@@ -1,4 +1,4 @@
-import type { CalendarDate, StopSummary } from "@orloj/common";
+import type { CalendarDate } from "@orloj/common";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -25,7 +25,7 @@ export function StopPage({ route: { params } }: PageProps<"Stop">) {
     <Page
       title={stop?.name ?? params.name ?? t("stop.title")}
       overline={t("stop.departures")}
-      action={stop && <FavouriteButton stop={stop} />}
+      action={<FavouriteButton stopId={stop?.id ?? params.stopId} name={stop?.name} />}
       unscrolled
     >
       <Stack gap="none" style={styles.filters}>
@@ -42,14 +42,17 @@ export function StopPage({ route: { params } }: PageProps<"Stop">) {
   );
 }
 
-function FavouriteButton({ stop }: { stop: StopSummary }) {
+function FavouriteButton({ stopId, name }: { stopId: string; name: string | undefined }) {
   const { t } = useTranslation("transport");
-  const isFavourite = useFavourites(({ stops }) => stops.some(({ id }) => id === stop.id));
+  const favourite = useFavourites(({ stops }) => stops.find(({ id }) => id === stopId));
+  // A favourite that has left the timetable never loads, and must still be removable.
+  const stop = name === undefined ? favourite : { id: stopId, name };
+  if (!stop) return null;
   return (
     <IconButton
-      label={t(isFavourite ? "favourites.remove" : "favourites.add")}
-      icon={isFavourite ? "star" : "star-outline"}
-      colour={isFavourite ? "accent" : "text"}
+      label={t(favourite ? "favourites.remove" : "favourites.add")}
+      icon={favourite ? "star" : "star-outline"}
+      colour={favourite ? "accent" : "text"}
       onPress={() => toggleFavourite(stop)}
     />
   );

@@ -1,34 +1,51 @@
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { EmptyState } from "@/components/empty-state";
 import { Page } from "@/components/page";
 import { QueryView } from "@/components/query-view";
 import { SavedAge } from "@/components/saved-age";
 import { SearchField } from "@/components/search-field";
 import { Section } from "@/components/section";
 import { Stack } from "@/components/stack";
-import { Text } from "@/components/text";
+import { FixedText, Text } from "@/components/text";
 import { space } from "@/constants/metrics";
 import { useLines } from "../api/transit";
 import { FavouriteCard } from "../components/favourite-card";
 import { LineGrid } from "../components/line-grid";
 import { SearchResults } from "../components/search-results";
-import { useFavourites } from "../lib/favourites";
+import { useFavourites, type FavouriteStop } from "../lib/favourites";
 
 export function TransportPage() {
   const { t } = useTranslation(["transport", "general"]);
   const [text, setText] = useState("");
   const typed = useDeferredValue(text.trim());
   const lines = useLines();
+  // Read here, as in a browser the list's header sleeps through what changes under another page.
+  const { stops } = useFavourites();
 
   return (
     <Page title={t("general:tabs.Transport")} unscrolled>
       <Stack style={styles.top}>
         <SearchField label={t("search.label")} value={text} onChangeText={setText} />
-        {typed === "" && <QueryView query={lines}>{() => <SavedAge query={lines} />}</QueryView>}
+        {typed === "" && (
+          <FixedText>
+            <SavedAge query={lines} />
+          </FixedText>
+        )}
       </Stack>
       {typed === "" ? (
-        lines.data && <LineGrid lines={lines.data} header={<Favourites />} />
+        <LineGrid
+          lines={lines.data}
+          header={<Favourites stops={stops} />}
+          whenEmpty={
+            <QueryView query={lines}>
+              {() => (
+                <EmptyState icon="train-outline" title={t("noLines")} hint={t("noLinesHint")} />
+              )}
+            </QueryView>
+          }
+        />
       ) : (
         <SearchResults typed={typed} lines={lines.data} />
       )}
@@ -36,9 +53,8 @@ export function TransportPage() {
   );
 }
 
-function Favourites() {
+function Favourites({ stops }: { stops: FavouriteStop[] }) {
   const { t } = useTranslation("transport");
-  const { stops } = useFavourites();
   return (
     <Stack style={styles.favourites}>
       <Section title={t("favourites.title")}>
