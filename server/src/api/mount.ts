@@ -5,6 +5,7 @@ import { KeptAnswers } from "./kept-answers";
 import { bearerToken } from "./middleware/bearer-token";
 import { bodyReader } from "./middleware/read-body";
 import { validateRequest } from "./middleware/validate-request";
+import { RequestGroups } from "./request-groups";
 import type { Route } from "./route";
 import { sendAnswer } from "./send-answer";
 
@@ -21,12 +22,14 @@ export function mountRoutes(
   { clock, accessTokenService }: MountDependencies,
 ): Router {
   const router = Router();
+  const reads = new RequestGroups();
   // Express tries routes one by one, and most calls by far are guests' reads of the city.
   for (const route of routes.toSorted((a, b) => Number(isOpenRead(b)) - Number(isOpenRead(a)))) {
     const { method, path } = splitRouteKey(route.key);
     const readBody = route.body && bodyReader(route.maxBodySize);
     const kept = route.madeFrom && new KeptAnswers(route.madeFrom);
     router[method.toLowerCase() as Lowercase<Method>](path, async (request, response) => {
+      if (isOpenRead(route)) await reads.join();
       const caller = route.signedIn && (await accessTokenService.identify(bearerToken(request)));
       // Only now, so that a stranger can't have a large body parsed.
       if (readBody) await readBody(request, response);
