@@ -1,5 +1,6 @@
 import { isCarPark, normaliseZoneCode, type Place, type Zone } from "@orloj/common";
 import type { Timetable } from "../transit/timetable";
+import { englishNameOf } from "./other-names";
 import type { PlaceList } from "./place-list";
 import { byName, type PlaceSource } from "./place-source";
 
@@ -18,7 +19,14 @@ export function listedSource({ places, streets }: PlaceList): PlaceSource {
 
   return byName(
     places.map(({ name, nameEn, kind, lat, lon, district, minZoom }) => ({
-      place: { name, nameEn: nameEn ?? undefined, kind, lat, lon, district: district ?? undefined },
+      place: {
+        name,
+        nameEn: nameEn ?? englishNameOf(name),
+        kind,
+        lat,
+        lon,
+        district: district ?? undefined,
+      },
       // Streets come with no zoom, so the longer ones count for more.
       prominence:
         minZoom === null

@@ -16,6 +16,8 @@ I. P. Pavlova,,station,50.075,14.43,Praha 2,13
 Náměstí Míru,,station,50.075,14.438,Praha 2,13
 Karlův most,Charles Bridge,attraction,50.086,14.411,Praha 1,13
 Charles Bridge Hostel,,hostel,50.087,14.42,Praha 1,17
+Staroměstské náměstí,,street,50.0875,14.421,Praha 1,
+Old Town Square Hotel,,hotel,50.087,14.421,Praha 1,16
 Večerka,,supermarket,50.09,14.42,Praha 1,15
 Večerka,,supermarket,50.03,14.52,Praha 11,15
 Vinohradská,,street,50.077,14.45,Praha 2,
@@ -58,6 +60,8 @@ test.each([
   ["ip pavlova", "I. P. Pavlova"],
   ["I.P.Pavlova", "I. P. Pavlova"],
   ["nam miru", "Náměstí Míru"],
+  ["mirak", "Náměstí Míru"],
+  ["old town square", "Staroměstské náměstí"],
   ["míru nám.", "Náměstí Míru"],
   ["Charles Bridge", "Karlův most"],
   ["vinohr", "Vinohradská"],

@@ -1,4 +1,5 @@
 import { searchWords, type LatLon, type Place } from "@orloj/common";
+import { readingsOf } from "./other-names";
 import type { PlaceSource } from "./place-source";
 import { Ranking } from "./ranking";
 
@@ -20,8 +21,10 @@ export function suggest(sources: PlaceSource[], { typed, near, limit }: Request)
 
   for (const text of new Set([whole, whole.replace(POSTAL_ENDING, "")])) {
     const ranking = new Ranking({ near, district, limit });
-    const query = { text, words: searchWords(text) };
-    for (const source of sources) source(query, ranking);
+    for (const reading of readingsOf(text)) {
+      const query = { text: reading, words: searchWords(reading) };
+      for (const source of sources) source(query, ranking);
+    }
     if (ranking.places.length > 0) return ranking.places;
   }
   return [];

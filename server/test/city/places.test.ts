@@ -28,6 +28,8 @@ test.each([
   ["ip pavlova", "I. P. Pavlova"],
   ["nam miru", "Náměstí Míru"],
   ["Charles Bridge", "Karlův most"],
+  ["wenceslas", "Václavské náměstí"],
+  ["Kulaťák", "Vítězné náměstí"],
   ["vinohradska 12", "Vinohradská 1409/12"],
   ["Vinohradská 1409/12, 120 00 Praha 2", "Vinohradská 1409/12"],
 ])("%j finds %s first", (typed, name) => {
