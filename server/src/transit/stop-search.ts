@@ -4,6 +4,9 @@ import type { StopGroup } from "./timetable-data";
 
 const NEAR_M = 1000;
 const NEAREST_STOPS = 5;
+const INDEXED_LENGTHS = [1, 2, 3];
+
+const beginningsOf = (word: string) => INDEXED_LENGTHS.map((length) => word.slice(0, length));
 
 interface Entry {
   group: StopGroup;
@@ -14,8 +17,8 @@ interface Entry {
 
 /** Finds stops by the beginnings of their words, in any order and without diacritics. */
 export class StopSearch {
-  /** By the first letter, and the first two, of each word. The busiest come first. */
-  readonly #byInitials = new Map<string, Entry[]>();
+  /** By the first few letters of each word. The busiest come first. */
+  readonly #byBeginning = new Map<string, Entry[]>();
 
   constructor(groups: StopGroup[]) {
     for (const group of groups.toSorted((a, b) => b.callCount - a.callCount)) {
@@ -24,8 +27,8 @@ export class StopSearch {
       // The joined form lets "ip" find "I. P. Pavlova".
       words.push(joined);
       const entry = { group, joined, text: ` ${words.join(" ")}` };
-      for (const initials of new Set(words.flatMap((word) => [word.slice(0, 1), word.slice(0, 2)])))
-        entryOf(this.#byInitials, initials, () => []).push(entry);
+      for (const beginning of new Set(words.flatMap(beginningsOf)))
+        entryOf(this.#byBeginning, beginning, () => []).push(entry);
     }
   }
 
@@ -35,7 +38,10 @@ export class StopSearch {
     if (words.length === 0) return [];
     const starts = words.map((word) => ` ${word}`);
     const whole = words.join("");
-    return (this.#byInitials.get(words[0]!.slice(0, 2)) ?? [])
+    return words
+      .flatMap(beginningsOf)
+      .map((beginning) => this.#byBeginning.get(beginning) ?? [])
+      .reduce((fewest, entries) => (entries.length < fewest.length ? entries : fewest))
       .filter(({ text }) => starts.every((start) => text.includes(start)))
       .sort((a, b) => Number(b.joined === whole) - Number(a.joined === whole))
       .slice(0, limit)
