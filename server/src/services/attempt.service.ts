@@ -8,7 +8,7 @@ import {
 } from "rate-limiter-flexible";
 import type { Settings } from "../config/settings";
 import { TooManyRequests } from "../error/app.error";
-import { Turns } from "./turns";
+import { KeyedQueue } from "./keyed-queue";
 
 export interface AttemptLimit {
   name: string;
@@ -37,7 +37,7 @@ export class AttemptService {
   readonly #pool;
   readonly #secret;
   readonly #limiters = new Map<string, RateLimiterPostgres>();
-  readonly #turns = new Turns();
+  readonly #queue = new KeyedQueue();
 
   constructor({ pool, settings }: { pool: pg.Pool; settings: Settings }) {
     this.#pool = pool;
@@ -60,7 +60,7 @@ export class AttemptService {
     check: () => Promise<Opened | undefined>,
   ): Promise<Opened | undefined> {
     const key = this.#keyOf(subject);
-    return this.#turns.take(`${limit.name} ${key}`, async () => {
+    return this.#queue.run(`${limit.name} ${key}`, async () => {
       await this.spend(limit, subject);
       let wasWrong = false;
       try {

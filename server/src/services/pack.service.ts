@@ -13,7 +13,7 @@ import { Missing, Unprocessable } from "../error/app.error";
 import type { PackRepository } from "../repositories/pack.repository";
 import type { AttemptLimit, AttemptService } from "./attempt.service";
 import type { InvoicePdfService } from "./invoice-pdf.service";
-import { Turns } from "./turns";
+import { KeyedQueue } from "./keyed-queue";
 
 interface Dependencies {
   db: Database;
@@ -37,7 +37,7 @@ export class PackService {
   readonly #pdfs;
   readonly #press;
   readonly #attempts;
-  readonly #turns = new Turns();
+  readonly #queue = new KeyedQueue();
 
   constructor(dependencies: Dependencies) {
     this.#db = dependencies.db;
@@ -83,7 +83,7 @@ export class PackService {
       this.#press.make("packZip", { csvName, entries: await this.#pdfs.withPdfs(entries) });
     // A ZIP is built in memory, at several times its size, so large ones go one by one.
     const isLarge = entries.length > LARGE_PACK_DOCUMENTS;
-    const content = await (isLarge ? this.#turns.take("large packs", zip) : zip());
+    const content = await (isLarge ? this.#queue.run("large packs", zip) : zip());
     return { filename: `${name}.zip`, contentType: "application/zip", content };
   }
 }

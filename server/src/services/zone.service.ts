@@ -74,7 +74,8 @@ export class ZoneService {
   }
 
   inArea({ bbox, only }: ZonesQuery): readonly Zone[] {
-    const zones = bbox ? this.#index.inArea(bbox) : this.all();
+    if (!bbox) return only ? this.carParks() : this.all();
+    const zones = this.#index.inArea(bbox);
     return only ? zones.filter(({ type }) => isCarPark(type)) : zones;
   }
 

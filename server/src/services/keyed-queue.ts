@@ -1,8 +1,8 @@
 /** Runs work that shares a key one piece at a time, in the order of arrival, within this process. */
-export class Turns {
+export class KeyedQueue {
   readonly #last = new Map<string, Promise<unknown>>();
 
-  async take<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
+  async run<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
     const turn = Promise.allSettled([this.#last.get(key)]).then(work);
     this.#last.set(key, turn);
     try {
