@@ -7,7 +7,7 @@ import { documentErrors, type DocumentRoutes } from "./documents/contract";
 import { transitErrors, type TransitRoutes } from "./transit/contract";
 import { journeyErrors, type JourneyRoutes } from "./journeys/contract";
 import { placeErrors, type PlaceRoutes } from "./places/contract";
-import { mobilityErrors, type MobilityRoutes } from "./mobility/contract";
+import type { MobilityRoutes } from "./mobility/contract";
 import { generalErrors } from "./contract";
 
 /**
@@ -60,7 +60,6 @@ export const errorMessages = {
   ...transitErrors,
   ...journeyErrors,
   ...placeErrors,
-  ...mobilityErrors,
 };
 export type ErrorCode = keyof typeof errorMessages;
 

@@ -45,5 +45,3 @@ export interface MobilityRoutes {
   "GET /shared": { query: AreaQuery; response: SharedVehicle[] };
   "GET /chargers": { query: AreaQuery; response: Charger[] };
 }
-
-export const mobilityErrors = {};

@@ -4,7 +4,6 @@ import { cardErrors } from "./card";
 import { documentErrors } from "./document";
 import { generalErrors } from "./general";
 import { journeyErrors } from "./journey";
-import { mobilityErrors } from "./mobility";
 import { placeErrors } from "./place";
 import { sessionErrors } from "./session";
 import { transitErrors } from "./transit";
@@ -22,5 +21,4 @@ export const errors: Record<ErrorCode, string> = {
   ...transitErrors,
   ...journeyErrors,
   ...placeErrors,
-  ...mobilityErrors,
 };
