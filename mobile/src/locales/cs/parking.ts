@@ -154,6 +154,7 @@ export const parking = {
     atTheCar: "Jste u auta",
     leaveBy: "Odchod nejpozději {{time}}",
     leaveNow: "Vyrazte hned",
+    late: "Poslední spoj, kterým byste to stihli, už odjel.",
     onFoot: "{{duration}} pěšky",
     byTransit: "{{duration}} MHD",
     locating: "Zjišťujeme, kde jste…",

@@ -153,6 +153,7 @@ export const parking = {
     atTheCar: "You're by the car",
     leaveBy: "Leave by {{time}}",
     leaveNow: "Leave now",
+    late: "The last ride that arrives in time has left.",
     onFoot: "{{duration}} on foot",
     byTransit: "{{duration}} by transit",
     locating: "Finding where you are…",

@@ -10,7 +10,7 @@ const RIDES_BACK = [PERSONAL, "rides back"];
 export const ridesBackQuery = (
   api: Api,
   { id, zoneName, position }: ParkingSession,
-  { from, deadline }: { from?: LatLon; deadline?: number },
+  { from, deadline }: { from?: LatLon; deadline?: number | "soonest" },
 ) =>
   queryOptions({
     queryKey: [...RIDES_BACK, id, deadline],
@@ -21,7 +21,7 @@ export const ridesBackQuery = (
               journeysQuery(api, {
                 origin: { name: "", ...from },
                 destination: { name: zoneName, ...position },
-                arriveBy: new Date(deadline).toISOString(),
+                arriveBy: deadline === "soonest" ? undefined : new Date(deadline).toISOString(),
               }),
             )
         : skipToken,

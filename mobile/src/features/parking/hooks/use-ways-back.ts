@@ -1,12 +1,12 @@
-import type { ParkingSession } from "@orloj/common";
-import { useQueries } from "@tanstack/react-query";
+import { isRide, type ParkingSession } from "@orloj/common";
+import { useQueries, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/use-format";
 import { useByClock } from "@/hooks/use-now";
 import { useRuntime } from "@/hooks/use-runtime";
 import { ridesBackQuery } from "../api/rides-back";
 import { useCarSpots } from "../lib/car-spots";
-import { planWayBack, rideDeadline, type WayBack } from "../lib/way-back";
+import { isMissed, planWayBack, rideDeadline, type WayBack } from "../lib/way-back";
 
 /** For each session, the way from where the driver was last seen. Undefined if they never were. */
 export function useWaysBack(sessions: ParkingSession[]): (WayBack | undefined)[] {
@@ -36,4 +36,15 @@ export function useWayBack(session: ParkingSession) {
   if (way.isAtTheCar) return { ...way, isDue: false, advice: t("wayBack.atTheCar") };
   const time = format.time(way.leaveAt);
   return { ...way, isDue, advice: isDue ? t("wayBack.leaveNow") : t("wayBack.leaveBy", { time }) };
+}
+
+/** The ride to take: the last one that is in time, or once that has gone, the next one there is. */
+export function useRideBack(session: ParkingSession, { from, ride }: Partial<WayBack> = {}) {
+  const { api } = useRuntime();
+  const isLate = useByClock((now) => ride !== undefined && isMissed(ride, now));
+  const { data: next } = useQuery({
+    ...ridesBackQuery(api, session, { from, deadline: "soonest" }),
+    enabled: isLate,
+  });
+  return { isLate, ride: isLate ? next?.find(({ sections }) => sections.some(isRide)) : ride };
 }

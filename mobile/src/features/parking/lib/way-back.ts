@@ -2,6 +2,7 @@ import {
   distanceM,
   isRide,
   MINUTE_MS,
+  SECOND_MS,
   walkingMinutes,
   type Journey,
   type LatLon,
@@ -34,6 +35,14 @@ export interface WayBack {
 export function rideDeadline({ driver, car, zone, endAt }: Whereabouts): number | undefined {
   if (walkingMinutes(distanceM(driver, car)) <= WORTH_A_RIDE_MIN) return undefined;
   return endAt - (SPARE_MIN + walkingMinutes(distanceM(zone, car))) * MINUTE_MS;
+}
+
+/** A brisk walk may still catch a ride, until its first vehicle has left. */
+export function isMissed({ sections }: Journey, now: number): boolean {
+  const first = sections.find(isRide);
+  return (
+    first !== undefined && Date.parse(first.departAt) + (first.delaySec ?? 0) * SECOND_MS < now
+  );
 }
 
 export function planWayBack(

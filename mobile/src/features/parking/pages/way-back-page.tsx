@@ -16,7 +16,7 @@ import type { PageProps } from "@/lib/navigation";
 import { askForLocation } from "@/lib/position";
 import { useSession } from "../api/sessions";
 import { CarMap } from "../components/car-map";
-import { useWayBack } from "../hooks/use-ways-back";
+import { useRideBack, useWayBack } from "../hooks/use-ways-back";
 import { useCarSpots } from "../lib/car-spots";
 import { placeOf } from "../lib/session-facts";
 
@@ -54,9 +54,10 @@ function Directions({ session }: { session: ParkingSession }) {
   const { t } = useTranslation("parking");
   const format = useFormat();
   const way = useWayBack(session);
+  const { ride, isLate } = useRideBack(session, way);
   if (!way) return <WhereAreYou />;
 
-  const { from, walk, ride, isDue, advice } = way;
+  const { from, walk, isDue, advice } = way;
   const walkNotes = [format.distance(way.distanceM)];
   if (ride && walk.leaveAt > Date.parse(session.startAt)) {
     walkNotes.push(t("wayBack.leaveBy", { time: format.time(walk.leaveAt) }));
@@ -72,6 +73,7 @@ function Directions({ session }: { session: ParkingSession }) {
           {t("session.paidUntil", { time: format.time(session.endAt) })}
         </Text>
       </Stack>
+      {isLate && <Banner tone="warning" message={t("wayBack.late")} />}
       {ride && (
         <JourneyCard
           journey={ride}
