@@ -88,6 +88,39 @@ test("a history that the phone has kept takes in new sessions after a restart", 
   await expect(button(page, "Park again")).toHaveCount(2);
 });
 
+test("one retry loads the whole tab, which then tells a server's fault from a lost connection", async ({
+  page,
+  context,
+  openApp,
+  backend,
+}) => {
+  const driver = await registerDriver(backend);
+  await driver.park();
+  const breakServer = () =>
+    page.route("**/sessions?*", async (route) =>
+      route.fulfill({ response: await route.fetch(), status: 500, json: { code: "INTERNAL" } }),
+    );
+  await breakServer();
+  await page.clock.install();
+  await openApp({ as: driver });
+  await showTab(page, "Parking");
+  await expect(page.getByText("This didn't load")).toBeVisible();
+  await page.clock.runFor(1000);
+  await page.unrouteAll({ behavior: "wait" });
+  await button(page, "Try again").click();
+  await expect(button(page, "Extend")).toBeEnabled();
+
+  await breakServer();
+  await page.clock.fastForward(30_000);
+  await expect(page.getByRole("alert")).toContainText("Couldn't refresh");
+
+  await showTab(page, "Account");
+  await context.setOffline(true);
+  await showTab(page, "Parking");
+  await expect(page.getByRole("alert")).toContainText("Offline");
+  await expect(button(page, "Extend")).toBeDisabled();
+});
+
 test("a lost reply and a restart charge once, for Pay and for Extend", async ({
   page,
   openApp,

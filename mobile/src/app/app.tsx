@@ -9,6 +9,7 @@ import { createQueryClient } from "@/lib/query-cache";
 import { createRuntime, RuntimeContext } from "@/lib/runtime";
 import type { Services } from "@/lib/services";
 import { AppearanceProvider } from "./appearance-provider";
+import { ConnectionProvider } from "./connection-provider";
 import { CrashBoundary } from "./crash-boundary";
 import { Navigator } from "./navigator";
 import { SystemChrome } from "./system-chrome";
@@ -36,7 +37,9 @@ export function App({ services }: { services: Services }) {
               <AppearanceProvider>
                 <SystemChrome />
                 <CrashBoundary onError={handleCrash}>
-                  <Navigator onReady={SplashScreen.hide} />
+                  <ConnectionProvider>
+                    <Navigator onReady={SplashScreen.hide} />
+                  </ConnectionProvider>
                 </CrashBoundary>
               </AppearanceProvider>
             </QueryClientProvider>

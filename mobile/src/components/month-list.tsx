@@ -43,10 +43,12 @@ export function MonthList<Item extends { id: string }>({
     return [...byKey.values()];
   }, [first, data, dateOf, format]);
 
+  // Whatever kept the list from loading has probably hit the rest of its page too.
+  const refresh = () => refreshOwnData(client);
   const stillToCome = (
     <View style={!data && styles.month}>
       {query.isLoadingError || query.isFetchNextPageError ? (
-        <ErrorState error={error} onRetry={data ? fetchNextPage : query.refetch} />
+        <ErrorState error={error} onRetry={data ? fetchNextPage : refresh} />
       ) : (
         <Skeleton rows={data ? 1 : 4} />
       )}
@@ -79,7 +81,7 @@ export function MonthList<Item extends { id: string }>({
       refreshing={isPulled}
       onRefresh={() => {
         setPulled(true);
-        void refreshOwnData(client).then(() => setPulled(false));
+        void refresh().then(() => setPulled(false));
       }}
     />
   );

@@ -8,13 +8,14 @@ import { Banner } from "./banner";
 
 /** Marks cached data with its age, for as long as it can't be refreshed. */
 export function SavedAge({ query }: { query: { dataUpdatedAt: number; isError: boolean } }) {
-  const isCurrent = useOnline() && !query.isError;
+  const isOnline = useOnline();
+  const isCurrent = isOnline && !query.isError;
   return isCurrent || query.dataUpdatedAt === 0 ? null : (
-    <AgeBanner savedAt={query.dataUpdatedAt} />
+    <AgeBanner savedAt={query.dataUpdatedAt} isOnline={isOnline} />
   );
 }
 
-function AgeBanner({ savedAt }: { savedAt: number }) {
+function AgeBanner({ savedAt, isOnline }: { savedAt: number; isOnline: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   // The cache stamps its entries by the phone's own clock.
@@ -22,8 +23,8 @@ function AgeBanner({ savedAt }: { savedAt: number }) {
   return (
     <Banner
       tone="warning"
-      icon="cloud-offline-outline"
-      message={t("savedAge", { age: format.age(deviceNow - savedAt) })}
+      icon={isOnline ? undefined : "cloud-offline-outline"}
+      message={t(isOnline ? "staleAge" : "savedAge", { age: format.age(deviceNow - savedAt) })}
     />
   );
 }

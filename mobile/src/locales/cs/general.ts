@@ -20,6 +20,7 @@ export const general = {
   crashed: "Orloj narazil na problém",
   crashedHint: "Vaše parkování běží dál.",
   savedAge: "Bez připojení – uloženo {{age}}",
+  staleAge: "Nepodařilo se obnovit – uloženo {{age}}",
   discard: {
     title: "Zahodit změny?",
     message: "Zadané údaje nejsou uložené.",

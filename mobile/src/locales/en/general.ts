@@ -20,6 +20,7 @@ export const general = {
   crashed: "Orloj ran into a problem",
   crashedHint: "Your parking keeps running.",
   savedAge: "Offline — saved {{age}}",
+  staleAge: "Couldn't refresh — saved {{age}}",
   discard: {
     title: "Discard changes?",
     message: "What you entered hasn't been saved.",
