@@ -44,6 +44,9 @@ test("a newcomer looks around, registers, signs out leaving nothing, and signs i
   await field(page, "Password").fill("not my password");
   await button(page, "Sign in").click();
   await expect(page.getByText("The e-mail or password is wrong.")).toBeVisible();
+  await button(page, "Čeština").click();
+  await expect(page.getByText("The e-mail or password is wrong.")).toBeHidden();
+  await button(page, "English").click();
   await field(page, "Password").fill(PASSWORD);
   await field(page, "Password").press("Enter");
   await expectMap(page);

@@ -8,8 +8,7 @@ import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useMe } from "@/features/auth";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-
-const breakableAtSign = (email: string) => email.replace("@", "\u200b@");
+import { breakableEmail } from "@/lib/breakable-email";
 
 export function UserCard() {
   const { t } = useTranslation("account");
@@ -23,7 +22,7 @@ export function UserCard() {
               <Text variant="caption" colour="muted">
                 {t("signedInAs")}
               </Text>
-              <Text variant="strong">{breakableAtSign(email)}</Text>
+              <Text variant="strong">{breakableEmail(email)}</Text>
             </Stack>
           </Inline>
         </Card>

@@ -3,7 +3,7 @@ import { Page } from "@/components/page";
 import { Row, RowGroup } from "@/components/row";
 import { usePrefetchInvoices } from "@/features/invoices";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useSignedIn } from "@/hooks/use-signed-in";
+import { useUserId } from "@/hooks/use-signed-in";
 import { AppearanceSettings } from "../components/appearance-settings";
 import { GuestCard, UserCard } from "../components/identity-cards";
 import { SecurityRows } from "../components/security-rows";
@@ -19,12 +19,13 @@ const PARKING_PAGES = [
 export function AccountPage() {
   const { t } = useTranslation(["account", "general"]);
   const navigation = useAppNavigation();
-  const signedIn = useSignedIn();
+  const userId = useUserId();
+  const signedIn = userId !== null;
   usePrefetchInvoices();
 
   return (
     // The key starts the next user at the top, and not where the last one signed out.
-    <Page key={String(signedIn)} title={t("general:tabs.Account")}>
+    <Page key={userId} title={t("general:tabs.Account")}>
       {signedIn ? <UserCard /> : <GuestCard />}
       {signedIn && (
         <RowGroup>

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -17,7 +17,7 @@ import { PasswordField } from "./password-field";
 const MODES = ["logIn", "register"] as const;
 
 export function CredentialsForm() {
-  const { t } = useTranslation("auth");
+  const { t, i18n } = useTranslation("auth");
   const navigation = useAppNavigation();
   const goToMap = useGoToMap();
   const calls = useAuthCalls();
@@ -26,6 +26,10 @@ export function CredentialsForm() {
   const { submit, busy, failure } = useSubmit(form, (credentials) =>
     calls[mode](credentials).then(goToMap),
   );
+
+  // This page has a language switch, and an error keeps the words that it was given.
+  const { clearErrors } = form;
+  useEffect(() => clearErrors(), [i18n.language, clearErrors]);
 
   const askForLink = (reason: "signIn" | "forgot") =>
     navigation.navigate("RequestLink", { reason, email: form.getValues("email") });

@@ -6,6 +6,7 @@ import { Button } from "@/components/button";
 import { confirm } from "@/components/dialog";
 import { Row, RowGroup } from "@/components/row";
 import { toast } from "@/components/toast";
+import { breakableEmail } from "@/lib/breakable-email";
 import { useMe } from "../api/me";
 import { useAuthCalls } from "../api/sign-in";
 import { useGoToMap } from "../hooks/use-go-to-map";
@@ -63,10 +64,17 @@ export function LinkForm({ token, preview, onStale }: Props) {
   return (
     <>
       <RowGroup>
-        <Row icon="mail-open-outline" title={preview.email} subtitle={t(`link.${effect}.about`)} />
+        <Row
+          icon="mail-open-outline"
+          title={breakableEmail(preview.email)}
+          subtitle={t(`link.${effect}.about`)}
+        />
       </RowGroup>
       {signedInAs !== undefined && signedInAs !== preview.email && (
-        <Banner tone="warning" message={t("link.switches", { email: signedInAs })} />
+        <Banner
+          tone="warning"
+          message={t("link.switches", { email: breakableEmail(signedInAs) })}
+        />
       )}
       {preview.asksForPassword && (
         <>

@@ -4,6 +4,7 @@ import { Card } from "@/components/card";
 import { Icon, type IconName } from "@/components/icon";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
+import { breakableEmail } from "@/lib/breakable-email";
 import { maskedNumber } from "../lib/masked-number";
 import { CardIcon } from "./card-icon";
 
@@ -22,7 +23,7 @@ export function CardSummary({ card, onPress }: { card: PaymentCard; onPress: () 
         <Icon name="chevron-forward" size={18} colour="muted" />
       </Inline>
       <Stack gap="xs">
-        <Detail icon="mail-outline" text={card.invoiceEmail} />
+        <Detail icon="mail-outline" text={breakableEmail(card.invoiceEmail)} />
         {card.company && <Detail icon="business-outline" text={card.company.name} />}
       </Stack>
     </Card>

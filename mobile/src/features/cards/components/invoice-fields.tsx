@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SwitchRow } from "@/components/choice-rows";
 import { FormField } from "@/components/form-field";
 import { RowGroup } from "@/components/row";
+import { breakableEmail } from "@/lib/breakable-email";
 import type { CardFormValues } from "../lib/card-form";
 import { CompanyFields } from "./company-fields";
 
@@ -22,7 +23,7 @@ export function InvoiceFields({ control, accountEmail }: Props) {
       <RowGroup title={t("form.invoices")}>
         <SwitchRow
           title={t("form.sameEmail")}
-          subtitle={accountEmail}
+          subtitle={breakableEmail(accountEmail)}
           on={sameEmail.value}
           onChange={sameEmail.onChange}
         />

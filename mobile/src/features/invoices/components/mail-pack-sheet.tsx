@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Row, RowGroup } from "@/components/row";
 import { Sheet } from "@/components/sheet";
+import { breakableEmail } from "@/lib/breakable-email";
 import { useMailPack } from "../api/packs";
 
 interface Props {
@@ -33,7 +34,13 @@ export function MailPackSheet({ choice, cards, onClose }: Props) {
         {packs.map((pack) => {
           const documents = t("pack.documents", { count: packTotals(pack.cards).documents });
           const labels = pack.cards.map(({ label }) => label).join(", ");
-          return <Row key={pack.to} title={pack.to} subtitle={`${documents} · ${labels}`} />;
+          return (
+            <Row
+              key={pack.to}
+              title={breakableEmail(pack.to)}
+              subtitle={`${documents} · ${labels}`}
+            />
+          );
         })}
       </RowGroup>
     </Sheet>
