@@ -14,6 +14,7 @@ module.exports = {
       "@rnmapbox/maps/setup-jest",
       "react-native-gesture-handler/jestSetup",
       "<rootDir>/test/native-modules.js",
+      "<rootDir>/test/query-timers.js",
     ],
   })),
 };
