@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
-import { column, space } from "@/constants/metrics";
+import { column, space, textGrowth } from "@/constants/metrics";
 import { useUserId } from "@/hooks/use-signed-in";
 import { themed } from "@/hooks/use-theme";
 import { Button } from "./button";
@@ -53,7 +53,7 @@ export function DialogHost() {
           aria-label={open.title}
           style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}
         >
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" maxFontSizeMultiplier={textGrowth.tight}>
             {open.title}
           </Text>
           <Text colour="soft">{open.message}</Text>

@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { corner, space } from "@/constants/metrics";
 import type { Tone } from "@/constants/palette";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { themed } from "@/hooks/use-theme";
 import { Icon, IconTile, type IconName } from "./icon";
 import { Section } from "./section";
@@ -24,7 +25,7 @@ export function Row({ title, subtitle, icon, tone, leading, trailing, style, ...
   const styles = useStyles();
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={tone} size={36} />)}
+      {leading ?? (icon && <RowIcon name={icon} tone={tone} />)}
       <Stack gap="none" grow>
         {typeof title === "string" ? (
           <Text colour={tone === "danger" ? tone : "text"}>{title}</Text>
@@ -46,6 +47,11 @@ export function Row({ title, subtitle, icon, tone, leading, trailing, style, ...
       {content}
     </Touchable>
   );
+}
+
+/** It only decorates, so it gives its room to large text. */
+function RowIcon(props: { name: IconName; tone?: Tone }) {
+  return useIsCramped() ? null : <IconTile size={36} {...props} />;
 }
 
 /** Rows in one bordered card, with a line between each two. */

@@ -8,16 +8,18 @@ import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useMe } from "@/features/auth";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { breakableEmail } from "@/lib/breakable-email";
 
 export function UserCard() {
   const { t } = useTranslation("account");
+  const isCramped = useIsCramped();
   return (
     <QueryView query={useMe()} skeletonRows={1}>
       {({ email }) => (
         <Card lead>
           <Inline gap="md">
-            <IconTile name="person" size={44} />
+            {!isCramped && <IconTile name="person" size={44} />}
             <Stack gap="none" grow>
               <Text variant="caption" colour="muted">
                 {t("signedInAs")}

@@ -28,7 +28,7 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice, onOpen }: Props) {
             {(isRefund ? "−" : "") + format.money(invoice.amountMinor)}
           </Text>
         </Inline>
-        <Text variant="caption" colour="soft" numberOfLines={1}>
+        <Text variant="caption" colour="soft" numberOfLines={2}>
           {invoice.plate} · {invoice.zoneCode}
         </Text>
         <Inline spread wrap style={styles.line}>

@@ -5,6 +5,7 @@ import { Dial } from "@/components/dial";
 import { Inline, Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useMe } from "@/features/auth";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useFormat } from "@/hooks/use-format";
 import { useByClock } from "@/hooks/use-now";
 import { boughtMin, countdownText, minutesLeft } from "../lib/session-facts";
@@ -65,9 +66,10 @@ export function CountdownDial({ session }: Props) {
 
 export function SmallCountdown({ session }: Props) {
   const { text, isEndNear, dial, timer } = useCountdown(session);
+  const isCramped = useIsCramped();
   return (
     <Inline {...timer}>
-      <Dial size={28} {...dial} />
+      {!isCramped && <Dial size={28} {...dial} />}
       <Text variant="headline" colour={isEndNear ? "warning" : "text"} tabular>
         {text}
       </Text>

@@ -10,6 +10,7 @@ import { Touchable } from "@/components/touchable";
 import { space, TOUCH_SIZE } from "@/constants/metrics";
 import { ZoneTile } from "@/features/zones";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useFormat } from "@/hooks/use-format";
 import { useRowTranslation } from "@/hooks/use-language";
 import { awaitedRefundMinor, placeOf } from "../lib/session-facts";
@@ -22,6 +23,7 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
   const t = useRowTranslation("parking");
   const format = useFormat();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   const { id: sessionId, state, startAt, note } = session;
   const neverCovered = state === "failed" || state === "pending";
   const awaitsRefund = awaitedRefundMinor(session) > 0;
@@ -31,6 +33,11 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
       ? "–"
       : ` – ${format.weekday(inPrague(endAt).isoWeekday())}\u00a0`;
   const end = neverCovered ? "" : endDay + format.clockTime(endAt);
+  const amount = state !== "pending" && (
+    <Text variant="strong" tabular>
+      {format.money(session.amountMinor - session.refundedMinor)}
+    </Text>
+  );
 
   return (
     <Card style={styles.card}>
@@ -44,6 +51,7 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
           <Text variant="caption" colour="muted" tabular>
             {`${format.date(startAt)} · ${format.clockTime(startAt)}${end}`}
           </Text>
+          {isCramped && amount}
           {note ? (
             <Text variant="caption" colour="soft" numberOfLines={1}>
               {note}
@@ -56,11 +64,7 @@ export const HistoryRow = memo(function HistoryRow({ session }: { session: Parki
             </Inline>
           )}
         </Stack>
-        {state !== "pending" && (
-          <Text variant="strong" tabular>
-            {format.money(session.amountMinor - session.refundedMinor)}
-          </Text>
-        )}
+        {!isCramped && amount}
       </Touchable>
       <Inline wrap gap="none" style={styles.foot}>
         <Text variant="label" colour="soft" tabular>
@@ -95,5 +99,5 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   badges: { marginVertical: space.xs },
-  again: { marginLeft: "auto" },
+  again: { marginLeft: "auto", maxWidth: "100%" },
 });

@@ -6,11 +6,13 @@ import { Row, RowGroup } from "@/components/row";
 import { Stack } from "@/components/stack";
 import { Text } from "@/components/text";
 import { maskedNumber } from "@/features/cards";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useFormat } from "@/hooks/use-format";
 
 export function SessionPayments({ payments }: { payments: Payment[] }) {
   const { t } = useTranslation("parking");
   const format = useFormat();
+  const isCramped = useIsCramped();
   return (
     <RowGroup title={t("payments.title")}>
       {payments.map(({ id, type, status, minutes = 0, amountMinor, createdAt, cardLast4 }) => (
@@ -18,8 +20,9 @@ export function SessionPayments({ payments }: { payments: Payment[] }) {
           key={id}
           title={t(`payments.${type}`, { duration: format.duration(minutes) })}
           subtitle={format.time(createdAt) + (cardLast4 ? ` · ${maskedNumber(cardLast4)}` : "")}
+          style={isCramped && styles.wrapping}
           trailing={
-            <Stack gap="xs" style={styles.amount}>
+            <Stack gap="xs" style={isCramped ? styles.amountBelow : styles.amount}>
               <Text variant="strong" colour={status === "succeeded" ? "text" : "muted"} tabular>
                 {(type === "refund" ? "−" : "") + format.money(amountMinor)}
               </Text>
@@ -37,4 +40,13 @@ export function SessionPayments({ payments }: { payments: Payment[] }) {
   );
 }
 
-const styles = StyleSheet.create({ amount: { alignItems: "flex-end" } });
+const styles = StyleSheet.create({
+  amount: { alignItems: "flex-end" },
+  wrapping: { flexWrap: "wrap", rowGap: 0 },
+  amountBelow: {
+    width: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+});

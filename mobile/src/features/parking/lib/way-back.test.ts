@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE_LAT } from "@orloj/common";
 import { expect, test } from "vitest";
-import { planWayBack, rideDeadline } from "./way-back";
+import { isMissed, planWayBack, rideDeadline } from "./way-back";
 
 const at = (time) => Date.parse(`2027-01-11T${time}:00+01:00`);
 const north = (metres) => ({ lat: 50 + metres / METRES_PER_DEGREE_LAT, lon: 14 });
@@ -35,4 +35,11 @@ test("the last ride that is in time sets the time to leave", () => {
 test("a ride that leaves before the walk would isn't offered", () => {
   const way = planWayBack(from(890), [journey("11:30", "bus")]);
   expect(way).toMatchObject({ ride: undefined, leaveAt: at("11:43") });
+});
+
+test("a ride is missed only once its first vehicle has left, late as it may be", () => {
+  const tram = { mode: "tram", departAt: new Date(at("11:35")).toISOString(), delaySec: 120 };
+  const ride = { ...journey("11:30"), sections: [{ mode: "walk" }, tram] };
+  expect(isMissed(ride, at("11:36"))).toBe(false);
+  expect(isMissed(ride, at("11:38"))).toBe(true);
 });

@@ -5,6 +5,7 @@ import { Page } from "@/components/page";
 import { QueryView } from "@/components/query-view";
 import { Stack } from "@/components/stack";
 import { TopFirst } from "@/components/top-first";
+import { useIsCramped } from "@/hooks/use-cramped";
 import type { PageProps } from "@/lib/navigation";
 import { useSession } from "../api/sessions";
 import { CountdownDial } from "../components/countdown";
@@ -23,6 +24,7 @@ import { useZoneDraft } from "../lib/zone-draft";
 export function SessionPage({ route, navigation }: PageProps<"Session">) {
   const { sessionId, extend } = route.params;
   const { t } = useTranslation("parking");
+  const isCramped = useIsCramped();
   const query = useSession(sessionId);
   const running = useStillRunning(query.data && [query.data])?.[0];
   const session = running ?? (query.data && asRunOut(query.data));
@@ -38,11 +40,12 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
   }
 
   const isExtending = extend && running && canExtend(session);
+  const badge = <StateBadge state={session.state} />;
   return (
     <Page
       key={sessionId}
       title={session.zoneName}
-      action={<StateBadge state={session.state} />}
+      action={!isCramped && badge}
       footer={
         <SessionActions session={session} onExtend={() => navigation.setParams({ extend: true })} />
       }
@@ -51,6 +54,7 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
       <Stack gap="lg" style={styles.hero}>
         {running && <CountdownDial session={session} />}
         <NumberPlate plate={session.plateSnapshot} large />
+        {isCramped && badge}
       </Stack>
       <SessionFactsGrid session={session} />
       <TopFirst inView={2}>

@@ -84,5 +84,5 @@ export function PhotoField({ vehicle, change, onChange }: Props) {
 
 const styles = StyleSheet.create({
   remove: { position: "absolute", top: space.sm, right: space.sm },
-  source: { flexGrow: 1, flexBasis: 130 },
+  source: { flexGrow: 1, minWidth: "45%" },
 });

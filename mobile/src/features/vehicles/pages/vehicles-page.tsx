@@ -13,6 +13,7 @@ import { Stack } from "@/components/stack";
 import { SwipeToDelete } from "@/components/swipe-to-delete";
 import { Text } from "@/components/text";
 import { space } from "@/constants/metrics";
+import { useIsCramped } from "@/hooks/use-cramped";
 import type { PageProps } from "@/lib/navigation";
 import { useVehicleDeletion, useVehicles } from "../api/vehicles";
 import { VehiclePicture } from "../components/vehicle-picture";
@@ -60,10 +61,13 @@ export function VehiclesPage({ navigation }: PageProps<"Vehicles">) {
 }
 
 function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress: () => void }) {
+  const isCramped = useIsCramped();
+  const picture = <VehiclePicture vehicle={vehicle} />;
   return (
     <Card onPress={onPress} style={styles.card}>
-      <VehiclePicture vehicle={vehicle} />
+      {!isCramped && picture}
       <Stack gap="xs" grow>
+        {isCramped && picture}
         <NumberPlate plate={vehicle.plate} />
         {vehicle.description !== null && (
           <Text variant="small" colour="muted" numberOfLines={2}>
