@@ -36,14 +36,14 @@ test("only the server decides whether the gateway's page saved a bank card", asy
   await expect(page.getByText("No card was entered.")).toBeVisible();
 
   // The card is entered, but the first question about it gets no answer.
+  const silence = { status: 503, json: { code: "GATEWAY_UNAVAILABLE" } };
+  await page.route("**/finish", (route) => route.fulfill(silence), { times: 1 });
   const gateway = await openGateway(page);
-  backend.setSwitches({ gatewayDown: true });
   await gateway.getByLabel("Card number").fill("4242 4242 4242 4242");
   await gateway.getByLabel("Expiry").fill("12/30");
   await gateway.getByLabel("Security code").fill("123");
   await button(gateway, "Save card").click({ noWaitAfter: true });
   await expect(page.getByRole("alert")).toContainText("The payment service isn't answering");
-  backend.setSwitches();
   await field(page, /^Label/).fill("Visa");
   await button(page, "Continue to card entry").click();
 

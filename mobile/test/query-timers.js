@@ -1,3 +1,4 @@
+const { clearInterval, clearTimeout, setInterval, setTimeout } = require("node:timers");
 const { timeoutManager } = require("@tanstack/react-query");
 
 // The app's cache lasts as long as the app does, and its timers, of up to 14 days, would keep Jest alive.
