@@ -51,6 +51,7 @@ test("a guest plans a journey, opens it and learns when a ride is cancelled", as
   await report({ trip: { ...trip, scheduleRelationship: CANCELLED } });
   await page.clock.fastForward("00:16");
   await expect(page.getByRole("alert")).toContainText("Tram 9 from Klamovka has been cancelled.");
+  await expect(page.getByText(/^Leaves /).filter({ visible: true })).toHaveCount(0);
   const cancelledTimes = await page.getByRole("heading").innerText();
   await button(page, "Find another journey").click();
   await expect(first).not.toContainText(cancelledTimes.slice(-5));

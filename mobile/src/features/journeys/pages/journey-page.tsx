@@ -37,9 +37,6 @@ export function JourneyPage({ route: { params }, navigation }: PageProps<"Journe
         <JourneyMap journey={params.journey} />
       </Stack>
       <ScrollView tabIndex={0} contentContainerStyle={[usePageContentStyle(), styles.content]}>
-        {isCramped && length}
-        <JourneyGist journey={journey} />
-        {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={t("offline")} />}
         {trouble && (
           <Banner
             tone="danger"
@@ -50,6 +47,9 @@ export function JourneyPage({ route: { params }, navigation }: PageProps<"Journe
             action={{ label: t("trouble.findAnother"), onPress: findAnother }}
           />
         )}
+        {isCramped && length}
+        {!trouble?.ride.disruption && <JourneyGist journey={journey} />}
+        {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" message={t("offline")} />}
         <Timeline {...params} journey={journey} />
       </ScrollView>
     </Page>
