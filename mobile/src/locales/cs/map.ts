@@ -47,7 +47,10 @@ export const map = {
       "Orloj vychází z dat těchto vydavatelů, upravených pro aplikaci. Pokud se liší od dopravní značky, platí značka.",
     sources: "Zdroje",
     licences: "Licence",
-    zones: { what: "Parkovací zóny a tarify", who: "TSK Praha a IPR Praha, CC BY-SA\u00a04.0" },
+    zones: {
+      what: "Parkovací zóny a tarify",
+      who: "TSK Praha a IPR Praha, CC\u00a0BY\u2011SA\u00a04.0",
+    },
     carParks: {
       what: "Parkoviště",
       who: "TSK Praha, Golemio a IPR Praha; ©\u00a0přispěvatelé OpenStreetMap, ODbL",

@@ -4,7 +4,7 @@ export const search = {
   hint: "Napište zastávku, místo, ulici či adresu, nebo kód zóny z dopravní značky.",
   nothing: {
     title: "Nic jsme nenašli",
-    hint: "Zkontrolujte překlepy, nebo zkuste blízkou ulici či zastávku. Kód zóny vypadá jako P4-0108.",
+    hint: "Zkontrolujte překlepy, nebo zkuste blízkou ulici či zastávku. Kód zóny vypadá jako P4\u20110108.",
   },
   recent: { title: "Nedávné", clear: "Smazat nedávná místa" },
   addAddress: "Přidat adresu",

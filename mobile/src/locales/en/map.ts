@@ -46,7 +46,10 @@ export const map = {
       "Orloj is built on these publishers' data, adapted for the app. Where it differs from a street sign, the sign counts.",
     sources: "Sources",
     licences: "Licences",
-    zones: { what: "Street zones and tariffs", who: "TSK Praha and IPR Praha, CC BY-SA\u00a04.0" },
+    zones: {
+      what: "Street zones and tariffs",
+      who: "TSK Praha and IPR Praha, CC\u00a0BY\u2011SA\u00a04.0",
+    },
     carParks: {
       what: "Car parks",
       who: "TSK Praha, Golemio and IPR Praha; ©\u00a0OpenStreetMap contributors, ODbL",

@@ -4,7 +4,7 @@ export const search = {
   hint: "Type a stop, landmark, street or address, or the zone code from a parking sign.",
   nothing: {
     title: "Nothing found",
-    hint: "Check the spelling, or try a street or stop nearby. A zone code looks like P4-0108.",
+    hint: "Check the spelling, or try a street or stop nearby. A zone code looks like P4\u20110108.",
   },
   recent: { title: "Recent", clear: "Clear recent places" },
   addAddress: "Add an address",
@@ -34,7 +34,7 @@ export const search = {
     showMore: "Show more",
     moreOptions_one: "Show {{count}} more option",
     moreOptions_other: "Show {{count}} more options",
-    none: "No zones or car parks within 1 km",
+    none: "No zones or car parks within 1\u00a0km",
     noneHint: "We know of no paid parking there. Follow the street signs when you arrive.",
   },
   groups: {

@@ -11,6 +11,7 @@ import { Touchable } from "@/components/touchable";
 import { space } from "@/constants/metrics";
 import { ZoneTile } from "@/features/zones";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useFormat } from "@/hooks/use-format";
 import { useParkAndRide } from "../api/journey-queries";
 import { useJourneyWording } from "../hooks/use-journey-wording";
@@ -61,6 +62,7 @@ function Option({
   const { t } = useTranslation("journeys");
   const format = useFormat();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   const { duration, effort } = useJourneyWording(journey);
   const price =
     amountMinor === 0
@@ -74,7 +76,7 @@ function Option({
     <RowGroup>
       <Inline gap="none" style={styles.carPark}>
         <Row
-          leading={<ZoneTile type="pr" />}
+          leading={!isCramped && <ZoneTile type="pr" />}
           title={carPark.name}
           subtitle={`${price} · ${t("parkAndRide.away", { distance: format.distance(distanceM) })}`}
           trailing={false}

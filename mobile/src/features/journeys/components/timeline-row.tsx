@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { Stack } from "@/components/stack";
-import { Text } from "@/components/text";
-import { corner, space, TOUCH_SIZE } from "@/constants/metrics";
+import { FixedText, Text } from "@/components/text";
+import { corner, space, textGrowth, TOUCH_SIZE } from "@/constants/metrics";
 import { withOpacity } from "@/constants/palette";
 import { useFormat } from "@/hooks/use-format";
 import { themed, usePalette } from "@/hooks/use-theme";
@@ -30,7 +30,9 @@ export function TimelineRow({ time, above, below, mark, children }: Props) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.row, mark === "stop" && styles.stopRow]}>
-      <View style={[styles.time, { width: TIME_WIDTH * Math.min(fontScale, 2) }]}>{time}</View>
+      <View style={[styles.time, { width: TIME_WIDTH * Math.min(fontScale, textGrowth.tight) }]}>
+        <FixedText>{time}</FixedText>
+      </View>
       <View aria-hidden style={styles.rails}>
         <HalfRail rail={above} />
         {above !== below && <HalfRail rail={below} />}

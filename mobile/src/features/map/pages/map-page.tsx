@@ -11,6 +11,7 @@ import { column, space } from "@/constants/metrics";
 import { MobilityPins } from "@/features/mobility";
 import { openZoneSheet, RunningSessionPill, ZoneSheet } from "@/features/parking";
 import { LiveVehicles } from "@/features/transport";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { usePreciseFixes } from "@/hooks/use-position";
 import { ZOOM } from "@/lib/map/camera";
 import { CREDIT_STRIP_HEIGHT, type MapHandle } from "@/lib/map/map-engine";
@@ -35,6 +36,7 @@ import { chooseByTap, type Candidate } from "../lib/zone-choice";
 export function MapPage() {
   const { t } = useTranslation("map");
   const { top } = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const map = useRef<MapHandle>(null);
   const { viewport, followsUser, onViewportChange, showUser } = useFollowingCamera(map);
   const location = useLocationPrompt();
@@ -91,7 +93,7 @@ export function MapPage() {
             />
           </Stack>
           <Stack gap="sm" style={styles.foot}>
-            <Stack gap="sm" style={styles.buttons}>
+            <Stack gap="sm" style={[styles.buttons, isCramped && styles.abreast]}>
               <IconButton
                 variant="floating"
                 icon="information"
@@ -137,4 +139,5 @@ const styles = StyleSheet.create({
   foot: { flexShrink: 1, pointerEvents: "box-none" },
   cards: { ...column, maxWidth: 528, pointerEvents: "box-none" },
   buttons: { alignSelf: "flex-end" },
+  abreast: { flexDirection: "row" },
 });

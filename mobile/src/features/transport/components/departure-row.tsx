@@ -33,14 +33,19 @@ export const DepartureRow = memo(function DepartureRow({ row, soon, style, ...pr
   ].filter(Boolean);
   const Frame = press.onPress ? Touchable : View;
 
+  const badge = <LineBadge line={row} style={styles.line} />;
+  const headsign = (
+    <Text numberOfLines={isCramped ? undefined : 2} colour={colour}>
+      {row.headsign}
+    </Text>
+  );
+
   return (
     <Frame style={[styles.row, style]} {...press}>
-      <LineBadge line={row} style={styles.line} />
+      {!isCramped && badge}
       <Stack gap="none" grow>
-        <Inline gap="none" wrap={isCramped} style={styles.apart}>
-          <Text numberOfLines={isCramped ? undefined : 2} colour={colour}>
-            {row.headsign}
-          </Text>
+        <Inline spread>
+          {isCramped ? badge : headsign}
           <Text
             variant="strong"
             tabular
@@ -50,7 +55,8 @@ export const DepartureRow = memo(function DepartureRow({ row, soon, style, ...pr
             {countsDown ? <MinutesToGo until={expectedAt(row)} /> : time}
           </Text>
         </Inline>
-        <Inline gap="none" spread wrap style={styles.apart}>
+        {isCramped && headsign}
+        <Inline gap="none" spread wrap style={styles.notes}>
           <Inline gap="xs">
             {notes.length > 0 && (
               <Text variant="caption" colour="muted" tabular>
@@ -84,7 +90,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   line: { minWidth: 38 },
-  when: { flexShrink: 0, marginLeft: "auto" },
-  apart: { columnGap: space.sm },
+  when: { flexShrink: 0 },
+  notes: { columnGap: space.sm },
   struck: { textDecorationLine: "line-through" },
 });

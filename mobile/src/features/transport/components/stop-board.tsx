@@ -66,7 +66,7 @@ export function StopBoard({ stopId, date, line, lineId }: Props) {
         </Stack>
       }
       whenEmpty={
-        <QueryView query={{ data: day.data, error: day.error, refetch }} skeletonRows={6}>
+        <QueryView query={{ data: day.data, error: day.error, refetch }} skeletonRows={4}>
           {(timetable) => <NoDepartures timetable={timetable} fromNow={!date} />}
         </QueryView>
       }
