@@ -26,7 +26,7 @@ export const JourneyCard = memo(function JourneyCard({
   return (
     <Card onPress={() => navigation.navigate("Journey", { journey, origin, destination })}>
       <Stack gap="sm">
-        <Inline spread wrap gap="xs">
+        <Inline spread wrap>
           <Text variant="title" tabular>
             {times}
           </Text>

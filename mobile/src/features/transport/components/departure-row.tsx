@@ -35,7 +35,7 @@ export const DepartureRow = memo(function DepartureRow({ row, soon, style, ...pr
 
   const badge = <LineBadge line={row} style={styles.line} />;
   const headsign = (
-    <Text numberOfLines={isCramped ? undefined : 2} colour={colour}>
+    <Text numberOfLines={isCramped ? undefined : 2} colour={colour} style={styles.headsign}>
       {row.headsign}
     </Text>
   );
@@ -90,6 +90,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   line: { minWidth: 38 },
+  // Regional names such as "Praha,Českomoravská" have no space to wrap at.
+  headsign: { minWidth: 0 },
   when: { flexShrink: 0 },
   notes: { columnGap: space.sm },
   struck: { textDecorationLine: "line-through" },

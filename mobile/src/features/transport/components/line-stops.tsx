@@ -7,6 +7,7 @@ import { Inline } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { CONTROL_HEIGHT, corner, space } from "@/constants/metrics";
+import { useIsCramped } from "@/hooks/use-cramped";
 import { useFormat } from "@/hooks/use-format";
 import { themed } from "@/hooks/use-theme";
 import { useLoadStopAhead } from "../api/transit";
@@ -25,6 +26,7 @@ export function LineStops({ stops, colour, header, onOpenStop }: Props) {
   const styles = useStyles();
   const format = useFormat();
   const loadStop = useLoadStopAhead();
+  const isCramped = useIsCramped();
   const drawn = { backgroundColor: colour };
 
   return (
@@ -33,6 +35,8 @@ export function LineStops({ stops, colour, header, onOpenStop }: Props) {
       ListHeaderComponent={header}
       renderItem={({ item: stop, index }) => {
         const [isFirst, isLast] = [index === 0, index === stops.length - 1];
+        const ride = !isFirst && format.duration(stop.minutes);
+        const notes = [isCramped && ride, stop.onRequest && t("onRequest")].filter(Boolean);
         return (
           <Touchable
             style={styles.stop}
@@ -47,15 +51,15 @@ export function LineStops({ stops, colour, header, onOpenStop }: Props) {
                 <LineBadge key={line.lineId} line={line} />
               ))}
               {stop.stepFree && <WheelchairMark label={t("stepFree")} />}
-              {stop.onRequest && (
+              {notes.length > 0 && (
                 <Text variant="caption" colour="muted" style={styles.note}>
-                  {t("onRequest")}
+                  {notes.join(" · ")}
                 </Text>
               )}
             </Inline>
-            {!isFirst && (
+            {ride && !isCramped && (
               <Text variant="caption" colour="muted" tabular>
-                {format.duration(stop.minutes)}
+                {ride}
               </Text>
             )}
           </Touchable>
