@@ -97,8 +97,8 @@ test("one retry loads the whole tab, which then tells a server's fault from a lo
   const driver = await registerDriver(backend);
   await driver.park();
   const breakServer = () =>
-    page.route("**/sessions?*", async (route) =>
-      route.fulfill({ response: await route.fetch(), status: 500, json: { code: "INTERNAL" } }),
+    page.route("**/sessions?*", (route) =>
+      route.fulfill({ status: 500, json: { code: "INTERNAL" } }),
     );
   await breakServer();
   await page.clock.install();
