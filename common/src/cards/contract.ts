@@ -51,6 +51,7 @@ export interface NewCardEntry extends CardDetails, GatewayReturn {}
 
 /** A visit to the gateway's page, the only place where a bank card's number is typed. */
 export interface CardEntry {
+  /** The card that comes of it gets the same id. */
   id: string;
   url: string;
 }
