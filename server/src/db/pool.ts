@@ -14,6 +14,8 @@ export function createPool(settings: DatabaseSettings, logger: Logger): pg.Pool 
     application_name: "orloj",
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 10_000,
+    // Kept open, as a payment on a new connection has to prepare each of its statements again.
+    idleTimeoutMillis: 0,
     // Or a query would wait for ever on a machine that has vanished.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
