@@ -57,7 +57,7 @@ export function SessionPage({ route, navigation }: PageProps<"Session">) {
         {isCramped && badge}
       </Stack>
       <SessionFactsGrid session={session} />
-      <TopFirst inView={2}>
+      <TopFirst inView={running ? 1 : 2}>
         <CarLinks session={session} />
         <SessionRecords session={session} />
         <SessionPayments payments={session.payments} />
