@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
 import { useMe } from "@/features/auth";
 import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
 import { useIdentity } from "@/lib/identity";
+import { onForeground } from "@/lib/on-foreground";
 import { useClockOffset } from "@/lib/server-clock";
 import { usePermission } from "../api/permissions";
 import { useArrival } from "../lib/arrival-state";
@@ -37,14 +37,12 @@ export function useSessionAlerts(facts: ParkingFacts): void {
   useEffect(() => reconcile(), [fingerprint, isKnown, offsetMs, permission]);
 
   useEffect(() => {
-    const waking = AppState.addEventListener("change", (state) => {
-      if (state === "active") reconcile();
-    });
+    const stopWaking = onForeground(() => reconcile());
     const stopFollowingIdentity = useIdentity.subscribe(({ userId }, before) => {
       if (before.userId !== null && before.userId !== userId) inTurn(() => push.forgetAll());
     });
     return () => {
-      waking.remove();
+      stopWaking();
       stopFollowingIdentity();
     };
   }, [push]);

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
 import { useOnline } from "@/hooks/use-online";
 import { useRuntime } from "@/hooks/use-runtime";
+import { onForeground } from "@/lib/on-foreground";
 import { useShowSavedCard } from "../api/cards";
 import { finishEntry, openEntryIds } from "../api/entries";
 
@@ -22,9 +22,6 @@ export function useLateCards(): void {
   useEffect(() => {
     if (!isOnline) return;
     collect();
-    const waking = AppState.addEventListener("change", (state) => {
-      if (state === "active") collect();
-    });
-    return () => waking.remove();
+    return onForeground(() => collect());
   }, [isOnline]);
 }
