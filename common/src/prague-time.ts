@@ -17,7 +17,15 @@ export type When = Date | Instant | number;
 
 export const inPrague = (when: When): moment.Moment => moment(new Date(when)).tz(PRAGUE_TIME_ZONE);
 
-export const pragueDate = (when: When): CalendarDate => inPrague(when).format("YYYY-MM-DD");
+let lastAsked = { minute: NaN, date: "" };
+
+/** It is mostly asked about the present, so the last answer is kept: moment is slow. */
+export function pragueDate(when: When): CalendarDate {
+  const minute = Math.floor(new Date(when).getTime() / MINUTE_MS);
+  if (minute !== lastAsked.minute)
+    lastAsked = { minute, date: inPrague(when).format("YYYY-MM-DD") };
+  return lastAsked.date;
+}
 
 /** The instant at which Prague's clocks show `time` (HH:mm) on `date`. */
 export const pragueInstant = (date: CalendarDate, time = "00:00"): Date =>

@@ -1,4 +1,4 @@
-import type { StopBoard } from "@orloj/common";
+import type { StopBoard, StopSummary } from "@orloj/common";
 import { ByteWriter, opened } from "../json/byte-writer";
 import { onceEach } from "../search/once-each";
 import type { Board, Heading } from "./departures";
@@ -6,15 +6,16 @@ import { instantText } from "./instant-text";
 
 const PLAIN_ID = /^[\w.:-]*$/;
 
+const boardUpToRows = onceEach((stop: StopSummary) => opened({ stop }, '"departures":'));
 const rowUpToTrip = onceEach((heading: Heading) => opened(heading, '"tripId":"'));
 
 /**
  * A busy stop has 4,000 departures a day, over which `JSON.stringify` takes several times as long
  * as this, which encodes what they share only once.
  */
-export function boardJson({ departures, ...facts }: Board<StopBoard>): Buffer {
+export function boardJson({ stop, departures, ...facts }: Board<StopBoard>): Buffer {
   const json = new ByteWriter();
-  json.bytes(opened(facts, '"departures":'));
+  json.bytes(boardUpToRows(stop));
   json.list(departures, ({ heading, tripId, scheduledMs, lowFloor, delaySec, disruption }) => {
     json.bytes(rowUpToTrip(heading));
     if (PLAIN_ID.test(tripId)) json.ascii(tripId);
@@ -26,6 +27,6 @@ export function boardJson({ departures, ...facts }: Board<StopBoard>): Buffer {
     if (disruption) json.ascii(`,"disruption":"${disruption}"`);
     json.ascii("}");
   });
-  json.ascii("}");
+  json.bytes(Buffer.from(`,${JSON.stringify(facts).slice(1)}`));
   return json.written;
 }

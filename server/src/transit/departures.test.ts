@@ -16,7 +16,8 @@ const calendar = [
 function boardAt(stopId, feed) {
   const timetable = tinyTimetable({ calendar, ...feed });
   const sources = { timetable, liveState: new LiveState(), group: timetable.findGroup(stopId) };
-  const written = (departures) => JSON.parse(boardJson({ stopId, departures })).departures;
+  const written = (departures) =>
+    JSON.parse(boardJson({ stopId, stop: {}, departures })).departures;
   const midnight = (date) => pragueInstant(date).getTime();
   return {
     on: (date) => written(departuresBetween(sources, midnight(date), midnight(addDays(date, 1)))),
