@@ -7,7 +7,7 @@ import { Stack } from "./stack";
 
 const useOpenOverlays = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-export const useIsCovered = (): boolean => useOpenOverlays(({ ids }) => ids.length > 0);
+export const isOverlayOpen = (): boolean => useOpenOverlays.getState().ids.length > 0;
 
 /**
  * Hides the pages from screen readers while an overlay is open. A view that is only there for layout
@@ -15,7 +15,7 @@ export const useIsCovered = (): boolean => useOpenOverlays(({ ids }) => ids.leng
  */
 export function UnderOverlays({ children }: { children: ReactNode }) {
   return (
-    <Stack gap="none" grow collapsable={false} aria-hidden={useIsCovered()}>
+    <Stack gap="none" grow collapsable={false} aria-hidden={useOpenOverlays(isOverlayOpen)}>
       {children}
     </Stack>
   );

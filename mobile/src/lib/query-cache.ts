@@ -13,6 +13,7 @@ import {
   type PersistedClient,
   type PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
+import { afterPaint } from "./after-paint";
 
 /** Starts the key of every query that holds the user's own data, which signing out removes. */
 export const PERSONAL = "personal";
@@ -130,7 +131,8 @@ export async function restoreKeptQueries(queryClient: QueryClient): Promise<void
     await persistQueryClientRestore(options);
   } finally {
     queryClient.getQueryCache().subscribe((event) => {
-      if (event.query.meta?.kept && needsSaving(event)) void persistQueryClientSave(options);
+      if (event.query.meta?.kept && needsSaving(event))
+        afterPaint(() => void persistQueryClientSave(options));
     });
   }
 }

@@ -4,6 +4,7 @@ import { useMe } from "@/features/auth";
 import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
 import { useSignedIn } from "@/hooks/use-signed-in";
+import { afterPaint } from "@/lib/after-paint";
 import { useIdentity } from "@/lib/identity";
 import { onForeground } from "@/lib/on-foreground";
 import { useClockOffset } from "@/lib/server-clock";
@@ -18,7 +19,8 @@ export function useSessionAlerts(facts: ParkingFacts): void {
   const { push, clock, reportError } = useRuntime();
   const { offsetMs } = useClockOffset();
   const { permission } = usePermission("alerts");
-  const plan = planSessionAlerts(facts, { preferences: useMe().data, t, format: useFormat() });
+  const preferences = useMe().data;
+  const format = useFormat();
   const isKnown = !useSignedIn() || facts.sessions !== undefined;
 
   // Each step reads the gateway's list before it writes, so steps take turns.
@@ -29,12 +31,13 @@ export function useSessionAlerts(facts: ParkingFacts): void {
   const reconcile = useEffectEvent(() => {
     if (!isKnown || !permission) return;
     // iOS refuses to schedule without leave.
-    const wanted = permission === "granted" ? plan : [];
+    const wanted =
+      permission === "granted" ? planSessionAlerts(facts, { preferences, t, format }) : [];
     inTurn(() => reconcileAlerts(push, wanted, { now: clock.now().getTime(), offsetMs }));
   });
 
-  const fingerprint = JSON.stringify(plan);
-  useEffect(() => reconcile(), [fingerprint, isKnown, offsetMs, permission]);
+  const fingerprint = JSON.stringify([facts, preferences, format.locale]);
+  useEffect(() => afterPaint(() => reconcile()), [fingerprint, isKnown, offsetMs, permission]);
 
   useEffect(() => {
     const stopWaking = onForeground(() => reconcile());

@@ -3,13 +3,14 @@ import { useQueryClient } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsCovered } from "@/components/overlay";
+import { isOverlayOpen } from "@/components/overlay";
 import { toast } from "@/components/toast";
 import { useAskForAlerts } from "@/features/alerts";
 import { useZoneQueries } from "@/features/zones";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
 import { useRuntime } from "@/hooks/use-runtime";
+import { afterPaint } from "@/lib/after-paint";
 import { refreshOwnData } from "@/lib/query-cache";
 import { onSettlement, resumePayments, type Settlement } from "../api/payments";
 import { cachedLiveSessions, noteSession } from "../api/sessions";
@@ -34,7 +35,6 @@ export function usePaymentFollowUp(): void {
   const navigation = useAppNavigation();
   const zoneQueries = useZoneQueries();
   const askForAlerts = useAskForAlerts();
-  const isSheetOpen = useIsCovered();
   const { askAndEnd } = useEnding();
 
   async function offerToEndOthers(session: ParkingSession, { replacesSessionId }: Start) {
@@ -73,7 +73,7 @@ export function usePaymentFollowUp(): void {
     if (session.state !== "active") return;
     if (!isAwaited) announce(t("payment.started"), session);
     await offerToEndOthers(session, start);
-    askForAlerts();
+    afterPaint(askForAlerts);
   }
 
   function announce(title: string, session: ParkingSession) {
@@ -89,7 +89,7 @@ export function usePaymentFollowUp(): void {
     void refreshOwnData(client);
 
     void notificationAsync(NotificationFeedbackType.Error);
-    if (!isSheetOpen)
+    if (!isOverlayOpen())
       toast({ tone: "danger", ...wording.standing({ ...attempt, standing: setback }) });
   }
 

@@ -45,7 +45,8 @@ export function carSpotIn(zone: Zone, replacedSessionId = ""): LatLon | undefine
 
 export function rememberCarSpot(session: ParkingSession, { lat, lon }: LatLon): void {
   const forgetAt = addMinutes(session.startAt, session.maxStayMin + OVERSTAY_MIN).getTime();
-  useCarSpots.setState(({ bySession }) => ({
+  useCarSpots.setState(({ bySession, driverLastSeen }) => ({
+    driverLastSeen: driverLastSeen ?? useWhereabouts.getState().position,
     bySession: { ...bySession, [session.id]: { lat, lon, forgetAt } },
   }));
 }
