@@ -3,7 +3,9 @@ import type { FeedSource } from "../config/feed.settings";
 import { OperatorError } from "../error/operator.error";
 import type { FeedGateway } from "../gateways/feed.gateway";
 import type { LiveFeed } from "../transit/live/reports";
+import type { Steps } from "../transit/steps";
 import type { FeedHealthService } from "./feed-health.service";
+import { KeyedQueue } from "./keyed-queue";
 import type { TurnService } from "./turn.service";
 
 interface Dependencies {
@@ -33,6 +35,7 @@ export class LiveFeedService {
   readonly #feeds;
   readonly #health;
   readonly #turns;
+  readonly #polls = new KeyedQueue();
   readonly #newest = new Map<string, Edition>();
 
   constructor({ clock, feedGateway, feedHealthService, turnService }: Dependencies) {
@@ -48,10 +51,12 @@ export class LiveFeedService {
     take,
   }: NamedFeed & { take: (bytes: Buffer, nowMs: number) => unknown }): Promise<void> {
     if (!source) return;
-    await this.#health.track(name, async () => {
+    const read = async () => {
       const { bytes } = await this.#feeds.read(source, LIMITS);
       await take(bytes, this.#clock.now().getTime());
-    });
+    };
+    // Side by side, a long edition could finish after a short one that is newer.
+    await this.#polls.run(name, () => this.#health.track(name, read));
   }
 
   /** Passes on only what is news. A frozen feed or a lagging cache still answers, but with none. */
@@ -61,7 +66,7 @@ export class LiveFeedService {
     ...feed
   }: NamedFeed & {
     decode: (bytes: Buffer) => LiveFeed<Report>;
-    take: (news: LiveFeed<Report>, nowMs: number) => void;
+    take: (news: LiveFeed<Report>, nowMs: number) => Steps<void>;
   }): Promise<void> {
     return this.poll({
       ...feed,
@@ -71,12 +76,12 @@ export class LiveFeedService {
         const newest = kept && kept.readAtMs <= nowMs ? kept : undefined;
         if (newest?.bytes.equals(bytes)) return refuseIfStale(newest.madeAtMs, nowMs);
 
-        const news = await this.#turns.runWhole(() => decode(bytes));
+        const news = decode(bytes);
         const madeAtMs = Math.min(news.madeAtMs ?? nowMs, nowMs);
         refuseIfStale(madeAtMs, nowMs);
         if (newest && madeAtMs < newest.madeAtMs) return;
+        await this.#turns.runUnqueued(take(news, nowMs));
         this.#newest.set(feed.name, { bytes, madeAtMs, readAtMs: nowMs });
-        await this.#turns.runWhole(() => take(news, nowMs));
       },
     });
   }

@@ -45,7 +45,7 @@ export class ServiceAlertService {
       name: "service alerts",
       source: this.#source,
       take: (bytes, readAtMs) => {
-        const { reports } = readAlerts(bytes);
+        const reports = [...readAlerts(bytes).reports];
         const placedIn = onceEach((timetable: Timetable) =>
           reports.map((report) => placeAlert(timetable, report)),
         );

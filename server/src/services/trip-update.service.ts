@@ -5,7 +5,8 @@ import { withKnockOnDelays } from "../transit/live/knock-on-delays";
 import { LiveState } from "../transit/live/live-state";
 import { liveTripsOf } from "../transit/live/live-trips";
 import type { TripReport } from "../transit/live/reports";
-import { onceEach } from "../search/once-each";
+import { entryOf } from "../transit/map-entry";
+import { finish, type Steps } from "../transit/steps";
 import type { Timetable } from "../transit/timetable";
 import type { LiveFeedService } from "./live-feed.service";
 import type { TimetableService } from "./timetable.service";
@@ -17,7 +18,18 @@ interface Dependencies {
   liveFeedService: LiveFeedService;
 }
 
+interface News {
+  reports: Iterable<TripReport>;
+  readAtMs: number;
+  /** An import renumbers the trips, and the reports are then joined again. */
+  states: WeakMap<Timetable, LiveState>;
+}
+
 const KEPT_MS = 2 * MINUTE_MS;
+
+function* join({ reports, readAtMs }: News, timetable: Timetable): Steps<LiveState> {
+  return withKnockOnDelays(timetable, yield* liveTripsOf(timetable, reports, readAtMs));
+}
 
 /** Delays, cancellations and skipped stops. */
 export class TripUpdateService {
@@ -26,7 +38,7 @@ export class TripUpdateService {
   readonly #timetables;
   readonly #feeds;
   #nothingKnown?: LiveState;
-  #news?: { readAtMs: number; stateFor: (timetable: Timetable) => LiveState };
+  #news?: News;
 
   constructor({ settings, clock, timetableService, liveFeedService }: Dependencies) {
     this.#source = settings.TRIP_UPDATES_FEED;
@@ -37,11 +49,13 @@ export class TripUpdateService {
 
   /** Numbered as the current timetable is, and empty once the feed has gone quiet. */
   get current(): LiveState {
-    if (!this.#news || Math.abs(this.#clock.now().getTime() - this.#news.readAtMs) >= KEPT_MS) {
+    const news = this.#news;
+    if (!news || Math.abs(this.#clock.now().getTime() - news.readAtMs) >= KEPT_MS) {
       return (this.#nothingKnown ??= new LiveState());
     }
     this.#nothingKnown = undefined;
-    return this.#news.stateFor(this.#timetables.current);
+    const timetable = this.#timetables.current;
+    return entryOf(news.states, timetable, () => finish(join(news, timetable)));
   }
 
   poll(): Promise<void> {
@@ -53,12 +67,11 @@ export class TripUpdateService {
     });
   }
 
-  #take(reports: TripReport[], readAtMs: number): void {
-    const stateFor = onceEach((timetable: Timetable) =>
-      withKnockOnDelays(timetable, liveTripsOf(timetable, reports, readAtMs)),
-    );
+  *#take(reports: Iterable<TripReport>, readAtMs: number): Steps<void> {
+    const news: News = { reports, readAtMs, states: new WeakMap() };
+    const timetable = this.#timetables.current;
     // Joined now, so that no request has to wait for it.
-    stateFor(this.#timetables.current);
-    this.#news = { readAtMs, stateFor };
+    news.states.set(timetable, yield* join(news, timetable));
+    this.#news = news;
   }
 }

@@ -56,3 +56,10 @@ test("refuses at once when hundreds are waiting", async () => {
   expect(outcomes[400].status).toBe("fulfilled");
   expect(outcomes.at(-1).reason.status).toBe(429);
 });
+
+test("the server's own work is neither refused nor kept behind those who wait", async () => {
+  const turns = idleTurns();
+  const crowd = Promise.allSettled(Array.from({ length: 600 }, () => turns.run(work(1))));
+  expect(await turns.runUnqueued(work(20))).toBeLessThan(5);
+  await crowd;
+});

@@ -2,7 +2,7 @@ import { setImmediate as letOthersIn, setTimeout as sleep } from "node:timers/pr
 import pLimit from "p-limit";
 import type pg from "pg";
 import { TooManyRequests } from "../error/app.error";
-import type { Steps } from "../transit/journeys/steps";
+import type { Steps } from "../transit/steps";
 
 const SLICE_MS = 5;
 const OTHERS_SHARE = 3;
@@ -25,18 +25,21 @@ export class TurnService {
     this.#pool = pool;
   }
 
+  /** For a request's work, which waits to begin, or is refused, when there is too much of it. */
   async run<Result>(steps: Steps<Result>): Promise<Result> {
     if (this.#admit.pendingCount >= MOST_WAITING) throw new TooManyRequests();
-    return this.#admit(async () => {
-      for (;;) {
-        const step = await this.runWhole(() => slice(steps));
-        if (step.done) return step.value;
-      }
-    });
+    return this.#admit(() => this.runUnqueued(steps));
   }
 
-  /** For work that can't be paused. */
-  runWhole<Result>(work: () => Result): Promise<Result> {
+  /** For the server's own work, which no crowd of requests may keep out. */
+  async runUnqueued<Result>(steps: Steps<Result>): Promise<Result> {
+    for (;;) {
+      const step = await this.#takeTurn(() => slice(steps));
+      if (step.done) return step.value;
+    }
+  }
+
+  #takeTurn<Result>(work: () => Result): Promise<Result> {
     return this.#inTurn(async () => {
       await letOthersIn();
       while (

@@ -13,6 +13,7 @@ import { placeAlert } from "../../src/transit/live/alerts";
 import { Fleet } from "../../src/transit/live/fleet";
 import { LiveState } from "../../src/transit/live/live-state";
 import { liveTripsOf } from "../../src/transit/live/live-trips";
+import { finish } from "../../src/transit/steps";
 import { packTimetable, unpackTimetable } from "../../src/transit/stored-timetable";
 import { Timetable } from "../../src/transit/timetable";
 import { cityFile, feedSample } from "../support/real-data";
@@ -36,10 +37,12 @@ function capture(city, word) {
   );
 }
 
+const listed = (feed) => ({ ...feed, reports: [...feed.reports] });
+
 function vehiclesOf(timetable, positions, liveState = new LiveState()) {
   const fleet = new Fleet();
   const moment = { timetable, nowMs: positions.madeAtMs };
-  fleet.take(positions, moment);
+  finish(fleet.take(positions, moment));
   return fleet.list({}, moment, liveState);
 }
 
@@ -55,8 +58,8 @@ test("Caltrain's positions and absolute times join its timetable", async () => {
   // Its publisher appends a web page to the zip, so it is zipped afresh.
   writeFileSync(join(folder, "gtfs.zip"), zipSync(unzipSync(capture("caltrain", "zip"))));
   const timetable = await imported(join(folder, "gtfs.zip"));
-  const { reports, madeAtMs } = readTripUpdates(capture("caltrain", "updates"));
-  const trips = liveTripsOf(timetable, reports, madeAtMs);
+  const { reports, madeAtMs } = listed(readTripUpdates(capture("caltrain", "updates")));
+  const trips = finish(liveTripsOf(timetable, reports, madeAtMs));
   expect(trips).toHaveLength(reports.length);
 
   trips.forEach(({ date, trip, arrivalDelays }, place) => {
@@ -68,7 +71,7 @@ test("Caltrain's positions and absolute times join its timetable", async () => {
     expect(arrivalDelays[call]).toBe(hasStarted ? delay : Math.max(delay, 0));
   });
 
-  const positions = readPositions(capture("caltrain", "positions"));
+  const positions = listed(readPositions(capture("caltrain", "positions")));
   const vehicles = vehiclesOf(timetable, positions, new LiveState(trips));
   const complete = vehicles.filter(({ headsign, delaySec }) => headsign && delaySec !== undefined);
   expect(complete).toHaveLength(positions.reports.length);
@@ -78,7 +81,7 @@ describe("Prague's captures, though newer than the timetable", async () => {
   const timetable = await imported(cityFile("gtfs.zip"));
 
   test("show each vehicle whose line is known", () => {
-    const positions = readPositions(capture("prague", "positions"));
+    const positions = listed(readPositions(capture("prague", "positions")));
     const known = positions.reports.filter(({ trip }) => timetable.findLine(trip.lineId) >= 0);
     expect(known.length).toBeGreaterThan(30);
     const shown = vehiclesOf(timetable, positions).map(({ tripId }) => tripId);
@@ -86,17 +89,17 @@ describe("Prague's captures, though newer than the timetable", async () => {
   });
 
   test("carry delays without times, which land on no trip of another year", () => {
-    const { reports, madeAtMs } = readTripUpdates(capture("prague", "updates"));
+    const { reports, madeAtMs } = listed(readTripUpdates(capture("prague", "updates")));
     const forecasts = reports.flatMap(({ calls }) =>
       calls.flatMap(({ departure }) => departure ?? []),
     );
     expect(forecasts.length).toBeGreaterThan(1000);
     expect(forecasts.every(({ delaySec, atMs }) => delaySec !== undefined && !atMs)).toBe(true);
-    expect(liveTripsOf(timetable, reports, madeAtMs)).toEqual([]);
+    expect(finish(liveTripsOf(timetable, reports, madeAtMs))).toEqual([]);
   });
 
   test("give alerts with a title and their lines", () => {
-    const { reports } = readAlerts(capture("prague", "alerts"));
+    const { reports } = listed(readAlerts(capture("prague", "alerts")));
     const alerts = reports.map((report) => placeAlert(timetable, report).alert);
     expect(alerts.every(({ title }) => title.cs && title.en)).toBe(true);
     expect(alerts.flatMap(({ lineCodes }) => lineCodes)).toContain("117");

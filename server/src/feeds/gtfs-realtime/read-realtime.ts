@@ -1,6 +1,5 @@
 import { SECOND_MS, type Locale } from "@orloj/common";
 import bindings, { type transit_realtime as Wire } from "gtfs-realtime-bindings";
-import { messageOf, OperatorError } from "../../error/operator.error";
 import type {
   AlertReport,
   CallReport,
@@ -12,8 +11,9 @@ import type {
 } from "../../transit/live/reports";
 import { parseDate, parseTime } from "../gtfs/values";
 import { modeOfRouteType } from "../gtfs/lines";
+import { entitiesOf, headerOf } from "./feed-message";
 
-const { FeedMessage, TripDescriptor, TripUpdate } = bindings.transit_realtime;
+const { TripDescriptor, TripUpdate } = bindings.transit_realtime;
 
 const { DUPLICATED } = TripDescriptor.ScheduleRelationship;
 // DELETED is newer than these bindings.
@@ -40,15 +40,16 @@ function read<Report>(
   bytes: Uint8Array,
   reportOf: (entity: Wire.IFeedEntity) => Report | undefined,
 ): LiveFeed<Report> {
-  let message: Wire.FeedMessage;
-  try {
-    message = FeedMessage.decode(bytes);
-  } catch (error) {
-    throw new OperatorError(`The feed isn't GTFS-Realtime: ${messageOf(error)}`);
-  }
   return {
-    madeAtMs: inMs(sent(message.header, "timestamp")),
-    reports: message.entity.flatMap((entity) => (entity.isDeleted ? [] : (reportOf(entity) ?? []))),
+    madeAtMs: inMs(sent(headerOf(bytes), "timestamp")),
+    reports: {
+      *[Symbol.iterator]() {
+        for (const entity of entitiesOf(bytes)) {
+          const report = entity.isDeleted ? undefined : reportOf(entity);
+          if (report) yield report;
+        }
+      },
+    },
   };
 }
 

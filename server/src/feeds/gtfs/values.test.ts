@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { parseNumber, parseTime } from "./values";
+import { parseDate, parseNumber, parseTime } from "./values";
 
 test("reads numbers exactly as JavaScript does", () => {
   const numeral = fc.string({ unit: fc.constantFrom(..."0123456789.-e"), maxLength: 12 });
@@ -18,4 +18,18 @@ test.each([
   ["7:60:00", undefined],
 ])("reads the time %s as %s", (text, seconds) => {
   expect(parseTime(text)).toBe(seconds);
+});
+
+test.each([
+  ["20270111", "2027-01-11"],
+  ["2027-01-11", "2027-01-11"],
+  ["20280229", "2028-02-29"],
+  ["20270229", undefined],
+  ["20270431", undefined],
+  ["20271301", undefined],
+  ["20270100", undefined],
+  ["11.01.2027", undefined],
+  ["", undefined],
+])("reads the date %s as %s", (text, date) => {
+  expect(parseDate(text)).toBe(date);
 });

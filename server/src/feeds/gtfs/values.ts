@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from "@orloj/common";
+import type { CalendarDate } from "@orloj/common";
 import type { ServiceTime } from "../../transit/timetable-data";
 
 const TIME = /^\d?\d:[0-5]\d(?::[0-5]\d)?$/;
@@ -36,6 +36,7 @@ export function parseTime(text: string): ServiceTime | undefined {
 
 export function parseDate(text: string): CalendarDate | undefined {
   const date = text.replace(DATE, "$1-$2-$3");
-  const exists = DATE.test(text) && !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
+  // The 30th of February is read as a day in March.
+  const exists = DATE.test(text) && new Date(date).getUTCDate() === Number(date.slice(-2));
   return exists ? date : undefined;
 }

@@ -1,6 +1,6 @@
 import { inPrague, isRide, METRES_PER_DEGREE_LAT, pragueInstant } from "@orloj/common";
 import { describe, expect, test } from "vitest";
-import { finish } from "../../../test/support/steps";
+import { finish } from "../steps";
 import { serviceOn, tinyTimetable } from "../../../test/support/tiny-feed";
 import { withKnockOnDelays } from "../live/knock-on-delays";
 import { Planner } from "./planner";

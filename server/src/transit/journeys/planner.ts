@@ -9,7 +9,7 @@ import { byPossibleEnds } from "./possible-ends";
 import type { SearchSpace } from "./search-space";
 import { HORIZON } from "./search-time";
 import { shortlist, type Breadth } from "./shortlist";
-import type { Steps } from "./steps";
+import type { Steps } from "../steps";
 import { Traffic } from "./traffic";
 import { walkingSec, type Terminus } from "./walking";
 import { Workspace } from "./workspace";

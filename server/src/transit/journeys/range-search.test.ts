@@ -2,7 +2,7 @@ import { distanceM, isRide } from "@orloj/common";
 import { describe, expect, test } from "vitest";
 import { everyJourney, rulesOf, unbeaten } from "../../../test/support/brute-force-journeys";
 import { randomNetwork } from "../../../test/support/random-network";
-import { finish } from "../../../test/support/steps";
+import { finish } from "../steps";
 import { tinyTimetable } from "../../../test/support/tiny-feed";
 import { LiveState } from "../live/live-state";
 import { Planner } from "./planner";

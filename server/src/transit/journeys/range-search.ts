@@ -4,7 +4,7 @@ import { ridesUpTo, type Itinerary } from "./itinerary";
 import { Rounds } from "./rounds";
 import type { SearchSpace } from "./search-space";
 import { HORIZON, NEVER, type SearchTime } from "./search-time";
-import type { Steps } from "./steps";
+import type { Steps } from "../steps";
 import type { Run } from "./traffic";
 
 /** By day, waiting seldom adds more than this to a journey's best case. */

@@ -6,7 +6,7 @@ import { aboardNode, boardingNode } from "./lower-bounds";
 import type { RuledChange } from "./onward-changes";
 import type { SearchSpace } from "./search-space";
 import { NEVER, type SearchTime } from "./search-time";
-import type { Steps } from "./steps";
+import type { Steps } from "../steps";
 import { liveRowOf, type TrafficDay } from "./traffic";
 
 /** A round with fewer vehicles than this is over in microseconds. */

@@ -4,7 +4,7 @@ import { durationOf, findPointless } from "./pointless";
 import { searchRange } from "./range-search";
 import type { SearchSpace } from "./search-space";
 import { HORIZON, NEVER } from "./search-time";
-import type { Steps } from "./steps";
+import type { Steps } from "../steps";
 import type { Traffic } from "./traffic";
 
 const LONGEST_WALK_SEC: Seconds = 50 * 60;

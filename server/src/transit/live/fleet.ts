@@ -10,6 +10,7 @@ import {
 import { inArea } from "../../search/in-area";
 import { instantText } from "../instant-text";
 import { roundDegrees } from "../shape";
+import type { Steps } from "../steps";
 import type { Timetable } from "../timetable";
 import { TAKES_WHEELCHAIRS } from "../timetable-data";
 import { findRun, timeOutsideMs, type Run } from "./find-run";
@@ -105,13 +106,15 @@ const isShown = ({ listedAtMs }: Sighting, nowMs: number): boolean =>
 export class Fleet {
   #positions: (LatLon & { sighting: Sighting })[] = [];
 
-  take({ reports, madeAtMs }: LiveFeed<PositionReport>, moment: Moment): void {
+  /** Nothing changes until the last step. */
+  *take({ reports, madeAtMs }: LiveFeed<PositionReport>, moment: Moment): Steps<void> {
     const { timetable, nowMs } = moment;
     const offDutyMs = ({ run }: Sighting) =>
       run ? timeOutsideMs(timetable, run, nowMs) : Infinity;
 
     const listed = new Map<string, Sighting>();
     for (const report of reports) {
+      yield;
       const fixedAtMs = report.fixedAtMs ?? madeAtMs ?? nowMs;
       if (nowMs - fixedAtMs >= MAX_FIX_AGE_MS) continue;
       const sighting = sightingOf(report, fixedAtMs, moment);

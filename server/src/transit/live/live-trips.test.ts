@@ -1,6 +1,7 @@
 import { pragueInstant } from "@orloj/common";
 import { describe, expect, test } from "vitest";
 import { tinyTimetable } from "../../../test/support/tiny-feed";
+import { finish } from "../steps";
 import { liveTripsOf } from "./live-trips";
 
 const timetable = tinyTimetable({
@@ -25,7 +26,7 @@ const late = (sequence, delaySec) => ({ sequence, status: "served", departure: {
 
 function liveTrip({ now = "09:05", tripId = "day", trip, ...report }) {
   const full = { trip: { tripId, ...trip }, cancelled: false, calls: [], ...report };
-  return liveTripsOf(timetable, [full], at(now))[0];
+  return finish(liveTripsOf(timetable, [full], at(now)))[0];
 }
 
 /** The delay at each call, with ? for unknown. */

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "@orloj/common";
+import type { Steps } from "../steps";
 import type { Timetable } from "../timetable";
 import type { Pattern, Seconds, ServiceTime } from "../timetable-data";
 import { findRun, type Run } from "./find-run";
@@ -89,13 +90,14 @@ function liveTripOf(timetable: Timetable, run: Run, report: TripReport, nowMs: n
 }
 
 /** Joins trip updates to the timetable. Of two reports on one run, the later in the feed counts. */
-export function liveTripsOf(
+export function* liveTripsOf(
   timetable: Timetable,
-  reports: TripReport[],
+  reports: Iterable<TripReport>,
   nowMs: number,
-): LiveTrip[] {
+): Steps<LiveTrip[]> {
   const byRun = new Map<string, LiveTrip>();
   for (const report of reports) {
+    yield;
     const run = findRun(timetable, report.trip, nowMs);
     if (run) byRun.set(`${run.day.date} ${run.trip}`, liveTripOf(timetable, run, report, nowMs));
   }

@@ -5,7 +5,8 @@ import type { Seconds, ServiceTime } from "../timetable-data";
 
 export interface LiveFeed<Report> {
   madeAtMs?: number;
-  reports: Report[];
+  /** Read afresh each time that they are gone through, which throws at a broken one. */
+  reports: Iterable<Report>;
 }
 
 export interface TripReference {

@@ -1,2 +1,0 @@
-/** Work that can be paused wherever it yields. */
-export type Steps<Result> = Generator<undefined, Result>;
