@@ -1,5 +1,5 @@
 import type { ParkingSession } from "@orloj/common";
-import { useDeferredValue } from "react";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Row, type RowProps } from "@/components/row";
@@ -8,6 +8,7 @@ import { corner } from "@/constants/metrics";
 import { floating } from "@/constants/palette";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFormat } from "@/hooks/use-format";
+import { useUserId } from "@/hooks/use-signed-in";
 import { themed } from "@/hooks/use-theme";
 import { usePaymentWording } from "../hooks/use-payment-wording";
 import { useRunningSessions } from "../hooks/use-running-sessions";
@@ -17,18 +18,29 @@ import { soonestFirst, zoneTitle } from "../lib/session-facts";
 import { useOpenZoneCode } from "../lib/zone-draft";
 import { SmallCountdown } from "./countdown";
 
-/** The session that ends first. A payment that hasn't gone through matters more, and takes its place. */
 export function RunningSessionPill() {
+  // The pill lags behind, but never into the next user's sign-in.
+  return <LaggingPill key={useUserId()} />;
+}
+
+/** A payment's own page shows its answer first. */
+function LaggingPill() {
   const openZoneCode = useOpenZoneCode();
-  const attempt = useAttempt(({ zoneCode }) => zoneCode !== openZoneCode);
-  const running = useRunningSessions();
-  // A new session's own page comes first. One that has gone, as with its user, mustn't linger.
-  const deferred = useDeferredValue(running);
-  const shown = running?.filter(({ id }) => deferred?.some((each) => each.id === id));
-  const [session, ...others] = soonestFirst(shown ?? []);
+  const attempt = useDeferredValue(useAttempt(({ zoneCode }) => zoneCode !== openZoneCode));
+  return <MostUrgentPill attempt={attempt} running={useDeferredValue(useRunningSessions())} />;
+}
+
+interface Parking {
+  attempt?: Attempt;
+  running?: ParkingSession[];
+}
+
+/** The session that ends first. A payment that hasn't gone through matters more, and takes its place. */
+const MostUrgentPill = memo(function MostUrgentPill({ attempt, running = [] }: Parking) {
+  const [session, ...others] = soonestFirst(running);
   if (attempt) return <PaymentPill attempt={attempt} />;
   return session ? <SessionPill session={session} otherCount={others.length} /> : null;
-}
+});
 
 function PaymentPill({ attempt }: { attempt: Attempt }) {
   const wording = usePaymentWording();
