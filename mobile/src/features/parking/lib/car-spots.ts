@@ -46,6 +46,7 @@ export function carSpotIn(zone: Zone, replacedSessionId = ""): LatLon | undefine
 export function rememberCarSpot(session: ParkingSession, { lat, lon }: LatLon): void {
   const forgetAt = addMinutes(session.startAt, session.maxStayMin + OVERSTAY_MIN).getTime();
   useCarSpots.setState(({ bySession, driverLastSeen }) => ({
+    // Known at once, so that the session's page opens with its way back.
     driverLastSeen: driverLastSeen ?? useWhereabouts.getState().position,
     bySession: { ...bySession, [session.id]: { lat, lon, forgetAt } },
   }));
