@@ -127,11 +127,17 @@ test("a lost reply and a restart charge once, for Pay and for Extend", async ({
   backend,
 }) => {
   const { sheet, moved } = await atTheKerb({ page, openApp, backend });
-  const loseReplies = () =>
-    page.route(API, async (route) => {
-      if (route.request().method() === "POST") await route.fetch();
-      await route.abort();
+  // Only from the payment on: a read that failed before the tap would disable Pay.
+  function loseReplies() {
+    let isDown = false;
+    return page.route(API, async (route) => {
+      if (route.request().method() === "POST") {
+        isDown = true;
+        await route.fetch();
+      }
+      await (isDown ? route.abort() : route.continue());
     });
+  }
   async function restartUnanswered() {
     await expect(page.getByRole("dialog")).toContainText("Checking payment…");
     await page.reload();
