@@ -1,5 +1,5 @@
 import type { CallIndex, Seconds } from "../timetable-data";
-import type { Boarding } from "./itinerary";
+import type { Boarding } from "./boardings";
 import type { Tighten } from "./possible-ends";
 import { ROUNDS } from "./round-labels";
 import type { SearchTime } from "./search-time";

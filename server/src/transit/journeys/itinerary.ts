@@ -1,18 +1,9 @@
-import { FORWARD, type Direction } from "../direction";
+import { FORWARD } from "../direction";
 import type { CallIndex } from "../timetable-data";
+import { ON_FOOT, type Boardings } from "./boardings";
+import type { Finish } from "./finish-line";
 import type { SearchTime } from "./search-time";
-import type { Run } from "./traffic";
-
-/** A vehicle that the search has got onto, linked back to how it came there. */
-export interface Boarding extends Run {
-  call: CallIndex;
-  /** Counted in the search's direction: from here on, the run has been followed already. */
-  knownFrom: number;
-  before: Boarding | undefined;
-  /** Where the vehicle before was left. */
-  leftAt: CallIndex;
-  staysAboard: boolean;
-}
+import type { Run, Traffic } from "./traffic";
 
 /** A part of one trip, in the order of travel whichever way it was found. */
 export interface Ride extends Run {
@@ -31,15 +22,22 @@ export interface Itinerary {
   rides: Ride[];
 }
 
-export function ridesUpTo(last: Boarding, exit: CallIndex, direction: Direction): Ride[] {
+export function ridesUpTo(
+  finish: Finish,
+  boardings: Boardings,
+  { days, direction }: Traffic,
+): Ride[] {
   const rides: Ride[] = [];
-  let leftAt = exit;
+  let leftAt = finish.exit;
   let ranThrough = false;
-  for (let boarding: Boarding | undefined = last; boarding; boarding = boarding.before) {
-    const { day, trip, call, staysAboard } = boarding;
+  for (let { boarding } = finish; boarding !== ON_FOOT; boarding = boardings.before(boarding)) {
+    const day = days[boardings.dayIndex(boarding)]!;
+    const trip = boardings.trip(boarding);
+    const call = boardings.call(boarding);
+    const staysAboard = boardings.staysAboard(boarding);
     if (direction === FORWARD) rides.unshift({ day, trip, from: call, to: leftAt, staysAboard });
     else rides.push({ day, trip, from: leftAt, to: call, staysAboard: ranThrough });
-    leftAt = boarding.leftAt;
+    leftAt = boardings.leftAt(boarding);
     ranThrough = staysAboard;
   }
   return rides;

@@ -1,6 +1,6 @@
 import type { CallIndex, Seconds, StopIndex } from "../timetable-data";
 import { PATIENCE_SEC } from "./finish-line";
-import { ridesUpTo, type Itinerary } from "./itinerary";
+import type { Itinerary } from "./itinerary";
 import { Rounds } from "./rounds";
 import type { SearchSpace } from "./search-space";
 import { HORIZON, NEVER, type SearchTime } from "./search-time";
@@ -46,10 +46,7 @@ export function* searchRange(
       const time = start + space.workspace.startSecs[first.stop]!;
       if (time < rounds.tooLateAt(first.stop)) rounds.boardFirst(first.day, first.trip, first.call);
     }
-    for (const { end, round, boarding, exit } of yield* rounds.run(start)) {
-      const rides = ridesUpTo(boarding, exit, space.traffic.direction);
-      itineraries.push({ start, end, transfers: round, rides });
-    }
+    itineraries.push(...(yield* rounds.run(start)));
   }
   return { itineraries: itineraries.reverse(), laterEnd };
 }
@@ -68,8 +65,8 @@ function* searchLater(space: SearchSpace, start: SearchTime) {
         rounds.boardFirst(day, trip, call),
       );
     }
-    const finishes = yield* rounds.run(start);
-    const laterEnd = Math.min(NEVER, ...finishes.map(({ end }) => end));
+    const itineraries = yield* rounds.run(start);
+    const laterEnd = Math.min(NEVER, ...itineraries.map(({ end }) => end));
     if (limit === HORIZON || laterEnd + PATIENCE_SEC <= limit) return { rounds, laterEnd };
     spareSec = laterEnd === NEVER ? 2 * spareSec : laterEnd + PATIENCE_SEC - bestCase;
   }

@@ -1,7 +1,8 @@
 import { FORWARD, signed } from "../direction";
 import type { CallIndex, StopIndex, TripIndex } from "../timetable-data";
-import { FinishLine, type Finish } from "./finish-line";
-import type { Boarding } from "./itinerary";
+import { ON_FOOT, type Boarding } from "./boardings";
+import { FinishLine } from "./finish-line";
+import { ridesUpTo, type Itinerary } from "./itinerary";
 import { aboardNode, boardingNode } from "./lower-bounds";
 import type { RuledChange } from "./onward-changes";
 import type { SearchSpace } from "./search-space";
@@ -27,7 +28,7 @@ export class Rounds {
   readonly #remaining;
   readonly #workspace;
   readonly #finishLine;
-  #boardings: Boarding[] = [];
+  readonly #boardings;
 
   constructor(space: SearchSpace, limit: SearchTime) {
     const { traffic, workspace } = space;
@@ -37,6 +38,7 @@ export class Rounds {
     this.#onward = space.onward;
     this.#remaining = space.lowerBounds.secs;
     this.#workspace = workspace;
+    this.#boardings = workspace.boardings;
     this.#finishLine = new FinishLine(limit, space.tighten);
     workspace.clearLabels(traffic.days.length * traffic.timetable.trips.ids.length);
   }
@@ -47,20 +49,31 @@ export class Rounds {
   }
 
   boardFirst(day: TrafficDay, trip: TripIndex, call: CallIndex): void {
-    this.#enqueue(0, day, trip, call, undefined, 0);
+    this.#enqueue(0, day, trip, call, ON_FOOT, 0);
   }
 
   /** Follows the first vehicles of journeys that leave at `start`, and returns any new bests. */
-  *run(start: SearchTime): Steps<Finish[]> {
-    for (let round = 0; this.#boardings.length > 0; round++) {
-      const boardings = this.#boardings;
-      this.#boardings = [];
-      for (const boarding of boardings) this.#follow(boarding, round);
+  *run(start: SearchTime): Steps<Itinerary[]> {
+    const boardings = this.#boardings;
+    for (let round = 0, first = 0; first < boardings.count; round++) {
+      const end = boardings.count;
+      for (let boarding = first; boarding < end; boarding++) {
+        // Staying aboard is no change, so that trip was followed in the round before.
+        if (!boardings.staysAboard(boarding)) this.#follow(boarding, round);
+      }
       this.#walkOn(round, start);
       this.#boardNext(round);
-      if (boardings.length >= WORTH_A_PAUSE) yield;
+      if (end - first >= WORTH_A_PAUSE) yield;
+      first = end;
     }
-    return this.#finishLine.collect();
+    const itineraries = this.#finishLine.collect().map((finish) => ({
+      start,
+      end: finish.end,
+      transfers: finish.round,
+      rides: ridesUpTo(finish, boardings, this.#traffic),
+    }));
+    boardings.count = 0;
+    return itineraries;
   }
 
   #enqueue(
@@ -68,12 +81,12 @@ export class Rounds {
     day: TrafficDay,
     trip: TripIndex,
     call: CallIndex,
-    before: Boarding | undefined,
+    before: Boarding,
     leftAt: CallIndex,
   ): void {
     const knownFrom = this.#claim(round, day, trip, call);
     if (knownFrom === undefined) return;
-    this.#boardings.push({ day, trip, call, knownFrom, before, leftAt, staysAboard: false });
+    this.#boardings.add(day.index, trip, call, knownFrom, before, leftAt, false);
   }
 
   /** Marks the run as boarded at the call. Returns where it was before, if this is any sooner. */
@@ -87,8 +100,10 @@ export class Rounds {
   }
 
   #follow(boarding: Boarding, round: number): void {
-    const { day, trip, knownFrom } = boarding;
-    const { live, direction } = this.#traffic;
+    const { live, direction, days } = this.#traffic;
+    const day = days[this.#boardings.dayIndex(boarding)]!;
+    const trip = this.#boardings.trip(boarding);
+    const knownFrom = this.#boardings.knownFrom(boarding);
     const courses = this.#courses;
     const { arrivals, arrivedAt, goalSecs } = this.#workspace;
     const { toBeat } = this.#finishLine;
@@ -102,7 +117,7 @@ export class Rounds {
     const terminus = isForward ? courses.lastCalls[trip]! : 0;
     const last = knownFrom === NEVER ? terminus : Math.abs(knownFrom);
 
-    for (let call = boarding.call; call !== last;) {
+    for (let call = this.#boardings.call(boarding); call !== last;) {
       call += direction;
       const point = firstPoint + call;
       const stop = courses.stop(point);
@@ -124,20 +139,21 @@ export class Rounds {
       this.#changeByRule(this.#onward.ruledByTrip.get(trip) ?? [], boarding, call, time, round);
       this.#changeByRule(ruledAtStop, boarding, call, time, round);
     }
-    if (knownFrom === NEVER) this.#stayAboard(boarding, terminus, round);
+    if (knownFrom === NEVER) this.#stayAboard(boarding, day, terminus, round);
   }
 
-  #stayAboard(before: Boarding, leftAt: CallIndex, round: number): void {
+  #stayAboard(before: Boarding, day: TrafficDay, leftAt: CallIndex, round: number): void {
     const { timetable, direction } = this.#traffic;
-    const { day } = before;
-    for (const trip of day.throughTrips.get(before.trip) ?? []) {
+    const ended = this.#boardings.trip(before);
+    for (const trip of day.throughTrips.get(ended) ?? []) {
       if (!this.#traffic.isUsable(day, trip)) continue;
       const call = direction === FORWARD ? 0 : timetable.patternOf(trip).stops.length - 1;
-      const [first, second] = direction === FORWARD ? [before.trip, trip] : [trip, before.trip];
+      const [first, second] = direction === FORWARD ? [ended, trip] : [trip, ended];
       if (!this.#traffic.endsInTimeFor(day, first, second)) continue;
       const knownFrom = this.#claim(round, day, trip, call);
       if (knownFrom === undefined) continue;
-      this.#follow({ day, trip, call, knownFrom, before, leftAt, staysAboard: true }, round);
+      const boarding = this.#boardings.add(day.index, trip, call, knownFrom, before, leftAt, true);
+      this.#follow(boarding, round);
     }
   }
 
@@ -149,7 +165,8 @@ export class Rounds {
     time: SearchTime,
     round: number,
   ): void {
-    const stop = this.#courses.stop(this.#courses.firstPoints[before.trip]! + leftAt);
+    const left = this.#boardings.trip(before);
+    const stop = this.#courses.stop(this.#courses.firstPoints[left]! + leftAt);
     for (const { at, to, withinSec } of changes) {
       if (at !== stop) continue;
       const tooLate = this.#finishLine.toBeat[round + 1]! - this.#remaining[boardingNode(to)]!;
@@ -157,8 +174,8 @@ export class Rounds {
       this.#traffic.forEachDeparture(to, time, until, (day, trip, call, departure) => {
         const neededSec = this.#changes.secFor(
           this.#traffic.direction === FORWARD
-            ? { from: at, fromTrip: before.trip, to, toTrip: trip }
-            : { from: to, fromTrip: trip, to: at, toTrip: before.trip },
+            ? { from: at, fromTrip: left, to, toTrip: trip }
+            : { from: to, fromTrip: trip, to: at, toTrip: left },
         );
         if (time + neededSec <= departure)
           this.#enqueue(round + 1, day, trip, call, before, leftAt);
@@ -195,7 +212,7 @@ export class Rounds {
     const toBeat = this.#finishLine.toBeat[round + 1]!;
     let place = 0;
     const board = (day: TrafficDay, trip: TripIndex, call: CallIndex) =>
-      this.#enqueue(round + 1, day, trip, call, readyAt.boardings[place], readyAt.exits[place]!);
+      this.#enqueue(round + 1, day, trip, call, readyAt.boardings[place]!, readyAt.exits[place]!);
 
     for (; place < readyAt.count; place++) {
       const stop = readyAt.stops[place]!;

@@ -17,6 +17,8 @@ import type { ThroughTrips } from "./through-trips";
 /** A service day as one search sees it. */
 export interface TrafficDay {
   serviceDay: ServiceDay;
+  /** Its place among the days of the search. */
+  index: number;
   /** Added to a trip's index, it gives a number that no other day's run of the trip has. */
   firstRun: number;
   /** From the instant that was asked for to the start of the day. */
@@ -80,6 +82,7 @@ export class Traffic {
       .serviceDaysBetween(Math.min(atMs, horizonMs) - OVERRUN_MS, Math.max(atMs, horizonMs))
       .map((serviceDay, index) => ({
         serviceDay,
+        index,
         firstRun: index * timetable.trips.ids.length,
         shiftSec: ((serviceDay.startMs - atMs) / SECOND_MS) | 0,
         liveRows: live.rowsOn(serviceDay.date),

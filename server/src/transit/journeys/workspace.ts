@@ -1,4 +1,4 @@
-import type { Boarding } from "./itinerary";
+import { Boardings, type Boarding } from "./boardings";
 import { RoundLabels } from "./round-labels";
 import { NEVER, type SearchTime } from "./search-time";
 import type { CallIndex, StopIndex } from "../timetable-data";
@@ -9,12 +9,13 @@ class ImprovedStops {
   readonly stops;
   count = 0;
   /** By a stop's place in `stops`, as is the next. */
-  readonly boardings: Boarding[] = [];
+  readonly boardings;
   readonly exits;
   readonly #places;
 
   constructor(stopCount: number) {
     this.stops = new Int32Array(stopCount);
+    this.boardings = new Int32Array(stopCount);
     this.exits = new Int32Array(stopCount);
     this.#places = new Int32Array(stopCount);
   }
@@ -41,6 +42,7 @@ export class Workspace {
   readonly readiness;
   /** By run: the first call, counted in the search's direction, at which it has been boarded. */
   boarded = new RoundLabels(0);
+  readonly boardings = new Boardings();
 
   readonly arrivedAt;
   readonly readyAt;
