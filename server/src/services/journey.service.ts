@@ -12,6 +12,7 @@ import {
 import { InvalidInput, Unprocessable } from "../error/app.error";
 import { onceEach } from "../search/once-each";
 import { Planner, type JourneyRequest } from "../transit/journeys/planner";
+import { rehearsalsOn } from "../transit/journeys/rehearsal";
 import { rideStatus } from "../transit/journeys/ride-status";
 import type { Breadth } from "../transit/journeys/shortlist";
 import type { Terminus } from "../transit/journeys/walking";
@@ -43,6 +44,7 @@ export class JourneyService {
   readonly #timetables;
   readonly #tripUpdates;
   readonly #turns;
+  #isRehearsed = false;
 
   constructor({
     clock,
@@ -95,6 +97,15 @@ export class JourneyService {
   /** Readies the planner of a new timetable between requests, so that none has to wait for it. */
   async prepare(stopping: AbortSignal): Promise<void> {
     while (!stopping.aborted && this.#planner?.prepareFurther()) await letRequestsIn();
+    if (this.#planner && !this.#isRehearsed) await this.#rehearse(stopping);
+  }
+
+  /** Until V8 has compiled the search, a slice of it overruns many times and holds up payments. */
+  async #rehearse(stopping: AbortSignal): Promise<void> {
+    this.#isRehearsed = true;
+    for (const ends of rehearsalsOn(this.#timetables.current)) {
+      if (!stopping.aborted) await this.plan({ ...ends, atMs: this.#clock.now().getTime() });
+    }
   }
 
   get #planner(): Planner | null {

@@ -26,13 +26,13 @@ function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value 
  */
 export function deriveNetwork(timetable: Timetable) {
   const hops = remembered((direction: Direction) => new QuickestHops(timetable, direction));
+  const courses = remembered((direction: Direction) => new Courses(timetable, direction));
   const walking = remembered((stepFree: boolean) => new Walking(timetable, stepFree));
   const changes = remembered((stepFree: boolean) => new Changes(timetable, walking(stepFree)));
   const live = onceEach((state: LiveState) => new LiveTables(timetable, state));
 
   const facing = remembered((direction: Direction) => ({
     boards: direction === FORWARD ? departureBoardsOf(timetable) : new Boards(timetable, direction),
-    courses: new Courses(timetable, direction),
     throughTripsOn: onceEach((day: ServiceDay) => throughTripsOn(timetable, day, direction)),
     graphs: remembered((stepFree: boolean) => {
       const onward = onwardChanges(changes(stepFree), direction);
@@ -44,5 +44,5 @@ export function deriveNetwork(timetable: Timetable) {
     }),
   }));
 
-  return { walking, changes, hops, live, facing };
+  return { walking, changes, hops, courses, live, facing };
 }

@@ -78,7 +78,7 @@ export class Planner {
       traffic: trafficFrom(atMs, direction),
       walking,
       changes: this.#network.changes(stepFree),
-      courses: this.#network.facing(direction).courses,
+      courses: this.#network.courses(direction),
       onward,
       starts,
       goals,
@@ -102,6 +102,7 @@ export class Planner {
     yield this.#network.walking(false);
     yield this.#network.changes(false);
     yield this.#network.hops(FORWARD);
+    yield this.#network.courses(FORWARD);
     const { boards, graphs } = this.#network.facing(FORWARD);
     yield boards;
     yield graphs(false);
