@@ -6,6 +6,7 @@ import type { MailGateway } from "../gateways/mail.gateway";
 import type { InvoiceRepository } from "../repositories/invoice.repository";
 import type { InvoicePdfService } from "./invoice-pdf.service";
 import { MAIL_RETRIES } from "./mail.service";
+import type { SpareTimeService } from "./spare-time.service";
 
 interface Dependencies {
   db: Database;
@@ -14,6 +15,7 @@ interface Dependencies {
   mailGateway: MailGateway;
   invoiceRepository: InvoiceRepository;
   invoicePdfService: InvoicePdfService;
+  spareTimeService: SpareTimeService;
 }
 
 interface Delivery {
@@ -30,6 +32,7 @@ export class InvoiceMailService {
   readonly #mail;
   readonly #invoices;
   readonly #pdfs;
+  readonly #spareTime;
 
   constructor(dependencies: Dependencies) {
     this.#db = dependencies.db;
@@ -38,6 +41,7 @@ export class InvoiceMailService {
     this.#mail = dependencies.mailGateway;
     this.#invoices = dependencies.invoiceRepository;
     this.#pdfs = dependencies.invoicePdfService;
+    this.#spareTime = dependencies.spareTimeService;
   }
 
   enqueue(sql: Sql, delivery: Delivery): Promise<void> {
@@ -46,7 +50,7 @@ export class InvoiceMailService {
 
   sendDue(stopping: AbortSignal): Promise<void> {
     return this.#queue.drain(MAIL_INVOICE, stopping, async ({ invoiceId, to }) => {
-      const { document, file } = await this.#pdfs.open(invoiceId);
+      const { document, file } = await this.#spareTime.run(() => this.#pdfs.open(invoiceId));
       await this.#mail.send({ to, ...invoiceMail(document), attachments: [file] });
       await this.#invoices.markSent(this.#db, { invoiceId, to, at: this.#clock.now() });
     });

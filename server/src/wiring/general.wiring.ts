@@ -11,6 +11,7 @@ import { AttemptService } from "../services/attempt.service";
 import { DatasetService } from "../services/dataset.service";
 import { FeedHealthService } from "../services/feed-health.service";
 import { MailService, SEND_MAIL } from "../services/mail.service";
+import { SpareTimeService } from "../services/spare-time.service";
 import { TurnService } from "../services/turn.service";
 
 export const general = {
@@ -24,6 +25,7 @@ export const general = {
     datasetService: DatasetService,
     feedHealthService: FeedHealthService,
     mailService: MailService,
+    spareTimeService: SpareTimeService,
     turnService: TurnService,
     healthController: HealthController,
   },
