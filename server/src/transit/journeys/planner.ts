@@ -27,6 +27,8 @@ export interface JourneyRequest {
   live: LiveState;
 }
 
+const directionOf = ({ arriveBy }: JourneyRequest): Direction => (arriveBy ? BACKWARD : FORWARD);
+
 /** Plans door-to-door journeys over one timetable, which must have stops. */
 export class Planner {
   readonly #network;
@@ -39,7 +41,9 @@ export class Planner {
 
   /** The journeys worth taking, by departure. */
   *plan(request: JourneyRequest, breadth = USUAL_BREADTH): Steps<Journey[]> {
-    const { origin, destination, arriveBy } = request;
+    const { origin, destination, arriveBy, stepFree = false } = request;
+    yield* this.#makeTables(directionOf(request), stepFree);
+    yield void this.#network.live(request.live);
     const workspace = this.#idleWorkspaces.pop() ?? new Workspace(this.timetable.stops.length);
     const space = this.searchSpace(request, workspace);
     const itineraries = yield* shortlist(
@@ -58,7 +62,7 @@ export class Planner {
   searchSpace(request: JourneyRequest, workspace: Workspace): SearchSpace {
     const { origin, destination, arriveBy = false, stepFree = false } = request;
     const { timetable } = this;
-    const direction = arriveBy ? BACKWARD : FORWARD;
+    const direction = directionOf(request);
     const atMs = (arriveBy ? Math.floor : Math.ceil)(request.atMs / SECOND_MS) * SECOND_MS;
     const walking = this.#network.walking(stepFree);
     const live = this.#network.live(request.live);
@@ -98,17 +102,22 @@ export class Planner {
     return !this.#preparation.next().done;
   }
 
-  *#prepare(): Generator {
-    yield this.#network.walking(false);
-    yield this.#network.changes(false);
-    yield this.#network.hops(FORWARD);
-    yield this.#network.courses(FORWARD);
-    const { boards, graphs } = this.#network.facing(FORWARD);
-    yield boards;
-    yield graphs(false);
+  *#prepare(): Steps<void> {
+    yield* this.#makeTables(FORWARD, false);
+    const { boards } = this.#network.facing(FORWARD);
     for (let stop = 0; stop < this.timetable.stops.length; stop++) {
       boards.prepare(stop);
       if (stop % BOARDS_PER_STEP === 0) yield;
     }
+  }
+
+  /** Each is made only once, but then takes long enough for others to want a turn. */
+  *#makeTables(direction: Direction, stepFree: boolean): Steps<void> {
+    const { walking, changes, hops, courses, facing } = this.#network;
+    yield void walking(stepFree);
+    yield void changes(stepFree);
+    yield void hops(direction);
+    yield void courses(direction);
+    yield void facing(direction).graphs(stepFree);
   }
 }
