@@ -1,6 +1,6 @@
 import type { LatLon } from "@orloj/common";
 import type { Feature, FeatureCollection, Geometry } from "geojson";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from "react";
 import { useRuntime } from "@/hooks/use-runtime";
 import { nearestFeature } from "@/lib/map/features";
 import type { MapLayer, MapLevel } from "@/lib/map/layers";
@@ -24,6 +24,7 @@ interface Props<Properties> {
 /** GeoJSON and the layers that draw it, anywhere inside a `MapView`. */
 export function MapSource<Properties extends object | null>({
   data,
+  layers,
   clustered,
   onPress,
   ...props
@@ -52,6 +53,7 @@ export function MapSource<Properties extends object | null>({
   return (
     <Engine.Source
       data={shown}
+      layers={useDeferredValue(layers)}
       cluster={clustered ? CLUSTERING : undefined}
       onPress={onPress || clustered ? handlePress : undefined}
       {...props}

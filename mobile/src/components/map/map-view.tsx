@@ -2,6 +2,7 @@ import { isInBbox, type LatLon } from "@orloj/common";
 import { useIsFocused } from "@react-navigation/native";
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -42,7 +43,8 @@ interface Props {
 export function MapView({ ref, camera, onViewportChange, style, ...props }: Props) {
   const { map: Engine } = useRuntime();
   const styles = useStyles();
-  const scheme = useScheme();
+  // A map is slow to restyle, so it and its layers follow a new theme just after the pages do.
+  const scheme = useDeferredValue(useScheme());
   const inFront = useIsFocused();
   const flightMs = useReducedMotion() ? 0 : FLIGHT_MS;
   const engine = useRef<EngineHandle>(null);
