@@ -169,8 +169,11 @@ test("a line leads to a stop's board, its other days and the favourites", async 
   await button(page, "Tram 22").click();
   await waitForMap(page, "line-route", "vehicle-icons");
   await expect(button(page, "Delays in Malá Strana")).toBeVisible();
+  const wholeLine = await cameraOf(page);
   await button(page, "Opposite direction").click();
   await expect(page.getByText("Towards Malostranská")).toBeVisible();
+  await waitForMap(page, "line-route");
+  expect(await cameraOf(page)).toEqual(wholeLine);
   await expectAccessible(page);
   await button(page, /\d+\smin$/)
     .first()

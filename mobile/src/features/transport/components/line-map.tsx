@@ -1,4 +1,4 @@
-import { bboxOf, type Line, type LineDirection, type LineStop } from "@orloj/common";
+import { bboxOf, type LineDetail, type LineDirection, type LineStop } from "@orloj/common";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { RouteMap } from "@/components/map/route-map";
@@ -6,25 +6,29 @@ import { featureCollection, lineFeature, pointFeature, toLatLon } from "@/lib/ma
 import { LiveVehicles } from "./live-vehicles";
 
 interface Props {
-  line: Line;
+  line: LineDetail;
   direction: LineDirection;
   onOpenStop: (stop: Pick<LineStop, "stopId" | "name">) => void;
 }
 
-export function LineMap({ line: { id, code, colour }, direction, onOpenStop }: Props) {
+export function LineMap({ line: { id, code, colour, directions }, direction, onOpenStop }: Props) {
   const { t } = useTranslation("transport");
-  const { route, stops, bounds } = useMemo(() => {
-    const path = direction.shape.map(toLatLon);
-    return {
-      route: featureCollection([lineFeature(path, { colour })]),
+  // Around both directions, so that turning round leaves the map where it is.
+  const bounds = useMemo(
+    () => bboxOf(directions.flatMap(({ shape, stops }) => [...shape.map(toLatLon), ...stops])),
+    [directions],
+  );
+  const { route, stops } = useMemo(
+    () => ({
+      route: featureCollection([lineFeature(direction.shape.map(toLatLon), { colour })]),
       stops: featureCollection(
         direction.stops.map((stop) =>
           pointFeature(stop, { stopId: stop.stopId, name: stop.name, colour }),
         ),
       ),
-      bounds: bboxOf([...path, ...direction.stops]),
-    };
-  }, [direction, colour]);
+    }),
+    [direction, colour],
+  );
 
   return (
     <RouteMap
