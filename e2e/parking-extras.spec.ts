@@ -130,8 +130,11 @@ test("a moved car's old parking is ended, and a driver far away is told when to 
   await passMinutes(page, backend, 100);
   await expect(alerts).toContainText("Leave now to reach your car");
   await expect(button(alerts, "Extend")).toHaveCount(1);
+  await expect(button(page, /^11:[45]\d\s*–\s*12:\d\d/), "the next ride").toBeVisible();
+
+  await page.route("**/journeys?*", (route) => route.abort());
   await passMinutes(page, backend, 10);
   await expect(button(alerts, "Extend")).toHaveCount(2);
   await expect(page.getByText("The last ride that arrives in time has left.")).toBeVisible();
-  await expect(button(page, /^(11:5|12:0)\d\s*–\s*12:\d\d/), "the next ride").toBeVisible();
+  await expect(button(page, /^(11:5|12:0)\d\s*–\s*12:\d\d/), "a later ride").toBeVisible();
 });

@@ -42,9 +42,15 @@ export function useWayBack(session: ParkingSession) {
 export function useRideBack(session: ParkingSession, { from, ride }: Partial<WayBack> = {}) {
   const { api } = useRuntime();
   const isLate = useByClock((now) => ride !== undefined && isMissed(ride, now));
-  const { data: next } = useQuery({
+  const { data: soonest = [] } = useQuery({
     ...ridesBackQuery(api, session, { from, deadline: "soonest" }),
     enabled: isLate,
   });
-  return { isLate, ride: isLate ? next?.find(({ sections }) => sections.some(isRide)) : ride };
+  // The plan may be a minute old, or far older with no signal.
+  const nextIndex = useByClock((now) =>
+    soonest.findIndex(
+      ({ departAt, sections }) => Date.parse(departAt) >= now && sections.some(isRide),
+    ),
+  );
+  return { isLate, ride: isLate ? soonest[nextIndex] : ride };
 }
